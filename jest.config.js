@@ -1,0 +1,59 @@
+// A zone far from UTC exposes code that takes the calendar date from the device.
+process.env.TZ = 'Pacific/Auckland';
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const CLIENT_SETUP_FILE = '<rootDir>/tests/support/setupClients.js';
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+function defineNodeProject(displayName, directories) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+  };
+}
+
+function defineAppProject(displayName, platform, directories) {
+  return {
+    ...defineNodeProject(displayName, directories),
+    preset: `jest-expo/${platform}`,
+    testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/plugin/',
+      '/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeModules.js', CLIENT_SETUP_FILE],
+  };
+}
+
+export default {
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    defineNodeProject('node', ['domain', 'functions/src', 'dev', 'tests/repository']),
+    defineAppProject('components', 'ios', ['src']),
+    {
+      ...defineNodeProject('backend', ['tests/rules', 'tests/functions']),
+      setupFilesAfterEnv: [CLIENT_SETUP_FILE],
+    },
+    defineAppProject('ios', 'ios', ['tests/acceptance', 'tests/flows']),
+    defineAppProject('android', 'android', ['tests/acceptance']),
+  ],
+};
