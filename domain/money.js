@@ -1,0 +1,129 @@
+// ISO 4217 exponents other than 2. Stored amounts depend on them, so they do not come from Intl,
+// whose data differs between devices.
+const CURRENCIES_BY_FRACTION_DIGITS = [
+  [0, 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF'.split(' ')],
+  [3, 'BHD IQD JOD KWD LYD OMR TND'.split(' ')],
+];
+
+// The sign is on either side of the currency symbol, or after the number.
+const AMOUNT_PATTERN = /^([+-]?)([^\d.,+-]*)([+-]?)([\d.,]+)([^\d.,+-]*)(-?)$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
+const COMPACT_UNITS = [
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'k'],
+];
+
+const formatterCache = new Map();
+
+function getFormatter(locale, currency, fractionDigits) {
+  const key = `${locale} ${currency} ${fractionDigits}`;
+  if (!formatterCache.has(key)) {
+    const options = {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    };
+    formatterCache.set(key, new Intl.NumberFormat(locale, options));
+  }
+  return formatterCache.get(key);
+}
+
+export function getFractionDigits(currency) {
+  return CURRENCIES_BY_FRACTION_DIGITS.find(([, codes]) => codes.includes(currency))?.[0] ?? 2;
+}
+
+function getDecimalSeparator(locale) {
+  return getFormatter(locale, 'USD', 1).format(1.5).includes('1,5') ? ',' : '.';
+}
+
+export function getCurrencySymbol({ currency, locale }) {
+  return getFormatter(locale, currency, 0)
+    .format(0)
+    .replace(/[\p{Nd}\p{Cf}\s]/gu, '');
+}
+
+/** Accepts the currency's code and its symbol, with or without a country prefix: CAD, CA$, $. */
+function isCurrencyMarker(marker, { currency, locale }) {
+  if (marker === '' || marker.toUpperCase() === currency) return true;
+  return [locale, 'en-US']
+    .map((symbolLocale) => getCurrencySymbol({ currency, locale: symbolLocale }).normalize('NFKC'))
+    .some((symbol) => marker === symbol || marker === symbol.replace(/[A-Z]/g, ''));
+}
+
+function parseUnsignedAmount(digits, decimalSeparator, fractionDigits) {
+  const [integerText, fractionText = '', ...extraParts] = digits.split(decimalSeparator);
+  const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER_PATTERN.test(integerText);
+  // Surplus zeros are harmless, except in `1.000`, where they can be a group of thousands.
+  const significantFraction =
+    fractionText.length === 3 ? fractionText : fractionText.replace(/0+$/, '');
+  const isFractionValid =
+    /^\d*$/.test(fractionText) && significantFraction.length <= fractionDigits;
+  if (extraParts.length > 0 || !isIntegerValid || !isFractionValid) return null;
+
+  const amountMinor = Number(
+    integerText.replace(/\D/g, '') + significantFraction.padEnd(fractionDigits, '0'),
+  );
+  return Number.isSafeInteger(amountMinor) ? amountMinor : null;
+}
+
+/**
+ * Returns minor units, or null for text that is not an amount in `currency`. The locale's decimal
+ * separator is tried first, then the other one, since keypads do not always follow the locale.
+ */
+export function parseMoney(text, { currency, locale }) {
+  const compactText = text
+    .normalize('NFKC')
+    .replace(/[\s'’]/g, '')
+    .replace(/−/g, '-')
+    .replace(/^\((.*)\)$/, '-$1');
+  const match =
+    compactText.length <= 40 && /\d/.test(compactText) && AMOUNT_PATTERN.exec(compactText);
+  if (!match) return null;
+
+  const [, outerSign, prefix, innerSign, digits, suffix, trailingSign] = match;
+  const sign = outerSign + innerSign + trailingSign;
+  if (sign.length > 1 || !isCurrencyMarker(prefix + suffix, { currency, locale })) return null;
+
+  const fractionDigits = getFractionDigits(currency);
+  const localeSeparator = getDecimalSeparator(locale);
+  const amountMinor =
+    parseUnsignedAmount(digits, localeSeparator, fractionDigits) ??
+    parseUnsignedAmount(digits, localeSeparator === '.' ? ',' : '.', fractionDigits);
+  return sign === '-' && amountMinor > 0 ? -amountMinor : amountMinor;
+}
+
+function convertToMajorUnits(amountMinor, currency) {
+  return amountMinor / 10 ** getFractionDigits(currency);
+}
+
+/** `$6,400.00` */
+export function formatMoney(amountMinor, { currency, locale }) {
+  return getFormatter(locale, currency, getFractionDigits(currency)).format(
+    convertToMajorUnits(amountMinor, currency),
+  );
+}
+
+/** `$6,400` */
+export function formatRoundedMoney(amountMinor, { currency, locale }) {
+  return getFormatter(locale, currency, 0).format(convertToMajorUnits(amountMinor, currency));
+}
+
+/** `$6.4k`. Hermes on iOS has no compact notation. */
+export function formatCompactMoney(amountMinor, { currency, locale }) {
+  const amount = convertToMajorUnits(amountMinor, currency);
+  const [divisor, suffix] = COMPACT_UNITS.find(([unit]) => Math.abs(amount) >= unit) ?? [1, ''];
+  const scaledAmount = Math.round((amount / divisor) * 10) / 10;
+  const hasFraction = divisor > 1 && Math.abs(scaledAmount) < 10 && !Number.isInteger(scaledAmount);
+  return getFormatter(locale, currency, hasFraction ? 1 : 0)
+    .format(scaledAmount)
+    .replace(/\p{Nd}(?=\P{Nd}*$)/u, (lastDigit) => lastDigit + suffix);
+}
+
+/** `6400.00`: the text of an amount field, which parseMoney reads back unchanged. */
+export function formatEditableMoney(amountMinor, { currency, locale }) {
+  return convertToMajorUnits(amountMinor, currency)
+    .toFixed(getFractionDigits(currency))
+    .replace('.', getDecimalSeparator(locale));
+}

@@ -1,0 +1,3 @@
+import { object } from 'yup';
+
+export const bugType = { collectionName: 'bugs', permission: 'bug.write', schema: object({}) };

@@ -1,0 +1,7 @@
+import { object } from 'yup';
+
+export const checklistType = {
+  collectionName: 'checklists',
+  permission: 'checklist.write',
+  schema: object({}),
+};

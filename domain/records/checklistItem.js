@@ -1,0 +1,7 @@
+import { object } from 'yup';
+
+export const checklistItemType = {
+  collectionName: 'checklistItems',
+  permission: 'checklist.write',
+  schema: object({}),
+};

@@ -1,0 +1,7 @@
+import { object } from 'yup';
+
+export const designItemType = {
+  collectionName: 'designItems',
+  permission: 'designItem.write',
+  schema: object({}),
+};

@@ -1,0 +1,3 @@
+import { object } from 'yup';
+
+export const docType = { collectionName: 'docs', permission: 'doc.write', schema: object({}) };

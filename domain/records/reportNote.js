@@ -1,0 +1,7 @@
+import { object } from 'yup';
+
+export const reportNoteType = {
+  collectionName: 'reportNotes',
+  permission: 'reportNote.write',
+  schema: object({}),
+};
