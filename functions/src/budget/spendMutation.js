@@ -1,0 +1,3 @@
+import { spendType } from '../../../domain/records/spend.js';
+
+export const spendMutation = { recordType: spendType };

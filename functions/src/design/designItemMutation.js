@@ -1,0 +1,3 @@
+import { designItemType } from '../../../domain/records/designItem.js';
+
+export const designItemMutation = { recordType: designItemType };

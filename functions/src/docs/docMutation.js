@@ -1,0 +1,3 @@
+import { docType } from '../../../domain/records/doc.js';
+
+export const docMutation = { recordType: docType };

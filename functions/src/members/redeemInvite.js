@@ -1,0 +1,79 @@
+import { AppError } from '../../../domain/errors.js';
+import { assertWithinLimit } from '../../../domain/limits.js';
+import { formatUserToken } from '../../../domain/text.js';
+import { authorizeUser } from '../common/access.js';
+import { getProjectRef } from '../common/documents.js';
+import { writeEvent } from '../common/events.js';
+import { assertUserProjectLimit, writeMembership } from './memberships.js';
+
+const MAX_FAILED_ATTEMPTS = 10;
+const ATTEMPT_WINDOW_MS = 60 * 60 * 1000;
+
+/** Counts an unknown code against the user's hourly limit, in one transaction with the lookup. */
+async function assertInviteExists(inviteRef, { userId, time }) {
+  const attemptsRef = inviteRef.firestore.doc(`users/${userId}/rateLimits/inviteCodes`);
+  const inviteExists = await inviteRef.firestore.runTransaction(async (transaction) => {
+    const [attempts, invite] = await transaction.getAll(attemptsRef, inviteRef);
+    const failureTimes = (attempts.get('failureTimes') ?? []).filter(
+      (failureTime) => time - failureTime < ATTEMPT_WINDOW_MS,
+    );
+    if (failureTimes.length >= MAX_FAILED_ATTEMPTS) {
+      throw new AppError(
+        'invite-rate-limited',
+        `user ${userId} sent ${failureTimes.length} unknown codes within an hour`,
+      );
+    }
+    if (!invite.exists)
+      transaction.set(attemptsRef, { failureTimes: [...failureTimes, time.getTime()] });
+    return invite.exists;
+  });
+  if (!inviteExists)
+    throw new AppError('invite-not-found', `invite ${inviteRef.id} does not exist`);
+}
+
+function assertRedeemable(invite, time) {
+  if (invite.expiresAt.toDate() <= time) {
+    throw new AppError(
+      'invite-expired',
+      `invite expired at ${invite.expiresAt.toDate().toISOString()}`,
+    );
+  }
+  if (invite.usedBy.length >= invite.maxUses) {
+    throw new AppError('invite-used', `invite reached maxUses ${invite.maxUses}`);
+  }
+}
+
+/** Adds the caller to the invite's project. An existing member keeps their role and uses nothing up. */
+export async function redeemInvite({ database, clock }, { userId, input }) {
+  const profile = await authorizeUser(database, userId);
+  const time = clock.getCurrentTime();
+  const inviteRef = database.collection('invites').doc(input.code);
+  await assertInviteExists(inviteRef, { userId, time });
+
+  return database.runTransaction(async (transaction) => {
+    const invite = (await transaction.get(inviteRef)).data();
+    if (!invite) throw new AppError('invite-not-found', `invite ${input.code} was revoked`);
+
+    const { projectId, role } = invite;
+    const projectRef = getProjectRef(database, projectId);
+    const memberships = await transaction.get(projectRef.collection('memberships').select());
+    if (memberships.docs.some(({ id }) => id === userId)) return { projectId };
+
+    assertRedeemable(invite, time);
+    assertWithinLimit('projectMembers', memberships.size + 1);
+    await assertUserProjectLimit(database, userId);
+
+    transaction.update(inviteRef, { usedBy: [...invite.usedBy, userId] });
+    writeMembership(transaction, projectRef, { profile, role, joinedAt: time });
+    writeEvent(transaction, projectRef, {
+      kind: 'member.joined',
+      targetType: 'member',
+      targetId: userId,
+      summary: `${formatUserToken(userId)} joined the project`,
+      detail: `As ${role}`,
+      actorId: userId,
+      createdAt: time,
+    });
+    return { projectId };
+  });
+}

@@ -1,0 +1,3 @@
+import { bugType } from '../../../domain/records/bug.js';
+
+export const bugMutation = { recordType: bugType };

@@ -1,0 +1,3 @@
+import { checklistItemType } from '../../../domain/records/checklistItem.js';
+
+export const checklistItemMutation = { recordType: checklistItemType };

@@ -1,0 +1,3 @@
+import { checklistType } from '../../../domain/records/checklist.js';
+
+export const checklistMutation = { recordType: checklistType };

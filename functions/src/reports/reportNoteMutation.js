@@ -1,0 +1,3 @@
+import { reportNoteType } from '../../../domain/records/reportNote.js';
+
+export const reportNoteMutation = { recordType: reportNoteType };

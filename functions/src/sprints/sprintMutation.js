@@ -1,0 +1,3 @@
+import { sprintType } from '../../../domain/records/sprint.js';
+
+export const sprintMutation = { recordType: sprintType };

@@ -1,0 +1,3 @@
+import { milestoneType } from '../../../domain/records/milestone.js';
+
+export const milestoneMutation = { recordType: milestoneType };
