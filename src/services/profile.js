@@ -1,0 +1,25 @@
+import { SERVER_TIME } from './database.js';
+
+/** Creates the signed-in user's profile document. */
+export function createProfile({ auth, database, timezone }) {
+  const { id, email, displayName } = auth.getCurrentUser();
+  return database.setDocument(`users/${id}`, {
+    email,
+    displayName: (displayName || email.split('@')[0] || 'New member').slice(0, 60),
+    bio: '',
+    phone: '',
+    jobTitle: '',
+    timezone,
+    avatarUrl: null,
+    avatarThumbnailUrl: null,
+    focusOn: false,
+    quietStart: null,
+    quietEnd: null,
+    lastSeenAt: SERVER_TIME,
+    createdAt: SERVER_TIME,
+  });
+}
+
+export function updateProfile({ database }, userId, fields) {
+  return database.updateDocument(`users/${userId}`, fields);
+}

@@ -1,0 +1,20 @@
+/**
+ * A query descriptor is plain data:
+ * `{ collectionPath, documentId?, isCollectionGroup?, filters?, order?, limit?, projectId? }`.
+ * Cached results whose key contains a project's id are removed when the user leaves that project,
+ * so a query for project data outside `projects/{id}` sets `projectId`.
+ */
+export function getQueryKey(descriptor) {
+  return JSON.stringify(descriptor);
+}
+
+export function getCollectionPath(projectId, collectionName) {
+  return `projects/${projectId}/${collectionName}`;
+}
+
+/** Returns null, which useLiveQuery skips, when there is no `recordId`. */
+export function buildRecordQuery(projectId, collectionName, recordId) {
+  return recordId
+    ? { collectionPath: getCollectionPath(projectId, collectionName), documentId: recordId }
+    : null;
+}

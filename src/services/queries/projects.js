@@ -1,0 +1,30 @@
+import { SUMMARY_ID } from '../../../domain/summary.js';
+import { buildRecordQuery, getCollectionPath } from './descriptors.js';
+
+export function buildProfileQuery(userId) {
+  return { collectionPath: 'users', documentId: userId };
+}
+
+export function buildOwnMembershipsQuery(userId) {
+  return {
+    collectionPath: 'memberships',
+    isCollectionGroup: true,
+    filters: [['userId', '==', userId]],
+  };
+}
+
+export function buildProjectQuery(projectId) {
+  return { collectionPath: 'projects', documentId: projectId };
+}
+
+export function buildSummaryQuery(projectId) {
+  return buildRecordQuery(projectId, 'summaries', SUMMARY_ID);
+}
+
+export function buildMembersQuery(projectId) {
+  return { collectionPath: getCollectionPath(projectId, 'memberships') };
+}
+
+export function buildFormerMembersQuery(projectId) {
+  return { collectionPath: getCollectionPath(projectId, 'formerMembers') };
+}

@@ -1,0 +1,14 @@
+import { pickFields } from '../../domain/collections.js';
+import { mutationSchema } from '../../domain/mutations.js';
+import { sendQueuedMessage } from './messages.js';
+
+const MUTATION_TIMEOUT_MS = 30_000;
+
+function sendQueuedMutation({ callFunction }, entry) {
+  return callFunction('applyMutation', pickFields(entry, Object.keys(mutationSchema.fields)), {
+    timeoutMs: MUTATION_TIMEOUT_MS,
+  });
+}
+
+/** One sender per queue. A sender is idempotent, and resolves with `{ version }` if there is one. */
+export const QUEUE_SENDERS = { mutations: sendQueuedMutation, messages: sendQueuedMessage };
