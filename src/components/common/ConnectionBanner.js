@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useTimeOptions } from '../../hooks/useTimeOptions.js';
+import { selectLastReceivedAt } from '../../store/slices/queries.js';
+import { createThemedStyles } from '../../theme/theme.js';
+import { formatClockTime, formatRelativeDay } from '../../utils/dateFormat.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+
+function formatUpdateTime(time, timeOptions) {
+  const day = formatRelativeDay(time, timeOptions);
+  return day === 'Today' ? formatClockTime(time, timeOptions) : day;
+}
+
+export default function ConnectionBanner() {
+  const styles = useStyles();
+  const timeOptions = useTimeOptions();
+  const lastReceivedAt = useSelector(selectLastReceivedAt);
+
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={16} color="heroText" />
+      <AppText variant="label" color="heroText">
+        Offline
+      </AppText>
+      {lastReceivedAt > 0 && (
+        <AppText variant="secondary" color="heroText">
+          · updated {formatUpdateTime(lastReceivedAt, timeOptions)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 6,
+    marginBottom: 6,
+    backgroundColor: colors.hero,
+  },
+}));

@@ -1,0 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useTheme } from '../../theme/theme.js';
+
+/** A decorative Ionicons glyph. `color` names a theme color. */
+export default function Icon({ name, size = 20, color = 'text', style }) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

@@ -1,0 +1,15 @@
+import StateMessage from './StateMessage.js';
+
+/** `criterion` is the search text or the filter's label. */
+export default function NoMatches({ criterion, isFilter, onClear }) {
+  return (
+    <StateMessage
+      icon={isFilter ? 'funnel-outline' : 'search-outline'}
+      tone="neutral"
+      title="No matches"
+      message={`Nothing here matches “${criterion}”.`}
+      actionLabel={isFilter ? 'Clear filter' : 'Show everything'}
+      onAction={onClear}
+    />
+  );
+}

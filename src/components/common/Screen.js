@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { useBottomInset } from '../../hooks/useContentInsets.js';
+import { useScreenFrame } from '../../hooks/useScreenFrame.js';
+import { selectIsOnline } from '../../store/slices/connection.js';
+import { SPACING } from '../../theme/metrics.js';
+import { createThemedStyles } from '../../theme/theme.js';
+import Button from './Button.js';
+import ButtonBar from './ButtonBar.js';
+import ConnectionBanner from './ConnectionBanner.js';
+import RejectedChangesBanner from './RejectedChangesBanner.js';
+import ScreenHeader from './ScreenHeader.js';
+
+/**
+ * The frame of every screen: safe area, header, banners and keyboard avoidance.
+ * `actions` are header elements. `buttons` are Button props (falsy entries are skipped), shown in a
+ * bottom bar, or in the header of a tablet's detail pane.
+ */
+export default function Screen({
+  actions,
+  buttons = [],
+  avoidsKeyboard = true,
+  children,
+  ...headerProps
+}) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const { pane } = useScreenFrame();
+  const isOnline = useSelector(selectIsOnline);
+  const isDetailPane = pane === 'detail';
+  const buttonElements = buttons
+    .filter(Boolean)
+    .map((button) => <Button key={button.label} {...button} />);
+  const hasButtons = buttonElements.length > 0;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        <ScreenHeader
+          {...headerProps}
+          actions={
+            <>
+              {actions}
+              {hasButtons && isDetailPane && (
+                <View style={styles.headerButtons}>{buttonElements}</View>
+              )}
+            </>
+          }
+        />
+        {!isOnline && !isDetailPane && <ConnectionBanner />}
+        {!isDetailPane && <RejectedChangesBanner />}
+        <View style={styles.content}>{children}</View>
+        {hasButtons && !isDetailPane && <ButtonBar>{buttonElements}</ButtonBar>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  headerButtons: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap },
+}));

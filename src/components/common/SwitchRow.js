@@ -1,0 +1,23 @@
+import { Switch } from 'react-native';
+import { useTheme } from '../../theme/theme.js';
+import ListRow from './ListRow.js';
+
+export default function SwitchRow({ title, value, onChange, ...rowProps }) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      title={title}
+      subtitleLineCount={4}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          thumbColor={colors.onPrimary}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+        />
+      }
+      {...rowProps}
+    />
+  );
+}

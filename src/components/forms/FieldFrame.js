@@ -1,0 +1,46 @@
+import { useField } from 'formik';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import AppText from '../common/AppText.js';
+import Icon from '../common/Icon.js';
+
+/** Returns `{ value, error, setValue }`. The error shows once the user has tried to submit. */
+export function useFormField(name) {
+  const [{ value }, { touched, error }, { setValue }] = useField(name);
+  return { value, error: touched ? error : undefined, setValue };
+}
+
+/** The label above a control, and its error or hint beneath. */
+export default function FieldFrame({ label, labelAction, hint, error, children }) {
+  useAnnouncement(error);
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <AppText variant="label" style={styles.text}>
+          {label}
+        </AppText>
+        {labelAction && <View style={styles.labelAction}>{labelAction}</View>}
+      </View>
+      {children}
+      {Boolean(error) && (
+        <View style={styles.errorRow}>
+          <Icon name="alert-circle" size={16} color="dangerText" style={styles.errorIcon} />
+          <AppText role="alert" variant="secondary" color="dangerText" style={styles.text}>
+            {error}
+          </AppText>
+        </View>
+      )}
+      {Boolean(hint) && !error && <AppText variant="secondary">{hint}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelRow: { flexDirection: 'row', alignItems: 'center' },
+  labelAction: { marginVertical: -13 },
+  errorRow: { flexDirection: 'row', gap: 5 },
+  errorIcon: { marginTop: 1 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useFormikContext } from 'formik';
+import { use, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useTheme } from '../../theme/theme.js';
+import FieldFrame, { useFormField } from './FieldFrame.js';
+import { InputRegistryContext, IsInSheetContext } from './inputContexts.js';
+import { useInputStyles } from './useInputStyles.js';
+
+/**
+ * The return key moves to `nextFieldName` if given, submits if `submitsForm`, and otherwise closes
+ * the keyboard. Other props go to the TextInput.
+ */
+export default function TextField({
+  name,
+  label,
+  labelAction,
+  hint,
+  leading,
+  trailing,
+  nextFieldName,
+  submitsForm,
+  multiline,
+  style,
+  ...inputProps
+}) {
+  const styles = useInputStyles();
+  const { colors } = useTheme();
+  const { value, error, setValue } = useFormField(name);
+  const { submitForm, isSubmitting } = useFormikContext();
+  const InputComponent = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const inputsByName = use(InputRegistryContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleReturnKey() {
+    inputsByName.get(nextFieldName)?.focus();
+    if (submitsForm && !isSubmitting) submitForm();
+  }
+
+  const returnKeyProps = !multiline && {
+    enterKeyHint: nextFieldName ? 'next' : 'done',
+    submitBehavior: nextFieldName ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: handleReturnKey,
+  };
+
+  return (
+    <FieldFrame label={label} labelAction={labelAction} hint={hint} error={error}>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        {leading}
+        <InputComponent
+          ref={(input) => {
+            inputsByName.set(name, input);
+          }}
+          aria-label={label}
+          value={value ?? ''}
+          onChangeText={(text) => setValue(text)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          multiline={multiline}
+          placeholderTextColor={colors.textSecondary}
+          style={[styles.input, multiline && styles.multiline, style]}
+          {...returnKeyProps}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

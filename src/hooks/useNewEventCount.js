@@ -1,0 +1,3 @@
+export function useNewEventCount() {
+  return 0;
+}

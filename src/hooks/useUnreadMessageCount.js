@@ -1,0 +1,3 @@
+export function useUnreadMessageCount() {
+  return 0;
+}
