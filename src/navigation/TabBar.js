@@ -1,0 +1,47 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useLayoutClass } from '../hooks/useLayoutClass.js';
+import { useNewEventCount } from '../hooks/useNewEventCount.js';
+import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount.js';
+import { createThemedStyles } from '../theme/theme.js';
+import { isTabBarVisible } from './paneLayout.js';
+import TabBarButton from './TabBarButton.js';
+import { TABS } from './tabs.js';
+
+export default function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const layoutClass = useLayoutClass();
+  const badgeCounts = { MessagesTab: useUnreadMessageCount(), InboxTab: useNewEventCount() };
+  const focusedRouteName =
+    getFocusedRouteNameFromRoute(state.routes[state.index]) ?? TABS[state.index].rootRouteName;
+  if (!isTabBarVisible(focusedRouteName, layoutClass)) return null;
+
+  function handleTabPress(route) {
+    // The stack of an already focused tab answers this event by returning to its root.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => (
+        <TabBarButton
+          key={route.key}
+          tab={TABS[index]}
+          badgeCount={badgeCounts[route.name]}
+          isSelected={index === state.index}
+          onPress={() => handleTabPress(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import AppText from '../components/common/AppText.js';
+import Icon from '../components/common/Icon.js';
+import Touchable from '../components/common/Touchable.js';
+import { RADII } from '../theme/metrics.js';
+import { createThemedStyles } from '../theme/theme.js';
+import { formatBadgeCount } from '../utils/badgeCount.js';
+
+// Like the platforms' own tab bars, the labels keep their size; iOS enlarges one on a long press.
+export default function TabBarButton({ tab, badgeCount = 0, isSelected, onPress }) {
+  const styles = useStyles();
+  const color = isSelected ? 'text' : 'textSecondary';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount > 0 ? `${tab.label}, ${formatBadgeCount(badgeCount)} unread` : tab.label
+      }
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View>
+        <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
+        {badgeCount > 0 && (
+          <View style={styles.badgeAnchor}>
+            <AppText
+              variant="tabLabel"
+              color="onPrimary"
+              isCentered
+              allowFontScaling={false}
+              style={styles.badge}
+            >
+              {formatBadgeCount(badgeCount)}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText variant="tabLabel" color={color} allowFontScaling={false}>
+        {tab.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  badgeAnchor: { position: 'absolute', top: -4, left: 15, width: 40, alignItems: 'flex-start' },
+  badge: {
+    minWidth: 18,
+    overflow: 'hidden',
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+    borderRadius: RADII.iconBox,
+    backgroundColor: colors.danger,
+  },
+}));

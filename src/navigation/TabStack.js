@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ROUTES } from './routes/index.js';
+import RouteScreen from './RouteScreen.js';
+import TwoPaneLayout from './TwoPaneLayout.js';
+
+const Stack = createNativeStackNavigator();
+
+/** Every tab can show every screen, so Back always returns to where the user came from. */
+export default function TabStack({ tab }) {
+  return (
+    <Stack.Navigator
+      initialRouteName={tab.rootRouteName}
+      screenOptions={{ headerShown: false }}
+      layout={(props) => <TwoPaneLayout tab={tab} {...props} />}
+    >
+      {ROUTES.map(({ name }) => (
+        <Stack.Screen key={name} name={name} component={RouteScreen} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,8 @@
+export const ACCOUNT_ROUTES = [
+  {
+    name: 'Account',
+    path: 'account',
+    isOutsideProject: true,
+    getComponent: () => require('../../screens/account/AccountScreen.js').default,
+  },
+];

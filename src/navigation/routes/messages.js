@@ -1,0 +1,8 @@
+export const MESSAGE_ROUTES = [
+  {
+    name: 'Conversations',
+    path: 'messages',
+    isOutsideProject: true,
+    getComponent: () => require('../../screens/messages/ConversationsScreen.js').default,
+  },
+];

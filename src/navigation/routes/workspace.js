@@ -1,0 +1,7 @@
+export const WORKSPACE_ROUTES = [
+  {
+    name: 'Workspace',
+    path: 'workspace',
+    getComponent: () => require('../../screens/workspace/WorkspaceScreen.js').default,
+  },
+];
