@@ -1,0 +1,39 @@
+import { seedBudget } from './budget.js';
+import { seedBuilds } from './builds.js';
+import { seedChangeRequests } from './changeRequests.js';
+import { seedDesign } from './design.js';
+import { seedDocs } from './docs.js';
+import { seedMessages } from './messages.js';
+import { DEMO_PROJECTS, seedProjects } from './projects.js';
+import { seedQa } from './qa.js';
+import { seedReports } from './reports.js';
+import { seedRisks } from './risks.js';
+import { createSeedContext } from './seedContext.js';
+import { seedSprints } from './sprints.js';
+import { seedTimeline } from './timeline.js';
+
+const SEED_STEPS = [
+  seedProjects,
+  seedSprints,
+  seedBudget,
+  seedTimeline,
+  seedRisks,
+  seedBuilds,
+  seedDocs,
+  seedDesign,
+  seedQa,
+  seedChangeRequests,
+  seedMessages,
+  seedReports,
+];
+
+/** Creates the demo data through the real function handlers, unless it already exists. */
+export async function seedDemoData() {
+  const context = createSeedContext();
+  const markerRef = context.driver.database.doc('demo/seed');
+  if ((await markerRef.get()).exists) return;
+
+  console.log(`Creating ${Object.keys(DEMO_PROJECTS).length} demo projects`);
+  await markerRef.set({ createdAt: new Date() });
+  for (const seedArea of SEED_STEPS) await seedArea(context);
+}

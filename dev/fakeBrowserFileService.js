@@ -1,0 +1,3 @@
+export function createFakeBrowserFileService(files) {
+  return files;
+}

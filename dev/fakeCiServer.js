@@ -1,0 +1,3 @@
+export const FAKE_CI_PORT = 5055;
+
+export async function startFakeCiServer() {}

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { browserLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import App from '../src/App.js';
+import { createDeviceServices } from '../src/services/device.js';
+import { createFileService } from '../src/services/files.js';
+import { createImagePicker } from '../src/services/imagePicker.js';
+import { createNativeAuthPersistence } from '../src/services/nativeAuthPersistence.js';
+import { connectToEmulators } from './emulatorClient.js';
+import { createFakeBrowserDevice } from './fakeBrowserDevice.js';
+import { createFakeBrowserFileService } from './fakeBrowserFileService.js';
+import { createFakeIdentityProvider } from './fakeIdentityProvider.js';
+import { createFakePushGateway } from './fakePushGateway.js';
+import { instrumentDatabase } from './instrumentedDatabase.js';
+
+const isBrowser = Platform.OS === 'web';
+
+// A phone reaches the emulators on the machine that serves its bundle.
+const emulatorConnection = connectToEmulators(
+  isBrowser
+    ? { host: window.location.hostname, persistence: browserLocalPersistence }
+    : {
+        host: Constants.expoConfig.hostUri.split(':')[0],
+        persistence: createNativeAuthPersistence(AsyncStorage),
+      },
+);
+const coreServices = { ...createDeviceServices(), ...emulatorConnection.services };
+
+const services = {
+  ...coreServices,
+  files: createFileService(),
+  identityProvider: createFakeIdentityProvider(coreServices),
+  imagePicker: createImagePicker(),
+  pushGateway: createFakePushGateway(coreServices),
+};
+
+if (isBrowser) {
+  services.device = createFakeBrowserDevice(services.device);
+  services.files = createFakeBrowserFileService(services.files);
+  // Screenshots and benchmarks set and read this object through Playwright.
+  services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));
+}
+
+registerRootComponent(() => <App services={services} />);

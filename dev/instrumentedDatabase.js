@@ -1,0 +1,39 @@
+/**
+ * Counts document reads and open listeners in `probe`. When `probe.fault` is
+ * `{ collectionName, state }`, queries of that collection stay `loading` or fail with an `error`.
+ */
+export function instrumentDatabase(database, probe) {
+  Object.assign(probe, { readCount: 0, listenerCount: 0 });
+
+  function subscribeToQuery(descriptor, onResult, onError) {
+    if (probe.fault && descriptor.collectionPath.endsWith(probe.fault.collectionName)) {
+      if (probe.fault.state === 'error') queueMicrotask(() => onError({ code: 'internal' }));
+      return () => {};
+    }
+
+    const countedDocuments = new WeakSet();
+    function handleResult(result) {
+      const newDocuments = result.isFromCache
+        ? []
+        : result.documents.filter((document) => !countedDocuments.has(document));
+      newDocuments.forEach((document) => countedDocuments.add(document));
+      probe.readCount += newDocuments.length;
+      onResult(result);
+    }
+
+    probe.listenerCount += 1;
+    const unsubscribe = database.subscribeToQuery(descriptor, handleResult, onError);
+    return () => {
+      probe.listenerCount -= 1;
+      unsubscribe();
+    };
+  }
+
+  async function fetchDocuments(descriptor) {
+    const documents = await database.fetchDocuments(descriptor);
+    probe.readCount += documents.length;
+    return documents;
+  }
+
+  return { ...database, subscribeToQuery, fetchDocuments };
+}

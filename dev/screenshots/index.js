@@ -1,0 +1,59 @@
+// Usage: npm run screenshots -- DIR [--only REGEX] [--devices a,b] [--themes a,b]
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
+import { DEMO_USERS } from '../demo/users.js';
+import { exitWithError } from '../scripts/processes.js';
+import { captureScene } from './captureScene.js';
+import { SCENES } from './scenes/index.js';
+
+const {
+  values: options,
+  positionals: [outputDirectory],
+} = parseArgs({
+  allowPositionals: true,
+  options: {
+    only: { type: 'string', default: '' },
+    devices: { type: 'string', default: 'phone,tablet-portrait,tablet-landscape' },
+    themes: { type: 'string', default: 'light,dark' },
+  },
+});
+if (!outputDirectory) exitWithError('Name the output directory: npm run screenshots -- DIR');
+
+async function captureScenes(browser, device) {
+  const isPhone = device.endsWith('phone');
+  const scenes = SCENES.filter(
+    (scene) => new RegExp(options.only).test(scene.name) && (isPhone || !scene.isPhoneOnly),
+  );
+  const getUser = ({ user = DEMO_USERS.ana }) => user;
+
+  for (const user of new Set(scenes.map(getUser))) {
+    const context = await createBrowserContext(browser, {
+      device,
+      deviceScaleFactor: isPhone ? 2 : 1,
+    });
+    context.setDefaultNavigationTimeout(180_000);
+    if (user) {
+      const page = await context.newPage();
+      await signInThroughForm(page, user);
+      await page.close();
+    }
+    for (const scene of scenes.filter((candidate) => getUser(candidate) === user)) {
+      const errorMessages = await captureScene(context, scene, {
+        themes: options.themes.split(','),
+        getOutputFile: (theme) =>
+          path.join(outputDirectory, `${device}-${theme}-${scene.name}.png`),
+      });
+      console.log([`${device} ${scene.name}`, ...errorMessages].join('\n  '));
+      if (errorMessages.length > 0) process.exitCode = 1;
+    }
+    await context.close();
+  }
+}
+
+const browser = await launchBrowser();
+try {
+  await Promise.all(options.devices.split(',').map((device) => captureScenes(browser, device)));
+} finally {
+  await browser.close();
+}

@@ -1,0 +1,29 @@
+import { pressButtons } from '../../browser.js';
+import { NO_PROJECT_USER } from '../../demo/users.js';
+import { listStateScenes } from '../stateScenes.js';
+
+async function openRedProject(page) {
+  await pressButtons(/switch project/)(page);
+  await page.getByRole('radio', { name: /Driver app/ }).click();
+}
+
+export const OVERVIEW_SCENES = [
+  { name: 'overview', path: 'overview' },
+  { name: 'overview-off-track', path: 'overview', prepare: openRedProject },
+  { name: 'overview-menu', path: 'overview', prepare: pressButtons('Project menu') },
+  ...listStateScenes({ name: 'overview', path: 'overview', collectionName: 'summaries' }),
+  { name: 'project-picker', path: 'overview', prepare: pressButtons(/switch project/) },
+  { name: 'empty-dashboard', path: 'overview', user: NO_PROJECT_USER },
+  { name: 'access-lost', path: 'risks?projectId=unknown', isPhoneOnly: true },
+  { name: 'new-project', path: 'projects/new' },
+  {
+    name: 'new-project-invalid',
+    path: 'projects/new',
+    prepare: pressButtons('Save'),
+    isPhoneOnly: true,
+  },
+  { name: 'new-project-date', path: 'projects/new', prepare: pressButtons(/^Start date/) },
+  { name: 'new-project-currency', path: 'projects/new', prepare: pressButtons(/^Currency/) },
+  { name: 'new-project-timezone', path: 'projects/new', prepare: pressButtons(/^Time zone/) },
+  { name: 'join-project', path: 'join/K7M2QX9A' },
+];

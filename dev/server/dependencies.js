@@ -1,0 +1,25 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../emulatorConfig.js';
+import { createDevAccountDependencies } from './accountDependencies.js';
+import { createDevBuildDependencies } from './buildDependencies.js';
+import { createDevPushDependencies } from './pushDependencies.js';
+
+/** Returns the functions' dependencies: the emulators, and a stand-in for each external service. */
+export function createDevDependencies() {
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`;
+  process.env.METADATA_SERVER_DETECTION = 'none';
+
+  const app = getApps()[0] ?? initializeApp({ projectId: EMULATOR_PROJECT_ID });
+  const database = getFirestore(app);
+  return {
+    database,
+    auth: getAuth(app),
+    clock: { getCurrentTime: () => new Date() },
+    ...createDevAccountDependencies(),
+    ...createDevBuildDependencies(),
+    ...createDevPushDependencies(database),
+  };
+}
