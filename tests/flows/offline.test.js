@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { createRecord, deleteRecord } from '../../dev/projectActions.js';
+import { buildRisksQuery } from '../../src/services/queries/risks.js';
+import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/app.js';
+import { createTestProject } from '../support/clients.js';
+import { waitForDocuments } from '../support/queries.js';
+
+/** Returns services that behave as the SDKs do with no network. */
+function createUnreachableServices({ auth, database }) {
+  function subscribeToQuery(descriptor, onResult) {
+    queueMicrotask(() => onResult({ documents: [], isFromCache: true }));
+    return () => {};
+  }
+  return {
+    isOnline: false,
+    database: { ...database, subscribeToQuery },
+    auth: { ...auth, subscribeToUserId: () => () => {} },
+  };
+}
+
+async function addHighRiskOffline(services) {
+  await pressButton(/^Open risks/);
+  await screen.findByText('No open risks');
+  services.device.setIsOnline(false);
+  await pressButton('Add risk');
+  await fillField('Risk', 'Outage');
+  await pressControl('radio', 'High');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Outage' });
+}
+
+test('a cold start offline shows both cached projects under the banner', async () => {
+  const { manager } = await createTestProject({ name: 'Alpha' });
+  await createTestProject({ manager, name: 'Beta' });
+  const services = renderApp(manager);
+  await pressButton(/switch project/);
+  await screen.findByRole('radio', { name: 'Alpha' });
+  await screen.findByRole('radio', { name: 'Beta' });
+
+  await restartApp(services, createUnreachableServices(services));
+  await screen.findByText('Offline');
+  await pressButton(/switch project/);
+
+  expect(await screen.findByRole('radio', { name: 'Alpha' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Beta' })).toBeOnTheScreen();
+});
+
+test('a screen with nothing cached says so offline', async () => {
+  const services = renderApp((await createTestProject()).manager);
+  await screen.findByText('No items yet');
+
+  await restartApp(services, { ...createUnreachableServices(services), path: 'risks' });
+
+  expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
+});
+
+test('an offline edit changes the overview’s health at once', async () => {
+  await addHighRiskOffline(renderApp((await createTestProject()).manager));
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Off track')).toBeOnTheScreen();
+});
+
+test('an offline edit is sent after a restart', async () => {
+  const { projectId, manager } = await createTestProject();
+  const services = renderApp(manager);
+  await addHighRiskOffline(services);
+
+  await restartApp(services);
+
+  expect(await waitForDocuments(manager, buildRisksQuery(projectId, true))).toMatchObject([
+    { title: 'Outage' },
+  ]);
+});
+
+test('a rejected edit gives the reason and keeps its text', async () => {
+  const { projectId, manager } = await createTestProject();
+  const riskId = await createRecord(manager, projectId, 'risks', { title: 'Outage' });
+  renderApp(manager, { path: `risks/edit/${riskId}` });
+  await fillField('Risk', 'Outage in the EU region');
+  await deleteRecord(manager, projectId, 'risks', riskId);
+
+  await pressButton('Save');
+  await pressButton('Review');
+
+  expect(await screen.findByText('This has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByText('Outage in the EU region')).toBeOnTheScreen();
+});

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setDoc } from 'firebase/firestore';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
+
+export const MEMBER_ACTORS = ['manager', 'engineer', 'stakeholder'];
+export const OUTSIDER_ACTORS = ['signedOut', 'nonMember', 'removedMember', 'deletedUser'];
+export const ALL_ACTORS = [...MEMBER_ACTORS, ...OUTSIDER_ACTORS];
+
+/**
+ * Loads the rules into a Firebase project of the test file's own, where no function runs. Each
+ * actor's user id is its name, and `projects/alpha` has one member per role.
+ */
+export function setUpRulesTest() {
+  let environment;
+
+  /** Writes `{ path: fields }` with the rules off. */
+  function seedDocuments(fieldsByPath) {
+    return environment.withSecurityRulesDisabled(async (context) => {
+      const firestore = context.firestore();
+      await Promise.all(
+        Object.entries(fieldsByPath).map(([path, fields]) => setDoc(doc(firestore, path), fields)),
+      );
+    });
+  }
+
+  const firestoreByActor = new Map();
+  function getFirestoreAs(actor) {
+    if (!firestoreByActor.has(actor)) {
+      const context =
+        actor === 'signedOut'
+          ? environment.unauthenticatedContext()
+          : environment.authenticatedContext(actor, { email: `${actor}@example.com` });
+      firestoreByActor.set(actor, context.firestore());
+    }
+    return firestoreByActor.get(actor);
+  }
+
+  beforeAll(async () => {
+    environment = await initializeTestEnvironment({
+      projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+      firestore: {
+        host: LOOPBACK_HOST,
+        port: EMULATOR_PORTS.firestore,
+        rules: readFileSync(process.env.FIRESTORE_RULES_FILE ?? 'firestore.rules', 'utf8'),
+      },
+    });
+    const defineMembership = (projectId, userId, role) => ({
+      [`projects/${projectId}/memberships/${userId}`]: { projectId, userId, role },
+    });
+    await seedDocuments({
+      'projects/alpha': { name: 'Alpha' },
+      ...defineMembership('alpha', 'manager', 'manager'),
+      ...defineMembership('alpha', 'engineer', 'engineer'),
+      ...defineMembership('alpha', 'stakeholder', 'stakeholder'),
+      ...defineMembership('beta', 'nonMember', 'manager'),
+      'projects/alpha/formerMembers/removedMember': { userId: 'removedMember' },
+      // The marker alone must deny access: an interrupted deletion leaves the membership behind.
+      ...defineMembership('alpha', 'deletedUser', 'manager'),
+      'deletedUsers/deletedUser': {},
+    });
+  });
+  afterAll(() => environment.cleanup());
+
+  return { seedDocuments, getFirestoreAs };
+}

@@ -1,0 +1,4 @@
+import { closeTestClients } from './clients.js';
+
+// An open Firebase app keeps Jest from exiting.
+afterAll(closeTestClients);
