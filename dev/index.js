@@ -31,7 +31,7 @@ const coreServices = { ...createDeviceServices(), ...emulatorConnection.services
 const services = {
   ...coreServices,
   files: createFileService(),
-  identityProvider: createFakeIdentityProvider(coreServices),
+  identityProvider: createFakeIdentityProvider(),
   imagePicker: createImagePicker(),
   pushGateway: createFakePushGateway(coreServices),
 };

@@ -15,12 +15,15 @@ const MESSAGES_BY_CODE = {
   'already-exists': 'Someone has already added this.',
   'stale-revision': 'Someone else changed this while you had it open.',
 
+  'auth/account-exists-with-different-credential':
+    'An account with this e-mail already exists. Sign in the way you did before.',
   'auth/email-already-in-use': 'An account with this e-mail already exists.',
   'auth/invalid-credential': WRONG_CREDENTIALS_MESSAGE,
   'auth/invalid-email': 'Enter a valid e-mail address.',
   'auth/network-request-failed': UNREACHABLE_MESSAGE,
   'auth/too-many-requests': 'Too many attempts. Wait a few minutes and try again.',
   'auth/user-disabled': 'This account has been disabled.',
+  'auth/user-mismatch': 'That’s a different account. Choose the one you use for Milepost.',
   'auth/user-not-found': WRONG_CREDENTIALS_MESSAGE,
   'auth/weak-password': 'Choose a stronger password.',
   'auth/wrong-password': WRONG_CREDENTIALS_MESSAGE,
@@ -39,7 +42,8 @@ const MESSAGES_BY_CODE = {
   'conversation-archived': 'This channel has been archived.',
   'image-unreadable': 'This image can’t be opened. Choose a JPEG, PNG or HEIC photo.',
   'sole-manager': 'Transfer or delete the projects that only you manage first.',
-  'platform-sign-in-failed': 'That sign-in didn’t go through. Try again, or use your e-mail.',
+  'platform-sign-in-failed': 'That sign-in didn’t go through. Try again.',
+  'recent-sign-in-required': 'Confirm that it’s you, then try again.',
 };
 
 const LIMIT_DESCRIPTIONS = {

@@ -1,3 +1,4 @@
+import { AUTHORIZATION_RETURN_URL } from '../../domain/identityProviders.js';
 import { AUTH_ROUTES } from './routes/auth.js';
 import { ROUTES_BY_TAB } from './routes/index.js';
 import { TABS } from './tabs.js';
@@ -30,6 +31,8 @@ export function createLinkingOptions(device) {
 
   function subscribeWhileSignedOut(onUrl) {
     return device.subscribeToUrls((url) => {
+      // On Android a sign-in provider's redirect also arrives as a link.
+      if (url.startsWith(AUTHORIZATION_RETURN_URL)) return;
       pendingUrl = url;
       onUrl(url);
     });

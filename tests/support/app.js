@@ -47,7 +47,7 @@ export function renderApp(
   };
   const services = {
     files: createFakeFileService(),
-    identityProvider: createFakeIdentityProvider(coreServices),
+    identityProvider: createFakeIdentityProvider(),
     imagePicker: createFakeImagePicker(),
     pushGateway: createFakePushGateway(coreServices),
     ...coreServices,

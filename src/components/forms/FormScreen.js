@@ -24,6 +24,7 @@ export default function FormScreen({
   subtitle,
   actions,
   submitLabel = 'Save',
+  submitVariant,
   deletion,
   onSubmit,
   children,
@@ -79,7 +80,7 @@ export default function FormScreen({
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: bottomInset }}>
             <ButtonBar notice={<FormError />}>
-              <SubmitButton label={submitLabel} />
+              <SubmitButton label={submitLabel} variant={submitVariant} />
             </ButtonBar>
           </KeyboardStickyView>
         </Screen>
