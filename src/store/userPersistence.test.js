@@ -1,0 +1,51 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { createFakeStorage } from '../../tests/support/fakeStorage.js';
+import { createQueryCache } from '../services/queryCache.js';
+import { createVersionedStorage } from '../services/versionedStorage.js';
+import { setDraft } from './slices/drafts.js';
+import { enqueueWrite, removeWrite } from './slices/queue.js';
+import { loadUserState, startUserPersistence } from './userPersistence.js';
+import { createAppStore } from './index.js';
+
+const ENTRY = { id: 'message', queuedAt: 1, fields: { body: 'x'.repeat(4000) } };
+
+function startPersistedStore(storageOptions) {
+  const storage = createFakeStorage(storageOptions);
+  const versionedStorage = createVersionedStorage(storage);
+  const store = createAppStore();
+  const cache = createQueryCache(versionedStorage, 'cache/');
+  startUserPersistence({ store, versionedStorage, cache, userId: 'ana' });
+
+  async function loadAfterRestart() {
+    await flushPromises();
+    return loadUserState(createVersionedStorage(storage), 'ana');
+  }
+  return { store, cache, loadAfterRestart };
+}
+
+test('a message queued on full storage survives a restart', async () => {
+  const { store, cache, loadAfterRestart } = startPersistedStore({ maxTotalBytes: 10_000 });
+  cache.saveResult('docs', { documents: [{ body: 'x'.repeat(9000) }], receivedAt: 1 });
+  await flushPromises();
+
+  store.dispatch(enqueueWrite(ENTRY));
+
+  expect((await loadAfterRestart()).queue.message).toMatchObject(ENTRY);
+});
+
+test('a removed entry is not restored', async () => {
+  const { store, loadAfterRestart } = startPersistedStore();
+
+  store.dispatch(enqueueWrite(ENTRY));
+  store.dispatch(removeWrite(ENTRY.id));
+
+  expect((await loadAfterRestart()).queue).toEqual({});
+});
+
+test('a draft survives a restart', async () => {
+  const { store, loadAfterRestart } = startPersistedStore();
+
+  store.dispatch(setDraft({ draftKey: 'chat/general', value: '请重启 🚀' }));
+
+  expect((await loadAfterRestart()).drafts).toEqual({ 'chat/general': '请重启 🚀' });
+});
