@@ -1,7 +1,13 @@
 import { object } from 'yup';
+import { defineOptionalText, defineRequiredText, idSchema } from '../validation.js';
 
 export const designItemType = {
   collectionName: 'designItems',
   permission: 'designItem.write',
-  schema: object({}),
+  schema: object({
+    imageId: idSchema.required('Choose an image.').default(null),
+    title: defineRequiredText(120, 'Enter a title.'),
+    specText: defineOptionalText(10_000),
+  }),
+  revisionedFields: ['specText'],
 };

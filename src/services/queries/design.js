@@ -1,0 +1,8 @@
+import { getCollectionPath } from './descriptors.js';
+
+export function buildDesignItemsQuery(projectId) {
+  return {
+    collectionPath: getCollectionPath(projectId, 'designItems'),
+    order: [['createdAt', 'desc']],
+  };
+}

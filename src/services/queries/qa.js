@@ -1,0 +1,29 @@
+import { COUNT_LIMITS } from '../../../domain/limits.js';
+import { getCollectionPath } from './descriptors.js';
+
+export function buildChecklistsQuery(projectId) {
+  return {
+    collectionPath: getCollectionPath(projectId, 'checklists'),
+    order: [['createdAt', 'desc']],
+  };
+}
+
+export function buildChecklistItemsQuery(projectId, checklistId) {
+  return {
+    collectionPath: getCollectionPath(projectId, 'checklistItems'),
+    filters: [['checklistId', '==', checklistId]],
+    order: [['position', 'asc']],
+    limit: COUNT_LIMITS.checklistSize,
+  };
+}
+
+export function buildBugsQuery(projectId, status) {
+  return {
+    collectionPath: getCollectionPath(projectId, 'bugs'),
+    filters: [['status', '==', status]],
+    order: [
+      ['severityRank', 'desc'],
+      ['createdAt', 'desc'],
+    ],
+  };
+}
