@@ -1,3 +1,5 @@
-export function createDevPushDependencies() {
-  return {};
+import { createFakeServerPushGateway } from './fakeServerPushGateway.js';
+
+export function createDevPushDependencies(database) {
+  return { pushGateway: createFakeServerPushGateway(database) };
 }

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
+import { PUSH_DELIVERIES_COLLECTION } from '../../dev/server/fakeServerPushGateway.js';
+import { createDatabaseService } from '../../src/services/database.js';
+import { waitForDocuments } from './queries.js';
+
+/** Waits on a collection that the rules close to clients, as the emulator's `owner` user. */
+async function waitForUserDocuments(collectionPath, userId, isExpected) {
+  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, randomUUID());
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
+    mockUserToken: 'owner',
+  });
+  try {
+    return await waitForDocuments(
+      { database: createDatabaseService(firestore) },
+      { collectionPath, filters: [['userId', '==', userId]] },
+      isExpected,
+    );
+  } finally {
+    await deleteApp(app);
+  }
+}
+
+/** Registers a device for `client`'s user, who gets no push without one. Returns its token. */
+export async function registerPushDevice(client, token = randomUUID()) {
+  await client.callFunction('claimPushToken', { token, platform: 'android' });
+  return token;
+}
+
+export function waitForPushTokens(userId, isExpected) {
+  return waitForUserDocuments('pushTokens', userId, isExpected);
+}
+
+export function fetchPushTokens(userId) {
+  return waitForPushTokens(userId, () => true);
+}
+
+/**
+ * Resolves with the user's deliveries, oldest first, once they satisfy `isExpected` (by default,
+ * once there is one). A delivery is `{ token, badgeCount, isBadgeOnly }`, plus
+ * `{ notificationId, title, body, target }` unless it is badge-only.
+ */
+export async function waitForPushDeliveries(userId, isExpected) {
+  const deliveries = await waitForUserDocuments(PUSH_DELIVERIES_COLLECTION, userId, isExpected);
+  return deliveries.toSorted((first, second) => first.deliveredAt - second.deliveredAt);
+}
+
+export function fetchPushDeliveries(userId) {
+  return waitForPushDeliveries(userId, () => true);
+}
