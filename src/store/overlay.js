@@ -28,10 +28,9 @@ function overlayRecord(descriptor, documents, entry) {
   if (!record || !matchesQuery(descriptor, record)) {
     return document ? documents.filter((other) => other !== document) : documents;
   }
-  const mergedDocuments = document
+  return document
     ? documents.map((other) => (other === document ? record : other))
     : [...documents, record];
-  return sortDocuments(descriptor, mergedDocuments);
 }
 
 /** Returns a function from an aggregate document to the entry's deltas, or null for other queries. */
@@ -67,10 +66,19 @@ function overlayAggregates(descriptor, documents, entry) {
     : documents;
 }
 
-/** Returns `documents` as they will stand after `entry`: the same array if it changes nothing. */
+/** Returns `documents` after `entry`, unsorted: the same array if it changes nothing. */
 export function overlayWrite(descriptor, documents, entry) {
   if (entry.status === 'rejected') return documents;
   const applyOverlay =
     entry.collectionPath === descriptor.collectionPath ? overlayRecord : overlayAggregates;
   return applyOverlay(descriptor, documents, entry);
+}
+
+/** Returns the query's result as it will stand once all of `entries` are written. */
+export function overlayWrites(descriptor, storedDocuments, entries) {
+  const documents = entries.reduce(
+    (current, entry) => overlayWrite(descriptor, current, entry),
+    storedDocuments,
+  );
+  return documents === storedDocuments ? documents : sortDocuments(descriptor, documents);
 }

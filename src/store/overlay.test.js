@@ -1,7 +1,7 @@
 import { backlogItemType } from '../../domain/records/backlogItem.js';
 import { buildSummaryQuery } from '../services/queries/projects.js';
 import { buildMutationEntry } from './mutationEntry.js';
-import { overlayWrite } from './overlay.js';
+import { overlayWrite, overlayWrites } from './overlay.js';
 
 const ITEMS_QUERY = { collectionPath: 'projects/p/backlogItems', order: [['number', 'desc']] };
 const ITEM = {
@@ -55,7 +55,7 @@ test('an updated record joins a query that it now matches', () => {
 test('a new item sorts as the highest number', () => {
   const entry = buildEntry({ recordId: 'new', before: null, fields: { title: 'New' } });
 
-  expect(overlayWrite(ITEMS_QUERY, [ITEM], entry).map(({ id }) => id)).toEqual(['new', 'item']);
+  expect(overlayWrites(ITEMS_QUERY, [ITEM], [entry]).map(({ id }) => id)).toEqual(['new', 'item']);
 });
 
 test('a deleted record leaves the result', () => {

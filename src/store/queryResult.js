@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { getQueryKey } from '../services/queries/descriptors.js';
-import { overlayWrite } from './overlay.js';
+import { overlayWrites } from './overlay.js';
 import { selectIsOnline } from './slices/connection.js';
 import { selectQueries } from './slices/queries.js';
 import { selectQueueEntries } from './slices/queue.js';
@@ -28,15 +28,11 @@ function buildResult(descriptor, { query, knownDocument, entries, isOnline }) {
   if (query?.errorCode) return { status: 'error', errorCode: query.errorCode };
 
   const storedDocuments = query?.documents ?? (knownDocument && [knownDocument]);
-  if (!storedDocuments) {
-    const isUnavailable = query?.isCacheRead && (!isOnline || query.isUnreachable);
-    return { status: isUnavailable ? 'offline' : 'loading' };
-  }
+  const isUnavailable = query?.isCacheRead && (!isOnline || query.isUnreachable);
+  if (!storedDocuments && !isUnavailable) return { status: 'loading' };
 
-  const documents = entries.reduce(
-    (current, entry) => overlayWrite(descriptor, current, entry),
-    storedDocuments,
-  );
+  const documents = overlayWrites(descriptor, storedDocuments ?? [], entries);
+  if (!storedDocuments && documents.length === 0) return { status: 'offline' };
   if (!descriptor.documentId) return { status: 'ready', data: documents };
   return documents.length > 0
     ? { status: 'ready', data: documents[0] }

@@ -21,7 +21,7 @@ export async function fetchParentSnapshots({ parent }, { projectRef, before, aft
  * stores the mutation's sequence, which tells the sender's device that it is already counted.
  */
 export function writeAggregates(recordType, context, parentSnapshots) {
-  const { batch, projectRef, userId, mutation, currentDate } = context;
+  const { batch, projectRef, userId, mutation, time, currentDate } = context;
 
   const summaryDeltas = calculateSummaryDeltas(recordType, context);
   if (Object.keys(summaryDeltas).length > 0) {
@@ -43,7 +43,7 @@ export function writeAggregates(recordType, context, parentSnapshots) {
     const appliedSequences = { ...parentRecord.appliedSequences, [userId]: mutation.sequence };
     batch.update(
       snapshot.ref,
-      { ...counters, appliedSequences },
+      { ...counters, appliedSequences, updatedAt: time },
       { lastUpdateTime: snapshot.updateTime },
     );
   }

@@ -21,6 +21,8 @@ export default function RecordEditor({
   noun,
   defaultValues,
   isDeletable = true,
+  canEditRecord = () => true,
+  onBeforeSave,
   children,
   ...screenProps
 }) {
@@ -37,7 +39,9 @@ export default function RecordEditor({
   if (!openedRecord && recordResult.data) setOpenedRecord(recordResult.data);
 
   const title = `${recordId ? 'Edit' : 'New'} ${noun}`;
-  if (!canWrite) return <RoleRestrictedScreen title={title} />;
+  if (!canWrite || (openedRecord && !canEditRecord(openedRecord))) {
+    return <RoleRestrictedScreen title={title} />;
+  }
   if (recordId && !openedRecord) {
     return (
       <Screen title={title}>
@@ -46,7 +50,8 @@ export default function RecordEditor({
     );
   }
 
-  function handleSubmit(fields) {
+  async function handleSubmit(fields) {
+    await onBeforeSave?.(fields);
     if (openedRecord) {
       updateRecord(openedRecord, fields);
     } else {
