@@ -38,7 +38,7 @@ const services = {
 
 if (isBrowser) {
   services.device = createFakeBrowserDevice(services.device);
-  services.files = createFakeBrowserFileService(services.files);
+  services.files = createFakeBrowserFileService();
   // Screenshots and benchmarks set and read this object through Playwright.
   services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));
 }

@@ -34,7 +34,7 @@ export function getFractionDigits(currency) {
   return CURRENCIES_BY_FRACTION_DIGITS.find(([, codes]) => codes.includes(currency))?.[0] ?? 2;
 }
 
-function getDecimalSeparator(locale) {
+export function getDecimalSeparator(locale) {
   return getFormatter(locale, 'USD', 1).format(1.5).includes('1,5') ? ',' : '.';
 }
 

@@ -36,6 +36,8 @@ const MESSAGES_BY_CODE = {
 
   'sprint-already-active': 'Another sprint is under way. Close it first.',
   'sprint-closed': 'This sprint is already closed.',
+  'sprint-not-started': 'This sprint hasn’t started yet.',
+  'sprint-started': 'This sprint has started, so it can’t be deleted.',
   'run-not-failed': 'Only a failed run can be retried.',
   'change-request-closed': 'This request has already been decided or withdrawn.',
   'own-change-request': 'Another manager has to decide on your own request.',

@@ -4,6 +4,7 @@ import { sumNumbers } from '../../domain/collections.js';
 const MAX_CACHE_BYTES = 4_000_000;
 const MAX_QUERY_BYTES = 3_000_000;
 const TARGET_ROW_BYTES = 500_000;
+const LARGE_RESULT_BYTES = 20_000;
 
 /** Packs documents into rows. A result over MAX_QUERY_BYTES keeps only its leading documents. */
 function packRows(documents) {
@@ -23,6 +24,12 @@ function packRows(documents) {
     byteCount += documentBytes;
   }
   return { rows, byteCount };
+}
+
+// Large results go first, so that one search cannot evict the small ones that start-up needs.
+function findKeyToEvict(index) {
+  const queryKeys = [...index.keys()];
+  return queryKeys.find((key) => index.get(key).byteCount > LARGE_RESULT_BYTES) ?? queryKeys[0];
 }
 
 /** Persists the latest server result of each query under `prefix`, evicting the oldest first. */
@@ -54,8 +61,7 @@ export function createQueryCache(versionedStorage, prefix) {
       receivedAt,
     });
     while (sumNumbers([...index.values()].map((entry) => entry.byteCount)) > MAX_CACHE_BYTES) {
-      const [oldestKey] = index.keys();
-      operations.push(...evictQuery(index, oldestKey));
+      operations.push(...evictQuery(index, findKeyToEvict(index)));
     }
     // The index goes first, so an interrupted write leaves no row that eviction cannot find.
     operations.push(versionedStorage.writeRow(indexKey, [...index]));
@@ -94,6 +100,18 @@ export function createQueryCache(versionedStorage, prefix) {
     return rows.includes(null) ? null : { documents: rows.flat(), receivedAt: entry.receivedAt };
   }
 
+  /** Returns every cached document of a collection, each in its most recently saved version. */
+  async function loadCollection(collectionPath) {
+    const queryKeys = [...(await indexPromise).keys()].filter(
+      (queryKey) => JSON.parse(queryKey).collectionPath === collectionPath,
+    );
+    const results = await Promise.all(queryKeys.map(loadResult));
+    const documents = results.flatMap((result) => result?.documents ?? []);
+    return {
+      documents: [...new Map(documents.map((document) => [document.id, document])).values()],
+    };
+  }
+
   async function removeResults(isMatch) {
     [...unsavedResults.keys()]
       .filter(isMatch)
@@ -110,5 +128,5 @@ export function createQueryCache(versionedStorage, prefix) {
     isClosed = true;
   }
 
-  return { saveResult, loadResult, removeResults, closeCache };
+  return { saveResult, loadResult, loadCollection, removeResults, closeCache };
 }

@@ -69,8 +69,8 @@ function overlayAggregates(descriptor, documents, entry) {
 /** Returns `documents` after `entry`, unsorted: the same array if it changes nothing. */
 export function overlayWrite(descriptor, documents, entry) {
   if (entry.status === 'rejected') return documents;
-  const applyOverlay =
-    entry.collectionPath === descriptor.collectionPath ? overlayRecord : overlayAggregates;
+  const collectionPath = descriptor.sourceCollectionPath ?? descriptor.collectionPath;
+  const applyOverlay = entry.collectionPath === collectionPath ? overlayRecord : overlayAggregates;
   return applyOverlay(descriptor, documents, entry);
 }
 

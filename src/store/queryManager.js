@@ -38,9 +38,12 @@ export function createQueryManager({ services, store, cache }) {
     subscription.stopListener?.();
     subscription.hasFailed = false;
     store.dispatch(openQuery({ queryKey, descriptor }));
-    cache
-      .loadResult(queryKey)
-      .then((result) => store.dispatch(restoreCachedResult({ queryKey, ...result })));
+    const cachedResult = descriptor.isCacheOnly
+      ? cache.loadCollection(descriptor.collectionPath)
+      : cache.loadResult(queryKey);
+    cachedResult.then((result) => store.dispatch(restoreCachedResult({ queryKey, ...result })));
+    if (descriptor.isCacheOnly) return;
+
     subscription.stopListener = services.database.subscribeToQuery(
       descriptor,
       (result) => handleResult(queryKey, result),

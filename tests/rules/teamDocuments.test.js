@@ -23,7 +23,7 @@ const MEMBER_READABLE_PATHS = [
   'checklistItems',
   'checklists',
   'designItems',
-  'docBodies',
+  'docListings',
   'docs',
   'events',
   'formerMembers',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { pickFields } from '../../../domain/collections.js';
@@ -23,6 +24,7 @@ const FREE_TEXT_FIELDS = [
 
 export default function RejectedChangeCard({ entry }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const copyText = useCopyText();
   const record = entry.record ?? entry.before;
   const title = FREE_TEXT_FIELDS.map((fieldName) => record[fieldName]).find(Boolean);
@@ -44,6 +46,17 @@ export default function RejectedChangeCard({ entry }) {
         </AppText>
       )}
       <View style={styles.actions}>
+        {entry.collectionName === 'docs' && entry.operation === 'update' && (
+          <TextButton
+            label="Open in editor"
+            onPress={() =>
+              navigation.navigate('DocEditor', {
+                projectId: entry.projectId,
+                docId: entry.recordId,
+              })
+            }
+          />
+        )}
         {entry.error.code !== 'stale-revision' && (
           <TextButton label="Try again" onPress={() => dispatch(retryWrite(entry.id))} />
         )}

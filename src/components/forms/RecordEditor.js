@@ -22,7 +22,9 @@ export default function RecordEditor({
   defaultValues,
   isDeletable = true,
   canEditRecord = () => true,
+  newRecordId,
   onBeforeSave,
+  onCreate,
   children,
   ...screenProps
 }) {
@@ -54,10 +56,15 @@ export default function RecordEditor({
     await onBeforeSave?.(fields);
     if (openedRecord) {
       updateRecord(openedRecord, fields);
-    } else {
-      createRecord(fields);
+      navigation.goBack();
+      return;
     }
-    navigation.goBack();
+    const createdRecordId = createRecord(fields, newRecordId);
+    if (onCreate) {
+      onCreate(createdRecordId);
+    } else {
+      navigation.goBack();
+    }
   }
 
   function handleDelete() {

@@ -3,6 +3,9 @@
  * `{ collectionPath, documentId?, isCollectionGroup?, filters?, order?, limit?, projectId? }`.
  * Cached results whose key contains a project's id are removed when the user leaves that project,
  * so a query for project data outside `projects/{id}` sets `projectId`.
+ *
+ * `sourceCollectionPath` names a collection that this one copies, whose queued writes apply to it.
+ * An `isCacheOnly` query has no listener, and returns every cached document of its collection.
  */
 export function getQueryKey(descriptor) {
   return JSON.stringify(descriptor);
