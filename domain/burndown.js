@@ -33,7 +33,9 @@ export function calculateBurndown(sprint, currentDate) {
   return {
     days,
     currentIndex,
+    isClosed: Boolean(closedDate),
     committedPoints,
+    maxPoints: Math.max(committedPoints, ...days.map((day) => day.remainingPoints ?? 0)),
     remainingPoints: currentDay.remainingPoints,
     donePoints: sumDeltasThrough(doneDeltas, currentDay.date),
     scopePoints: sumDeltasThrough(scopeDeltas, currentDay.date),

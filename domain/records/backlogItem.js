@@ -1,4 +1,5 @@
 import { boolean, object, string } from 'yup';
+import { sumNumbers } from '../collections.js';
 import {
   defineInteger,
   defineOptionalText,
@@ -7,8 +8,14 @@ import {
 } from '../validation.js';
 
 export const ITEM_STATUSES = ['todo', 'doing', 'done'];
+export const OPEN_ITEM_STATUSES = ['todo', 'doing'];
 
-function getPointCounters({ points, status }) {
+/** Counts the items of a summary or a sprint that have one of `statuses`. */
+export function countItems({ itemCounts }, statuses = ITEM_STATUSES) {
+  return sumNumbers(statuses.map((status) => itemCounts[status] ?? 0));
+}
+
+export function getPointCounters({ points, status }) {
   return {
     totalPoints: points,
     donePoints: status === 'done' ? points : 0,

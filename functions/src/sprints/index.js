@@ -1,1 +1,15 @@
-export const sprintFunctions = {};
+import { object } from 'yup';
+import { idSchema, optionalIdSchema } from '../../../domain/validation.js';
+import { closeSprint } from './closeSprint.js';
+import { startSprint } from './startSprint.js';
+
+const sprintReferenceSchema = object({ projectId: idSchema, sprintId: idSchema });
+
+export const sprintFunctions = {
+  startSprint: { type: 'callable', schema: sprintReferenceSchema, handler: startSprint },
+  closeSprint: {
+    type: 'callable',
+    schema: sprintReferenceSchema.shape({ targetSprintId: optionalIdSchema }),
+    handler: closeSprint,
+  },
+};

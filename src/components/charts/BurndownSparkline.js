@@ -10,10 +10,6 @@ const PADDING = 6;
 /** Decorative: the card that holds it states the figures. */
 export default function BurndownSparkline({ burndown, style }) {
   const [width, handleLayout] = useMeasuredWidth();
-  const maxPoints = Math.max(
-    burndown.committedPoints,
-    ...burndown.days.map((day) => day.remainingPoints ?? 0),
-  );
 
   return (
     <View aria-hidden onLayout={handleLayout} style={style}>
@@ -22,7 +18,7 @@ export default function BurndownSparkline({ burndown, style }) {
           <BurndownLines
             burndown={burndown}
             getX={createLinearScale(burndown.days.length - 1, [PADDING, width - PADDING])}
-            getY={createLinearScale(maxPoints, [HEIGHT - PADDING, PADDING])}
+            getY={createLinearScale(burndown.maxPoints, [HEIGHT - PADDING, PADDING])}
           />
         )}
       </Svg>

@@ -5,7 +5,13 @@ export function buildNextMilestonesQuery(projectId) {
     collectionPath: getCollectionPath(projectId, 'milestones'),
     filters: [['status', '==', 'upcoming']],
     order: [['dueDate', 'asc']],
-    // More than the one shown, so that the next is at hand when the first is completed offline.
     limit: 3,
+  };
+}
+
+export function buildMilestonesQuery(projectId) {
+  return {
+    collectionPath: getCollectionPath(projectId, 'milestones'),
+    order: [['dueDate', 'asc']],
   };
 }
