@@ -33,13 +33,14 @@ const services = {
   files: createFileService(),
   identityProvider: createFakeIdentityProvider(),
   imagePicker: createImagePicker(),
-  pushGateway: createFakePushGateway(coreServices),
+  pushGateway: createFakePushGateway(coreServices, { permission: 'granted' }),
 };
 
 if (isBrowser) {
   services.device = createFakeBrowserDevice(services.device);
   services.files = createFakeBrowserFileService();
-  // Screenshots and benchmarks set and read this object through Playwright.
+  // Screenshots and benchmarks use these objects through Playwright.
+  window.pushGateway = services.pushGateway;
   services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));
 }
 

@@ -16,6 +16,13 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
+// jest-expo's mock of the native module returns a constant digest.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
+}));
+
 // FlashList's own jestSetup refers to an export that version 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -3,7 +3,12 @@ import { createSlice } from '@reduxjs/toolkit';
 /** Settings of the device. They outlast a sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { appearance: 'system', lastSignedInUserId: null },
+  initialState: {
+    appearance: 'system',
+    lastSignedInUserId: null,
+    pushPermission: null,
+    isPushPromptDismissed: false,
+  },
   reducers: {
     updatePreferences: (state, { payload }) => ({ ...state, ...payload }),
   },
