@@ -6,44 +6,53 @@ import {
 } from '../../../domain/counters.js';
 import { convertToIncrements, getSummaryRef, readRecord } from '../common/documents.js';
 
-/** Reads the parent of the record before and after the change: at most two documents. */
-export async function fetchParentSnapshots({ parent }, { projectRef, before, after }) {
+/** Reads the parents of the records on both sides of `changes`, each of them once. */
+export async function fetchParentSnapshots({ parent }, projectRef, changes) {
   if (!parent) return [];
-  const parentIds = new Set([before?.[parent.idField], after?.[parent.idField]].filter(Boolean));
-  const parentRefs = [...parentIds].map((id) =>
+  const parentIds = changes
+    .flatMap(({ before, after }) => [before?.[parent.idField], after?.[parent.idField]])
+    .filter(Boolean);
+  const parentRefs = [...new Set(parentIds)].map((id) =>
     projectRef.collection(parent.collectionName).doc(id),
   );
   return parentRefs.length > 0 ? projectRef.firestore.getAll(...parentRefs) : [];
 }
 
-/**
- * Adds the change's effect on the summary and on the record's parents to the batch. Each aggregate
- * stores the mutation's sequence, which tells the sender's device that it is already counted.
- */
-export function writeAggregates(recordType, context, parentSnapshots) {
-  const { batch, projectRef, userId, mutation, time, currentDate } = context;
+function sumDeltas(changes, calculateDeltas) {
+  return changes.reduce((total, change) => addCounters(total, calculateDeltas(change)), {});
+}
 
-  const summaryDeltas = calculateSummaryDeltas(recordType, context);
+/**
+ * Adds the effect of `changes` on the summary and on the records' parents to the batch. If the
+ * context has a queued `mutation`, each aggregate stores its sequence, which tells the sender's
+ * device that it is already counted.
+ */
+export function writeAggregates(recordType, context, { changes, parentSnapshots }) {
+  const { batch, projectRef, userId, mutation, currentDate } = context;
+  const getSequenceFields = (storedSequences) =>
+    mutation && { appliedSequences: { ...storedSequences, [userId]: mutation.sequence } };
+
+  const summaryDeltas = sumDeltas(changes, (change) => calculateSummaryDeltas(recordType, change));
   if (Object.keys(summaryDeltas).length > 0) {
-    const appliedSequences = { [userId]: mutation.sequence };
     batch.set(
       getSummaryRef(projectRef),
-      { ...convertToIncrements(summaryDeltas), appliedSequences },
+      { ...convertToIncrements(summaryDeltas), ...getSequenceFields() },
       { merge: true },
     );
   }
 
   for (const snapshot of parentSnapshots.filter(({ exists }) => exists)) {
     const parentRecord = readRecord(snapshot);
-    const deltas = calculateParentDeltas(recordType, context, { parentRecord, currentDate });
+    const deltas = sumDeltas(changes, (change) =>
+      calculateParentDeltas(recordType, change, { parentRecord, currentDate }),
+    );
     const counterNames = Object.keys(deltas);
     if (counterNames.length === 0) continue;
 
     const counters = addCounters(pickFields(parentRecord, counterNames), deltas);
-    const appliedSequences = { ...parentRecord.appliedSequences, [userId]: mutation.sequence };
     batch.update(
       snapshot.ref,
-      { ...counters, appliedSequences, updatedAt: time },
+      { ...counters, ...getSequenceFields(parentRecord.appliedSequences) },
       { lastUpdateTime: snapshot.updateTime },
     );
   }

@@ -42,7 +42,7 @@ function validateFields(recordType, { fields, baseRevision }, { before, currentD
   return pickFields(validFields, Object.keys(fields));
 }
 
-function writeRecord(batch, recordSnapshot, fields) {
+export function writeRecord(batch, recordSnapshot, fields) {
   const precondition = { lastUpdateTime: recordSnapshot.updateTime };
   if (!fields) {
     batch.delete(recordSnapshot.ref, precondition);
@@ -84,7 +84,8 @@ async function commitMutation({ database, clock }, userId, mutation) {
     fields && deriveWrittenFields(recordType, { mutationId, before, fields, userId, time });
   const after = writtenFields && { ...before, ...writtenFields, id: recordId };
 
-  const parentSnapshots = await fetchParentSnapshots(recordType, { projectRef, before, after });
+  const changes = [{ before, after }];
+  const parentSnapshots = await fetchParentSnapshots(recordType, projectRef, changes);
   const parentSnapshot = parentSnapshots.find(
     ({ id }) => id === after?.[recordType.parent.idField],
   );
@@ -117,7 +118,7 @@ async function commitMutation({ database, clock }, userId, mutation) {
     recordSnapshot,
     writtenFields && { ...writtenFields, ...serverFields, projectId, version },
   );
-  writeAggregates(recordType, context, parentSnapshots);
+  writeAggregates(recordType, context, { changes, parentSnapshots });
   if (event) {
     writeEvent(batch, projectRef, {
       targetId: recordId,
