@@ -28,7 +28,7 @@ function sumDeltas(changes, calculateDeltas) {
  * device that it is already counted.
  */
 export function writeAggregates(recordType, context, { changes, parentSnapshots }) {
-  const { batch, projectRef, userId, mutation, currentDate } = context;
+  const { batch, projectRef, userId, mutation, time, currentDate } = context;
   const getSequenceFields = (storedSequences) =>
     mutation && { appliedSequences: { ...storedSequences, [userId]: mutation.sequence } };
 
@@ -52,7 +52,7 @@ export function writeAggregates(recordType, context, { changes, parentSnapshots 
     const counters = addCounters(pickFields(parentRecord, counterNames), deltas);
     batch.update(
       snapshot.ref,
-      { ...counters, ...getSequenceFields(parentRecord.appliedSequences) },
+      { ...counters, ...getSequenceFields(parentRecord.appliedSequences), updatedAt: time },
       { lastUpdateTime: snapshot.updateTime },
     );
   }
