@@ -17,3 +17,8 @@ export function formatEventText(text, { viewerId, getName }) {
     userId === viewerId ? 'you' : getName(userId),
   );
 }
+
+/** Times are epoch milliseconds. The user's own actions are never new. */
+export function isNewEntry(entry, lastSeenAt) {
+  return !entry.isOwnAction && entry.createdAt > lastSeenAt;
+}

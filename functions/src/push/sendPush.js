@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { sumNumbers } from '../../../domain/collections.js';
+import { sumUnreadCounts } from '../../../domain/conversations.js';
 import { AppError } from '../../../domain/errors.js';
 import { isFocusActive } from '../../../domain/pushPolicy.js';
 import { countNewInboxEntries } from '../inbox/inboxEntries.js';
@@ -36,10 +36,10 @@ async function claimNotification(userRef, receiptRef, time) {
 /** Returns the sum of the Messages and Inbox tab badges. */
 async function calculateBadgeCount(userRef, { lastSeenAt }) {
   const [unreadCounts, newEventCount] = await Promise.all([
-    userRef.collection('unreadCounts').where('count', '>', 0).get(),
+    userRef.collection('unreadCounts').get(),
     countNewInboxEntries(userRef.firestore, { userId: userRef.id, lastSeenAt }),
   ]);
-  return sumNumbers(unreadCounts.docs.map((snapshot) => snapshot.get('count'))) + newEventCount;
+  return sumUnreadCounts(unreadCounts.docs.map((snapshot) => snapshot.data())) + newEventCount;
 }
 
 function deliverToDevices({ database, pushGateway }, pushTokens, push) {

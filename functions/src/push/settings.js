@@ -9,7 +9,8 @@ export function readApnsSettings(environment) {
   return {
     bundleId: environment.APNS_BUNDLE_ID,
     token: {
-      key: environment.APNS_PRIVATE_KEY,
+      // node-apn takes a malformed string for a file path, and would log it in the error.
+      key: Buffer.from(environment.APNS_PRIVATE_KEY),
       keyId: environment.APNS_KEY_ID,
       teamId: environment.APNS_TEAM_ID,
     },

@@ -1,0 +1,58 @@
+import { isNewEntry } from '../../../domain/inbox.js';
+import { useMembers } from '../../hooks/useMembers.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useTimeOptions } from '../../hooks/useTimeOptions.js';
+import CardList from '../common/CardList.js';
+import StateMessage from '../common/StateMessage.js';
+import InboxEntryRow from './InboxEntryRow.js';
+
+const EMPTY_STATE = (
+  <StateMessage
+    icon="file-tray-outline"
+    title="Nothing here yet"
+    message="Builds, decisions, mentions and other changes in your projects will appear here."
+  />
+);
+
+function getShortName({ displayName, isDeleted }) {
+  return isDeleted ? displayName : displayName.split(' ')[0];
+}
+
+export default function ActivityList({
+  entriesResult,
+  newSince,
+  getProjectName,
+  header,
+  emptyState = EMPTY_STATE,
+}) {
+  const { userId } = useSession();
+  const timeOptions = useTimeOptions();
+  const entries = entriesResult.data ?? [];
+  const projectIds = [...new Set(entries.map(({ projectId }) => projectId))].sort();
+  const { getMember } = useMembers(...projectIds);
+  const textOptions = { viewerId: userId, getName: (id) => getShortName(getMember(id)) };
+
+  return (
+    <CardList
+      queryResult={entriesResult}
+      sections={[
+        { key: 'new', title: 'New', items: entries.filter((entry) => isNewEntry(entry, newSince)) },
+        {
+          key: 'earlier',
+          title: 'Earlier',
+          items: entries.filter((entry) => !isNewEntry(entry, newSince)),
+        },
+      ]}
+      renderItem={(entry) => (
+        <InboxEntryRow
+          entry={entry}
+          projectName={getProjectName(entry.projectId)}
+          textOptions={textOptions}
+          timeOptions={timeOptions}
+        />
+      )}
+      header={header}
+      emptyState={emptyState}
+    />
+  );
+}
