@@ -8,13 +8,15 @@ const emailSchema = string()
 
 export const displayNameSchema = defineRequiredText(60, 'Enter your name.');
 
-export const newPasswordSchema = string()
+export const currentPasswordSchema = string().required('Enter your password.');
+
+const newPasswordSchema = string()
   .required('Choose a password.')
   .min(8, 'Use at least 8 characters.');
 
 export const signInSchema = object({
   email: emailSchema,
-  password: string().required('Enter your password.'),
+  password: currentPasswordSchema,
 });
 
 export const createAccountSchema = object({
@@ -24,3 +26,8 @@ export const createAccountSchema = object({
 });
 
 export const passwordResetSchema = object({ email: emailSchema });
+
+export const passwordChangeSchema = object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});

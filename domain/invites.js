@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { ROLES } from './permissions.js';
+import { roleSchema } from './members.js';
 import { defineInteger } from './validation.js';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -7,7 +7,7 @@ export const INVITE_LIFETIME_DAYS = 7;
 export const MAX_INVITE_USES = 50;
 
 export const inviteSchema = object({
-  role: string().required().oneOf(ROLES),
+  role: roleSchema,
   maxUses: defineInteger(1, MAX_INVITE_USES).default(1),
 });
 
@@ -24,3 +24,13 @@ export const inviteCodeSchema = object({
       `An invite code has ${INVITE_CODE_LENGTH} letters and digits.`,
     ),
 });
+
+export function countRemainingUses({ maxUses, usedBy }) {
+  return maxUses - usedBy.length;
+}
+
+/** `K7M2 QX9A` */
+export function formatInviteCode(code) {
+  const groupLength = INVITE_CODE_LENGTH / 2;
+  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`;
+}

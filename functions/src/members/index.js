@@ -1,7 +1,15 @@
+import { object } from 'yup';
 import { inviteCodeSchema, inviteSchema } from '../../../domain/invites.js';
+import { roleSchema } from '../../../domain/members.js';
 import { idSchema } from '../../../domain/validation.js';
+import { changeMemberRole } from './changeMemberRole.js';
+import { cleanUpMembership } from './cleanUpMembership.js';
 import { createInvite } from './createInvite.js';
+import { revokeInvite } from './invites.js';
 import { redeemInvite } from './redeemInvite.js';
+import { removeMember } from './removeMember.js';
+
+const memberSchema = object({ projectId: idSchema, memberId: idSchema });
 
 export const memberFunctions = {
   createInvite: {
@@ -10,4 +18,21 @@ export const memberFunctions = {
     handler: createInvite,
   },
   redeemInvite: { type: 'callable', schema: inviteCodeSchema, handler: redeemInvite },
+  revokeInvite: {
+    type: 'callable',
+    schema: inviteCodeSchema.shape({ projectId: idSchema }),
+    handler: revokeInvite,
+  },
+  changeMemberRole: {
+    type: 'callable',
+    schema: memberSchema.shape({ role: roleSchema }),
+    handler: changeMemberRole,
+  },
+  removeMember: { type: 'callable', schema: memberSchema, handler: removeMember },
+  cleanUpMembership: {
+    type: 'documentDeleted',
+    document: 'projects/{projectId}/memberships/{userId}',
+    handler: cleanUpMembership,
+    options: { timeoutSeconds: 540 },
+  },
 };

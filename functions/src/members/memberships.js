@@ -1,5 +1,8 @@
 import { pickFields } from '../../../domain/collections.js';
+import { AppError } from '../../../domain/errors.js';
 import { assertWithinLimit } from '../../../domain/limits.js';
+import { isSoleManager } from '../../../domain/members.js';
+import { requireRecord } from '../common/documents.js';
 
 const PUBLIC_PROFILE_FIELDS = [
   'displayName',
@@ -28,8 +31,31 @@ export async function assertUserProjectLimit(database, userId) {
   assertWithinLimit('userProjects', memberships.data().count + 1);
 }
 
+export function getMembershipRef(projectRef, userId) {
+  return projectRef.collection('memberships').doc(userId);
+}
+
+/** Reading every role in the transaction serializes changes that could remove the last manager. */
+export async function fetchMembers(transaction, projectRef) {
+  const memberships = await transaction.get(
+    projectRef.collection('memberships').select('userId', 'role', 'displayName'),
+  );
+  return memberships.docs.map((membership) => membership.data());
+}
+
+export function assertNotSoleManager(members, userId) {
+  if (isSoleManager(members, userId)) {
+    throw new AppError('last-manager', `user ${userId} is the only manager of the project`);
+  }
+}
+
+/** Reading it in the transaction keeps a new membership from copying a stale or deleted profile. */
+export async function fetchProfile(transaction, database, userId) {
+  return requireRecord(await transaction.get(database.collection('users').doc(userId)));
+}
+
 export function writeMembership(writer, projectRef, { profile, role, joinedAt }) {
-  writer.create(projectRef.collection('memberships').doc(profile.id), {
+  writer.create(getMembershipRef(projectRef, profile.id), {
     ...pickPublicProfile(profile),
     projectId: projectRef.id,
     userId: profile.id,

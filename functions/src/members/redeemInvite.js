@@ -1,10 +1,16 @@
 import { AppError } from '../../../domain/errors.js';
+import { countRemainingUses } from '../../../domain/invites.js';
 import { assertWithinLimit } from '../../../domain/limits.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { authorizeUser } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
-import { assertUserProjectLimit, writeMembership } from './memberships.js';
+import {
+  assertUserProjectLimit,
+  fetchMembers,
+  fetchProfile,
+  writeMembership,
+} from './memberships.js';
 
 const MAX_FAILED_ATTEMPTS = 10;
 const ATTEMPT_WINDOW_MS = 60 * 60 * 1000;
@@ -38,14 +44,14 @@ function assertRedeemable(invite, time) {
       `invite expired at ${invite.expiresAt.toDate().toISOString()}`,
     );
   }
-  if (invite.usedBy.length >= invite.maxUses) {
+  if (countRemainingUses(invite) === 0) {
     throw new AppError('invite-used', `invite reached maxUses ${invite.maxUses}`);
   }
 }
 
 /** Adds the caller to the invite's project. An existing member keeps their role and uses nothing up. */
 export async function redeemInvite({ database, clock }, { userId, input }) {
-  const profile = await authorizeUser(database, userId);
+  await authorizeUser(database, userId);
   const time = clock.getCurrentTime();
   const inviteRef = database.collection('invites').doc(input.code);
   await assertInviteExists(inviteRef, { userId, time });
@@ -56,12 +62,13 @@ export async function redeemInvite({ database, clock }, { userId, input }) {
 
     const { projectId, role } = invite;
     const projectRef = getProjectRef(database, projectId);
-    const memberships = await transaction.get(projectRef.collection('memberships').select());
-    if (memberships.docs.some(({ id }) => id === userId)) return { projectId };
+    const members = await fetchMembers(transaction, projectRef);
+    if (members.some((member) => member.userId === userId)) return { projectId };
 
     assertRedeemable(invite, time);
-    assertWithinLimit('projectMembers', memberships.size + 1);
+    assertWithinLimit('projectMembers', members.length + 1);
     await assertUserProjectLimit(database, userId);
+    const profile = await fetchProfile(transaction, database, userId);
 
     transaction.update(inviteRef, { usedBy: [...invite.usedBy, userId] });
     writeMembership(transaction, projectRef, { profile, role, joinedAt: time });
