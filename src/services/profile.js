@@ -23,3 +23,10 @@ export function createProfile({ auth, database, timezone }) {
 export function updateProfile({ database }, userId, fields) {
   return database.updateDocument(`users/${userId}`, fields);
 }
+
+/** Unlike updateProfile, which stays pending, this rejects when the server is unreachable. */
+export function commitProfileEdit({ database }, userId, fields) {
+  return database.runInTransaction(({ updateDocument }) => {
+    updateDocument(`users/${userId}`, fields);
+  });
+}

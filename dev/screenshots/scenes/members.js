@@ -1,1 +1,51 @@
-export const MEMBER_SCENES = [];
+import { pressButtons } from '../../browser.js';
+import { DEMO_USERS } from '../../demo/users.js';
+import { listStateScenes } from '../stateScenes.js';
+
+const INVITE_ROW_NAME = /uses? left/;
+const MEMBER_ROW_NAME = /Jonas Lind/;
+
+// Answers the request in the browser, since a scene must save nothing.
+async function createUnsavedInvite(page) {
+  await page.route('**/api-createInvite', (route) =>
+    route.fulfill({ json: { result: { code: 'K7M2QX9A' } } }),
+  );
+  await pressButtons('Create invite')(page);
+  await page.getByRole('button', { name: 'Share invite' }).waitFor();
+}
+
+export const MEMBER_SCENES = [
+  { name: 'members', path: 'members' },
+  { name: 'members-stakeholder', path: 'members', user: DEMO_USERS.sara, isPhoneOnly: true },
+  {
+    name: 'members-no-match',
+    path: 'members',
+    prepare: (page) => page.getByRole('searchbox').fill('Noor'),
+    isPhoneOnly: true,
+  },
+  ...listStateScenes({ name: 'members', path: 'members', collectionName: '/memberships' }),
+  { name: 'members-leave', path: 'members', prepare: pressButtons('Leave project') },
+  { name: 'invite', path: 'members', prepare: pressButtons('Invite people') },
+  { name: 'invite-ready', path: 'invite', prepare: createUnsavedInvite },
+  { name: 'invite-sheet', path: 'members', prepare: pressButtons(INVITE_ROW_NAME) },
+  {
+    name: 'invite-revoke',
+    path: 'members',
+    prepare: pressButtons(INVITE_ROW_NAME, 'Revoke invite'),
+  },
+  { name: 'member-profile', path: 'members', prepare: pressButtons(MEMBER_ROW_NAME) },
+  { name: 'member-role', path: 'members', prepare: pressButtons(MEMBER_ROW_NAME, 'Change role') },
+  {
+    name: 'member-remove',
+    path: 'members',
+    prepare: pressButtons(MEMBER_ROW_NAME, 'Remove from project'),
+  },
+  { name: 'member-profile-outside-project', path: 'members/demo-mina' },
+  { name: 'member-profile-unavailable', path: 'members/demo-omar', isPhoneOnly: true },
+  { name: 'project-settings', path: 'projects/settings' },
+  {
+    name: 'project-settings-delete',
+    path: 'projects/settings',
+    prepare: pressButtons('Delete project'),
+  },
+];

@@ -12,6 +12,12 @@ export const PROJECT_ROUTES = [
     getComponent: () => require('../../screens/projects/NewProjectScreen.js').default,
   },
   {
+    name: 'ProjectSettings',
+    path: 'projects/settings',
+    isDetail: true,
+    getComponent: () => require('../../screens/projects/ProjectSettingsScreen.js').default,
+  },
+  {
     name: 'JoinProject',
     path: 'join/:code?',
     isDetail: true,

@@ -1,6 +1,7 @@
 import { createAccountSchema } from '../../../domain/credentials.js';
 import AuthFooter from '../../components/auth/AuthFooter.js';
 import AuthLayout from '../../components/auth/AuthLayout.js';
+import PlatformSignIn from '../../components/auth/PlatformSignIn.js';
 import EmailField from '../../components/forms/EmailField.js';
 import Form from '../../components/forms/Form.js';
 import FormError from '../../components/forms/FormError.js';
@@ -51,6 +52,7 @@ export default function CreateAccountScreen({ navigation }) {
         <FormError />
         <SubmitButton label="Create account" />
       </Form>
+      <PlatformSignIn />
     </AuthLayout>
   );
 }

@@ -1,6 +1,7 @@
 import { signInSchema } from '../../../domain/credentials.js';
 import AuthFooter from '../../components/auth/AuthFooter.js';
 import AuthLayout from '../../components/auth/AuthLayout.js';
+import PlatformSignIn from '../../components/auth/PlatformSignIn.js';
 import TextButton from '../../components/common/TextButton.js';
 import EmailField from '../../components/forms/EmailField.js';
 import Form from '../../components/forms/Form.js';
@@ -55,6 +56,7 @@ export default function SignInScreen({ navigation }) {
           </>
         )}
       </Form>
+      <PlatformSignIn />
     </AuthLayout>
   );
 }

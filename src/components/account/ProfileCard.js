@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../common/AppText.js';
+import Avatar from '../common/Avatar.js';
+import HeroCard from '../common/HeroCard.js';
+import Icon from '../common/Icon.js';
+import Touchable from '../common/Touchable.js';
+
+export default function ProfileCard({ profile }) {
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      aria-label={`Edit profile, ${profile.displayName}, ${profile.email}`}
+      onPress={() => navigation.navigate('ProfileEditor')}
+    >
+      <HeroCard style={styles.card}>
+        <Avatar person={profile} size={60} />
+        <View style={styles.text}>
+          <AppText variant="detailTitle" numberOfLines={2}>
+            {profile.displayName}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={1}>
+            {profile.email}
+          </AppText>
+          <AppText variant="label" color="primaryText">
+            Edit profile
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </HeroCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  text: { flex: 1, gap: 2 },
+});

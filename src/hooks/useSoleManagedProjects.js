@@ -1,0 +1,26 @@
+import { isSoleManager } from '../../domain/members.js';
+import { buildMembersQuery, buildProjectQuery } from '../services/queries/projects.js';
+import { combineQueryResults, useLiveQueries } from './useLiveQuery.js';
+import { useOwnMemberships } from './useOwnProjects.js';
+import { useSession } from './useSession.js';
+
+/** Returns the query result of the projects that only the user manages, each with `otherMembers`. */
+export function useSoleManagedProjects() {
+  const { userId } = useSession();
+  const membershipsResult = useOwnMemberships();
+  const managedIds = (membershipsResult.data ?? [])
+    .filter(({ role }) => role === 'manager')
+    .map(({ projectId }) => projectId);
+  const projectResults = useLiveQueries(managedIds.map(buildProjectQuery));
+  const memberResults = useLiveQueries(managedIds.map(buildMembersQuery));
+
+  const result = combineQueryResults([membershipsResult, ...projectResults, ...memberResults]);
+  if (result.status !== 'ready') return result;
+
+  const projects = projectResults.flatMap(({ data: project }, index) => {
+    const members = memberResults[index].data;
+    const otherMembers = members.filter((member) => member.userId !== userId);
+    return isSoleManager(members, userId) ? [{ ...project, otherMembers }] : [];
+  });
+  return { status: 'ready', data: projects };
+}
