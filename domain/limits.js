@@ -7,6 +7,7 @@ export const COUNT_LIMITS = {
   spend: 20_000,
   docs: 2_000,
   pipelines: 50,
+  channels: 200,
   checklistSize: 200,
 };
 

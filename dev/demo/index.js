@@ -3,6 +3,7 @@ import { seedBuilds } from './builds.js';
 import { seedChangeRequests } from './changeRequests.js';
 import { seedDesign } from './design.js';
 import { seedDocs } from './docs.js';
+import { seedInvites } from './invites.js';
 import { seedMessages } from './messages.js';
 import { DEMO_PROJECTS, seedProjects } from './projects.js';
 import { seedQa } from './qa.js';
@@ -14,6 +15,7 @@ import { seedTimeline } from './timeline.js';
 
 const SEED_STEPS = [
   seedProjects,
+  seedInvites,
   seedSprints,
   seedBudget,
   seedTimeline,

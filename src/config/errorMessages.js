@@ -55,6 +55,7 @@ const LIMIT_DESCRIPTIONS = {
   spend: ['A project', 'spend entries'],
   docs: ['A project', 'docs'],
   pipelines: ['A project', 'pipelines'],
+  channels: ['A project', 'channels'],
   checklistSize: ['A checklist', 'items'],
 };
 

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
+import { DELETED_USER, UNLOADED_USER } from '../config/users.js';
 import { buildFormerMembersQuery, buildMembersQuery } from '../services/queries/projects.js';
 import { useLiveQueries } from './useLiveQuery.js';
-
-const DELETED_USER = { displayName: 'Deleted user', isDeleted: true };
-const UNLOADED_USER = { displayName: '…' };
 
 function indexByUserId(results) {
   return new Map(

@@ -1,4 +1,4 @@
-import { getQueryKey } from '../services/queries/descriptors.js';
+import { getCacheKey, getQueryKey } from '../services/queries/descriptors.js';
 import { closeQuery, openQuery, restoreCachedResult, updateQuery } from './slices/queries.js';
 
 // An unused listener stays open briefly, so that returning to a screen costs no reads.
@@ -18,15 +18,17 @@ export function createQueryManager({ services, store, cache }) {
     }
     const result = { documents, receivedAt: services.clock.getCurrentTime().getTime() };
     store.dispatch(updateQuery({ queryKey, ...result, isLive: true, isUnreachable: false }));
-    cache.saveResult(queryKey, result);
+    cache.saveResult(subscriptions.get(queryKey).cacheKey, result);
   }
 
   function handleError(queryKey, error) {
-    subscriptions.get(queryKey).hasFailed = true;
+    const subscription = subscriptions.get(queryKey);
+    subscription.hasFailed = true;
     store.dispatch(
       updateQuery({ queryKey, documents: undefined, isLive: false, errorCode: error.code }),
     );
-    if (error.code === 'permission-denied') cache.removeResults((key) => key === queryKey);
+    if (error.code === 'permission-denied')
+      cache.removeResults((key) => key === subscription.cacheKey);
   }
 
   /** Starts the listener, replacing any previous one: a listener error is terminal. */
@@ -40,7 +42,7 @@ export function createQueryManager({ services, store, cache }) {
     store.dispatch(openQuery({ queryKey, descriptor }));
     const cachedResult = descriptor.isCacheOnly
       ? cache.loadCollection(descriptor.collectionPath)
-      : cache.loadResult(queryKey);
+      : cache.loadResult(subscription.cacheKey);
     cachedResult.then((result) => store.dispatch(restoreCachedResult({ queryKey, ...result })));
     if (descriptor.isCacheOnly) return;
 
@@ -62,7 +64,9 @@ export function createQueryManager({ services, store, cache }) {
   /** Keeps the query live until the returned function is called. */
   function retainQuery(descriptor) {
     const queryKey = getQueryKey(descriptor);
-    if (!subscriptions.has(queryKey)) subscriptions.set(queryKey, { referenceCount: 0 });
+    if (!subscriptions.has(queryKey)) {
+      subscriptions.set(queryKey, { referenceCount: 0, cacheKey: getCacheKey(descriptor) });
+    }
     const subscription = subscriptions.get(queryKey);
     clearTimeout(subscription.releaseTimer);
     subscription.referenceCount += 1;

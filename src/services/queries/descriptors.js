@@ -11,6 +11,12 @@ export function getQueryKey(descriptor) {
   return JSON.stringify(descriptor);
 }
 
+/** Queries whose filter values keep changing set `cacheKey`, to share one cached result. */
+export function getCacheKey(descriptor) {
+  const { cacheKey } = descriptor;
+  return getQueryKey(cacheKey ? { cacheKey } : descriptor);
+}
+
 export function getCollectionPath(projectId, collectionName) {
   return `projects/${projectId}/${collectionName}`;
 }
