@@ -1,6 +1,7 @@
 /**
  * Counts document reads and open listeners in `probe`. When `probe.fault` is
  * `{ collectionName, state }`, queries of that collection stay `loading` or fail with an `error`.
+ * `probe.isReadOnly` keeps a visit from marking anything as read.
  */
 export function instrumentDatabase(database, probe) {
   Object.assign(probe, { readCount: 0, listenerCount: 0 });
@@ -35,5 +36,7 @@ export function instrumentDatabase(database, probe) {
     return documents;
   }
 
-  return { ...database, subscribeToQuery, fetchDocuments };
+  const skipWrite = async () => {};
+  const writeOverrides = probe.isReadOnly && { setDocument: skipWrite, updateDocument: skipWrite };
+  return { ...database, ...writeOverrides, subscribeToQuery, fetchDocuments };
 }

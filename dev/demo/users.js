@@ -15,12 +15,15 @@ export const DEMO_USERS = {
   ana: defineUser('Ana', 'Ruiz', 'manager', {
     jobTitle: 'Delivery lead',
     timezone: 'Europe/Madrid',
+    focusOn: true,
     phone: '+1 202 555 0141',
     bio: 'Keeps checkout on schedule. Ask me about scope and budget.',
   }),
   jonas: defineUser('Jonas', 'Lind', 'engineer', {
     jobTitle: 'Backend engineer',
     timezone: 'Europe/Stockholm',
+    quietStart: '22:00',
+    quietEnd: '07:00',
     phone: '+1 202 555 0172',
     bio: 'Payments, tax and the build pipeline.',
   }),

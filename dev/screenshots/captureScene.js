@@ -8,7 +8,7 @@ import { waitForIdleScreen } from '../browser.js';
  */
 export async function openScene(page, scene) {
   await page.addInitScript((fault) => {
-    window.databaseProbe = { fault };
+    window.databaseProbe = { fault, isReadOnly: true };
     // Drops the cache, drafts and project selection of earlier scenes, and keeps the sign-in.
     Object.keys(localStorage)
       .filter((key) => key.startsWith('milepost/users/'))

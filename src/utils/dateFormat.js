@@ -69,6 +69,12 @@ export function formatRelativeDay(time, { currentTime, timezone }) {
     : formatDate(date, currentDate);
 }
 
+/** The clock time for today, and otherwise as formatRelativeDay. */
+export function formatTimeOrDay(time, timeOptions) {
+  const day = formatRelativeDay(time, timeOptions);
+  return day === 'Today' ? formatClockTime(time, timeOptions) : day;
+}
+
 /** `Just now`, `12m ago`, `2h ago`, then as formatRelativeDay. `isCompact` drops the `ago`. */
 export function formatRelativeTime(time, { isCompact = false, ...options }) {
   const minuteCount = Math.floor((options.currentTime - time) / 60_000);

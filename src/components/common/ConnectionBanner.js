@@ -3,14 +3,9 @@ import { useSelector } from 'react-redux';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { selectLastReceivedAt } from '../../store/slices/queries.js';
 import { createThemedStyles } from '../../theme/theme.js';
-import { formatClockTime, formatRelativeDay } from '../../utils/dateFormat.js';
+import { formatTimeOrDay } from '../../utils/dateFormat.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
-
-function formatUpdateTime(time, timeOptions) {
-  const day = formatRelativeDay(time, timeOptions);
-  return day === 'Today' ? formatClockTime(time, timeOptions) : day;
-}
 
 export default function ConnectionBanner() {
   const styles = useStyles();
@@ -25,7 +20,7 @@ export default function ConnectionBanner() {
       </AppText>
       {lastReceivedAt > 0 && (
         <AppText variant="secondary" color="heroText">
-          · updated {formatUpdateTime(lastReceivedAt, timeOptions)}
+          · updated {formatTimeOrDay(lastReceivedAt, timeOptions)}
         </AppText>
       )}
     </View>
