@@ -24,9 +24,10 @@ function createAndroidChannel() {
 }
 
 /** Returns `granted`, `requestable`, or `denied` when only Settings can change it. */
-function parsePermission({ granted, canAskAgain }) {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+function parsePermission({ status, granted, canAskAgain }) {
+  if (status === 'granted') return 'granted';
+  // Android can report `granted` while the app's notifications are switched off.
+  return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 async function requestPermission() {

@@ -18,21 +18,6 @@ async function readActiveProfile(reader, userRef) {
   return profile.exists && !deletionMarker.exists ? profile.data() : null;
 }
 
-/** Creates the receipt and returns the profile, or null if an earlier call created it. */
-async function claimNotification(userRef, receiptRef, time) {
-  try {
-    return await userRef.firestore.runTransaction(async (transaction) => {
-      const profile = await readActiveProfile(transaction, userRef);
-      if (profile)
-        transaction.create(receiptRef, { expiresAt: addDays(time, RECEIPT_LIFETIME_DAYS) });
-      return profile;
-    });
-  } catch (error) {
-    if (error.code === GrpcStatus.ALREADY_EXISTS) return null;
-    throw error;
-  }
-}
-
 /** Returns the sum of the Messages and Inbox tab badges. */
 async function calculateBadgeCount(userRef, { lastSeenAt }) {
   const [unreadCounts, newEventCount] = await Promise.all([
@@ -40,6 +25,21 @@ async function calculateBadgeCount(userRef, { lastSeenAt }) {
     countNewInboxEntries(userRef.firestore, { userId: userRef.id, lastSeenAt }),
   ]);
   return sumUnreadCounts(unreadCounts.docs.map((snapshot) => snapshot.data())) + newEventCount;
+}
+
+/** Returns false if an earlier call created the receipt, or the account has just been deleted. */
+async function createReceipt({ database, clock }, userRef, receiptRef) {
+  const expiresAt = addDays(clock.getCurrentTime(), RECEIPT_LIFETIME_DAYS);
+  try {
+    return await database.runTransaction(async (transaction) => {
+      const isActive = Boolean(await readActiveProfile(transaction, userRef));
+      if (isActive) transaction.create(receiptRef, { expiresAt });
+      return isActive;
+    });
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
+    throw error;
+  }
 }
 
 function deliverToDevices({ database, pushGateway }, pushTokens, push) {
@@ -52,33 +52,6 @@ function deliverToDevices({ database, pushGateway }, pushTokens, push) {
   );
 }
 
-async function sendBadge(dependencies, { userRef, pushTokens }) {
-  const profile = await readActiveProfile(dependencies.database, userRef);
-  if (!profile) return;
-  const badgeCount = await calculateBadgeCount(userRef, profile);
-  await deliverToDevices(dependencies, pushTokens, { notification: null, badgeCount });
-}
-
-async function sendNotification(
-  dependencies,
-  { userRef, pushTokens, notification, bypassesFocus },
-) {
-  const time = dependencies.clock.getCurrentTime();
-  const receiptRef = userRef.collection('pushReceipts').doc(notification.notificationId);
-  const profile = await claimNotification(userRef, receiptRef, time);
-  if (!profile) return;
-
-  const isSuppressed = !bypassesFocus && isFocusActive(profile, time);
-  const statuses = await deliverToDevices(dependencies, pushTokens, {
-    notification: isSuppressed ? null : notification,
-    badgeCount: await calculateBadgeCount(userRef, profile),
-  });
-  if (!isSuppressed && statuses.includes('unavailable') && !statuses.includes('delivered')) {
-    await receiptRef.delete();
-    throw new AppError('unavailable', `no push service accepted notification ${receiptRef.id}`);
-  }
-}
-
 /**
  * Sends `{ notificationId, title, body, target }` and the current badge count to the user's devices,
  * once per `notificationId`. With `isBadgeOnly`, or in Focus without `bypassesFocus`, it sends only
@@ -89,13 +62,31 @@ export async function sendPush(
   dependencies,
   { userId, bypassesFocus, isBadgeOnly, ...notification },
 ) {
-  const pushTokens = await fetchPushTokens(dependencies.database, userId);
+  const { database, clock } = dependencies;
+  const pushTokens = await fetchPushTokens(database, userId);
   if (pushTokens.length === 0) return;
 
-  const userRef = dependencies.database.collection('users').doc(userId);
+  const userRef = database.collection('users').doc(userId);
+  const profile = await readActiveProfile(database, userRef);
+  if (!profile) return;
+
+  const badgeCount = await calculateBadgeCount(userRef, profile);
   if (isBadgeOnly) {
-    await sendBadge(dependencies, { userRef, pushTokens });
-  } else {
-    await sendNotification(dependencies, { userRef, pushTokens, notification, bypassesFocus });
+    await deliverToDevices(dependencies, pushTokens, { notification: null, badgeCount });
+    return;
+  }
+
+  // A suppressed notification gets a receipt too, so that no retry replays it once Focus has ended.
+  const receiptRef = userRef.collection('pushReceipts').doc(notification.notificationId);
+  if (!(await createReceipt(dependencies, userRef, receiptRef))) return;
+
+  const isSuppressed = !bypassesFocus && isFocusActive(profile, clock.getCurrentTime());
+  const statuses = await deliverToDevices(dependencies, pushTokens, {
+    notification: isSuppressed ? null : notification,
+    badgeCount,
+  });
+  if (!isSuppressed && statuses.includes('unavailable') && !statuses.includes('delivered')) {
+    await receiptRef.delete();
+    throw new AppError('unavailable', `no push service accepted notification ${receiptRef.id}`);
   }
 }
