@@ -1,4 +1,5 @@
 import { countDaysBetween } from './calendar.js';
+import { clampNumber } from './numbers.js';
 
 function getForecastStatus(forecastMinor, budgetTotalMinor) {
   if (forecastMinor > budgetTotalMinor) return 'red';
@@ -20,10 +21,7 @@ export function calculateBudgetForecast({
   currentDate,
 }) {
   const totalDays = countDaysBetween(startDate, endDate) + 1;
-  const elapsedDays = Math.min(
-    Math.max(countDaysBetween(startDate, currentDate) + 1, 0),
-    totalDays,
-  );
+  const elapsedDays = clampNumber(countDaysBetween(startDate, currentDate) + 1, 0, totalDays);
   const recurringMinor = spentMinor - oneTimeSpentMinor;
   const forecastMinor =
     elapsedDays === 0

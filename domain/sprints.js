@@ -12,6 +12,13 @@ export function calculateAverageVelocity(closedSprints) {
   );
 }
 
+/** Returns the active sprint, or else the next planned one, or else the last closed one. */
+export function findCurrentSprint(openSprints, closedSprints) {
+  return (
+    openSprints.find(({ status }) => status === 'active') ?? openSprints[0] ?? closedSprints[0]
+  );
+}
+
 function incrementSprintName(name) {
   return LAST_NUMBER_PATTERN.test(name)
     ? name.replace(LAST_NUMBER_PATTERN, (digits) => Number(digits) + 1)

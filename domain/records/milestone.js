@@ -1,6 +1,11 @@
 import { object, string } from 'yup';
 import { calendarDateSchema, defineRequiredText } from '../validation.js';
 
+/** A milestone is overdue from the day after its `dueDate`. */
+export function isMilestoneOverdue({ status, dueDate }, currentDate) {
+  return status === 'upcoming' && dueDate < currentDate;
+}
+
 export const milestoneType = {
   collectionName: 'milestones',
   permission: 'milestone.write',

@@ -5,6 +5,7 @@ import {
   defineOptionalText,
   defineRequiredText,
   endDateSchema,
+  optionalIdSchema,
 } from '../validation.js';
 
 const MAX_SPRINT_DAYS = 180;
@@ -13,6 +14,9 @@ function isWithinMaxDuration(endDate, { parent: { startDate } }) {
   if (!isCalendarDate(startDate) || !isCalendarDate(endDate)) return true;
   return countDaysBetween(startDate, endDate) < MAX_SPRINT_DAYS;
 }
+
+/** `targetSprintId` receives the unfinished items; null is the backlog. */
+export const sprintCloseSchema = object({ targetSprintId: optionalIdSchema });
 
 export const sprintType = {
   collectionName: 'sprints',

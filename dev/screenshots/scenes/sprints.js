@@ -1,1 +1,46 @@
-export const SPRINT_SCENES = [];
+import { pressButtons } from '../../browser.js';
+import { DEMO_USERS } from '../../demo/users.js';
+import { listStateScenes } from '../stateScenes.js';
+import { touchChart } from '../touchChart.js';
+
+const ITEM_PATH = 'backlog/item/demo-item';
+
+const BACKLOG_SCENES = [
+  { name: 'backlog', path: 'backlog' },
+  { name: 'backlog-menu', path: 'backlog', prepare: pressButtons('More actions') },
+  {
+    name: 'backlog-no-matches',
+    path: 'backlog?projectId=demo-help&filter=blocked',
+    isPhoneOnly: true,
+  },
+  ...listStateScenes({ name: 'backlog', path: 'backlog', collectionName: 'backlogItems' }),
+  { name: 'backlog-item', path: 'backlog?filter=doing', prepare: pressButtons(/^Saved cards/) },
+  { name: 'backlog-item-assignee', path: ITEM_PATH, prepare: pressButtons(/^Assignee/) },
+  { name: 'backlog-item-sprint', path: ITEM_PATH, prepare: pressButtons(/^Sprint:/) },
+  { name: 'backlog-item-delete', path: ITEM_PATH, prepare: pressButtons('Delete item') },
+  {
+    name: 'backlog-item-invalid',
+    path: 'backlog/item',
+    prepare: pressButtons('Save'),
+    isPhoneOnly: true,
+  },
+  { name: 'backlog-item-stakeholder', path: ITEM_PATH, user: DEMO_USERS.sara },
+];
+
+export const SPRINT_SCENES = [
+  { name: 'sprint', path: 'sprint' },
+  { name: 'sprint-touched', path: 'sprint', prepare: touchChart(/^Burndown/) },
+  { name: 'sprint-velocity', path: 'sprint?view=velocity' },
+  { name: 'sprint-menu', path: 'sprint', prepare: pressButtons('More actions') },
+  { name: 'sprint-close', path: 'sprint', prepare: pressButtons('More actions', 'Close sprint') },
+  { name: 'sprint-closed', path: 'sprint/demo-sprint-6' },
+  { name: 'sprint-planned', path: 'sprint/demo-sprint-8' },
+  { name: 'sprint-stakeholder', path: 'sprint', user: DEMO_USERS.sara, isPhoneOnly: true },
+  ...listStateScenes({ name: 'sprint', path: 'sprint', collectionName: 'sprints' }),
+  { name: 'sprint-planning', path: 'sprints/plan/demo-sprint-8' },
+  { name: 'sprint-new', path: 'sprints/edit' },
+  { name: 'sprint-editor', path: 'sprints/edit/demo-sprint-7' },
+  { name: 'sprints', path: 'sprints' },
+  ...listStateScenes({ name: 'sprints', path: 'sprints', collectionName: 'sprints' }),
+  ...BACKLOG_SCENES,
+];

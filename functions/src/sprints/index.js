@@ -1,5 +1,6 @@
 import { object } from 'yup';
-import { idSchema, optionalIdSchema } from '../../../domain/validation.js';
+import { sprintCloseSchema } from '../../../domain/records/sprint.js';
+import { idSchema } from '../../../domain/validation.js';
 import { closeSprint } from './closeSprint.js';
 import { startSprint } from './startSprint.js';
 
@@ -9,7 +10,7 @@ export const sprintFunctions = {
   startSprint: { type: 'callable', schema: sprintReferenceSchema, handler: startSprint },
   closeSprint: {
     type: 'callable',
-    schema: sprintReferenceSchema.shape({ targetSprintId: optionalIdSchema }),
+    schema: sprintReferenceSchema.concat(sprintCloseSchema),
     handler: closeSprint,
   },
 };

@@ -2,9 +2,9 @@ import { formatCount } from '../../../domain/text.js';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth.js';
 import { formatWeekdayDate } from '../../utils/dateFormat.js';
 import { describeIdealGap, formatPointDelta } from '../../utils/sprintFormat.js';
-import BurndownDateAxis from './BurndownDateAxis.js';
 import BurndownLines from './BurndownLines.js';
 import ChartFrame from './ChartFrame.js';
+import DateAxis from './DateAxis.js';
 import { calculateTicks, createLinearScale } from './scales.js';
 import ScopeMarkers from './ScopeMarkers.js';
 import ValueAxis, { estimateAxisWidth } from './ValueAxis.js';
@@ -45,7 +45,14 @@ export default function BurndownChart({ burndown, height = 190 }) {
       onLayout={handleLayout}
     >
       <ValueAxis ticks={ticks} getY={getY} left={left} right={width} />
-      <BurndownDateAxis burndown={burndown} getX={getX} y={height - 4} right={width} />
+      <DateAxis
+        startDate={days[0].date}
+        endDate={days.at(-1).date}
+        marker={{ label: burndown.isClosed ? 'Closed' : 'Today', x: getX(currentIndex) }}
+        left={left}
+        right={width}
+        y={height - 4}
+      />
       <BurndownLines burndown={burndown} getX={getX} getY={getY} />
       <ScopeMarkers burndown={burndown} getX={getX} getY={getY} right={width} />
     </ChartFrame>

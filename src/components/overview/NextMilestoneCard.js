@@ -1,34 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
+import { isMilestoneOverdue } from '../../../domain/records/milestone.js';
 import { formatDate, formatDueDistance } from '../../utils/dateFormat.js';
 import Badge from '../common/Badge.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 import RowGroup from '../common/RowGroup.js';
 
-export default function NextMilestoneCard({ milestone, currentDate }) {
+export default function NextMilestoneCard({ milestones, currentDate }) {
   const navigation = useNavigation();
-  const isOverdue = milestone?.dueDate < currentDate;
+  const openTimeline = () => navigation.navigate('Timeline');
 
-  return (
-    <RowGroup>
+  function renderMilestone(milestone, index) {
+    const isOverdue = isMilestoneOverdue(milestone, currentDate);
+    const dateText = formatDate(milestone.dueDate, currentDate);
+    return (
       <ListRow
-        title={milestone?.title ?? 'No upcoming milestone'}
-        subtitle={
-          milestone ? `Next milestone · ${formatDate(milestone.dueDate, currentDate)}` : 'Timeline'
-        }
+        key={milestone.id}
+        title={milestone.title}
+        subtitle={index === 0 ? `Next milestone · ${dateText}` : dateText}
         subtitleLineCount={2}
         leading={<IconBox icon="flag-outline" tone={isOverdue ? 'danger' : 'primary'} />}
         trailing={
-          milestone && (
-            <Badge
-              label={formatDueDistance(milestone.dueDate, currentDate)}
-              tone={isOverdue ? 'danger' : 'neutral'}
-            />
-          )
+          <Badge
+            label={formatDueDistance(milestone.dueDate, currentDate)}
+            tone={isOverdue ? 'danger' : 'neutral'}
+          />
         }
-        hasChevron={!milestone}
-        onPress={() => navigation.navigate('Timeline')}
+        onPress={openTimeline}
       />
+    );
+  }
+
+  return (
+    <RowGroup>
+      {milestones.map(renderMilestone)}
+      {milestones.length === 0 && (
+        <ListRow
+          title="No upcoming milestone"
+          subtitle="Timeline"
+          leading={<IconBox icon="flag-outline" />}
+          hasChevron
+          onPress={openTimeline}
+        />
+      )}
     </RowGroup>
   );
 }

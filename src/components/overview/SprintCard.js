@@ -1,29 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { calculateBurndown } from '../../../domain/burndown.js';
-import { countDaysBetween } from '../../../domain/calendar.js';
-import { formatCount } from '../../../domain/text.js';
+import { describeDaysLeft, describeIdealGap } from '../../utils/sprintFormat.js';
+import BurndownChart from '../charts/BurndownChart.js';
 import BurndownSparkline from '../charts/BurndownSparkline.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
 import Figure from '../common/Figure.js';
+import Icon from '../common/Icon.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 import RowGroup from '../common/RowGroup.js';
+import ChartCard from './ChartCard.js';
 
-function describeDaysLeft(dayCount) {
-  if (dayCount === 0) return 'Last day';
-  return dayCount > 0
-    ? `${formatCount(dayCount, 'day')} left`
-    : `${formatCount(-dayCount, 'day')} past its end`;
-}
-
-function describeIdealGap(pointsAboveIdeal) {
-  if (pointsAboveIdeal === 0) return 'On the ideal line';
-  return `${Math.abs(pointsAboveIdeal)} ${pointsAboveIdeal > 0 ? 'above' : 'below'} the ideal line`;
-}
-
-export default function SprintCard({ sprint, currentDate }) {
+/** Shows the full burndown if `chartHeight` is given, and otherwise a sparkline. */
+export default function SprintCard({ sprint, currentDate, chartHeight }) {
   const navigation = useNavigation();
   const openTracker = () => navigation.navigate('SprintTracker');
 
@@ -43,10 +33,14 @@ export default function SprintCard({ sprint, currentDate }) {
 
   const burndown = calculateBurndown(sprint, currentDate);
   return (
-    <Card onPress={openTracker} style={styles.card}>
+    <ChartCard
+      chart={chartHeight && <BurndownChart burndown={burndown} height={chartHeight} />}
+      onPress={openTracker}
+      style={styles.summary}
+    >
       <View style={styles.text}>
         <AppText variant="sectionLabel" numberOfLines={3}>
-          {sprint.name} · {describeDaysLeft(countDaysBetween(currentDate, sprint.endDate))}
+          {sprint.name} · {describeDaysLeft(sprint.endDate, currentDate)}
         </AppText>
         <Figure
           value={burndown.remainingPoints}
@@ -54,13 +48,17 @@ export default function SprintCard({ sprint, currentDate }) {
         />
         <AppText variant="secondary">{describeIdealGap(burndown.pointsAboveIdeal)}</AppText>
       </View>
-      <BurndownSparkline burndown={burndown} style={styles.chart} />
-    </Card>
+      {chartHeight ? (
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      ) : (
+        <BurndownSparkline burndown={burndown} style={styles.sparkline} />
+      )}
+    </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 5, gap: 2 },
-  chart: { flex: 4 },
+  sparkline: { flex: 4 },
 });

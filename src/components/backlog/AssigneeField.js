@@ -1,0 +1,40 @@
+import { useFormikContext } from 'formik';
+import { useCurrentProject } from '../../hooks/useCurrentProject.js';
+import { useMembers } from '../../hooks/useMembers.js';
+import { useSession } from '../../hooks/useSession.js';
+import Avatar from '../common/Avatar.js';
+import Icon from '../common/Icon.js';
+import SelectField from '../forms/SelectField.js';
+
+const AVATAR_SIZE = 28;
+const UNASSIGNED_OPTION = {
+  value: null,
+  label: 'Unassigned',
+  leading: <Icon name="person-circle-outline" size={AVATAR_SIZE} color="textSecondary" />,
+};
+
+export default function AssigneeField() {
+  const { userId } = useSession();
+  const { members, getMember } = useMembers(useCurrentProject().id);
+  // The stored assignee can be a former member.
+  const { assigneeId: storedAssigneeId } = useFormikContext().initialValues;
+  const assigneeIds = new Set([
+    userId,
+    ...members.map((member) => member.userId),
+    storedAssigneeId,
+  ]);
+
+  const memberOptions = [...assigneeIds].filter(Boolean).map((assigneeId) => ({
+    value: assigneeId,
+    label: getMember(assigneeId).displayName,
+    description: assigneeId === userId ? 'You' : undefined,
+    leading: <Avatar person={getMember(assigneeId)} size={AVATAR_SIZE} />,
+  }));
+  return (
+    <SelectField
+      name="assigneeId"
+      label="Assignee"
+      options={[UNASSIGNED_OPTION, ...memberOptions]}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { formatItemKey } from '../../../domain/project.js';
+import { formatCount } from '../../../domain/text.js';
+import { ITEM_STATUS_DETAILS } from '../../config/backlog.js';
+import { useCurrentProject } from '../../hooks/useCurrentProject.js';
+import AppText from '../common/AppText.js';
+import Avatar from '../common/Avatar.js';
+import Badge from '../common/Badge.js';
+import ListRow from '../common/ListRow.js';
+
+/** An item's title, key, points and assignee. Other props go to the ListRow. */
+export default function ItemSummary({ item, getMember, sprintName, ...rowProps }) {
+  const itemKey = formatItemKey(useCurrentProject(), item);
+  const assignee = item.assigneeId && getMember(item.assigneeId);
+  const isBlocked = item.isBlocked && item.status !== 'done';
+  const spokenParts = [
+    item.title,
+    itemKey,
+    ITEM_STATUS_DETAILS[item.status].label,
+    formatCount(item.points, 'point'),
+    sprintName,
+    isBlocked && 'Blocked',
+    assignee?.displayName,
+  ];
+
+  return (
+    <ListRow
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      title={item.title}
+      subtitle={
+        <>
+          {itemKey}
+          {isBlocked && ' · '}
+          {isBlocked && (
+            <AppText variant="secondary" color="dangerText">
+              Blocked
+            </AppText>
+          )}
+          {sprintName && ` · ${sprintName}`}
+        </>
+      }
+      trailing={
+        <View style={styles.trailing}>
+          <Badge label={item.points || '–'} style={styles.points} />
+          {assignee && <Avatar person={assignee} size={28} />}
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  points: { minWidth: 26, justifyContent: 'center' },
+});

@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+import Svg, { Circle, G, Line } from 'react-native-svg';
+import { countDaysBetween } from '../../../domain/calendar.js';
+import { clampNumber } from '../../../domain/numbers.js';
+import { describeMilestoneState } from '../../config/milestones.js';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth.js';
+import { TONES } from '../../theme/colors.js';
+import { useTheme } from '../../theme/theme.js';
+import DateAxis from './DateAxis.js';
+import { createLinearScale } from './scales.js';
+
+const HEIGHT = 44;
+const TRACK_Y = 12;
+const DOT_RADIUS = 7;
+
+/** The project's dates as a line with a dot per milestone. Decorative: the list below has the same data. */
+export default function MilestoneTrack({
+  project: { startDate, endDate },
+  milestones,
+  currentDate,
+}) {
+  const { colors } = useTheme();
+  const [width, handleLayout] = useMeasuredWidth();
+  const dayCount = countDaysBetween(startDate, endDate);
+  const getDayX = createLinearScale(dayCount, [DOT_RADIUS, width - DOT_RADIUS]);
+  const getX = (date) => getDayX(clampNumber(countDaysBetween(startDate, date), 0, dayCount));
+  const currentX = getX(currentDate);
+  const isUnderWay = currentDate >= startDate && currentDate <= endDate;
+
+  return (
+    <View aria-hidden onLayout={handleLayout}>
+      <Svg width="100%" height={HEIGHT}>
+        {width > 0 && (
+          <G strokeLinecap="round">
+            <Line
+              x1={getX(startDate)}
+              x2={getX(endDate)}
+              y1={TRACK_Y}
+              y2={TRACK_Y}
+              stroke={colors.surfaceMuted}
+              strokeWidth={6}
+            />
+            <Line
+              x1={getX(startDate)}
+              x2={currentX}
+              y1={TRACK_Y}
+              y2={TRACK_Y}
+              stroke={colors.primary}
+              strokeWidth={6}
+            />
+            {isUnderWay && (
+              <Line
+                x1={currentX}
+                x2={currentX}
+                y1={1}
+                y2={2 * TRACK_Y}
+                stroke={colors.text}
+                strokeWidth={1.5}
+              />
+            )}
+            {milestones.map((milestone) => (
+              <Circle
+                key={milestone.id}
+                cx={getX(milestone.dueDate)}
+                cy={TRACK_Y}
+                r={DOT_RADIUS}
+                fill={colors[TONES[describeMilestoneState(milestone, currentDate).tone].fill]}
+                stroke={colors.surface}
+                strokeWidth={2}
+              />
+            ))}
+            <DateAxis
+              startDate={startDate}
+              endDate={endDate}
+              marker={isUnderWay && { label: 'Today', x: currentX }}
+              left={0}
+              right={width}
+              y={HEIGHT - 4}
+            />
+          </G>
+        )}
+      </Svg>
+    </View>
+  );
+}

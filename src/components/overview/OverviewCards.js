@@ -1,0 +1,56 @@
+import { useCurrentDate } from '../../hooks/useCurrentTime.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
+import Columns from '../common/Columns.js';
+import ScrollContent from '../common/ScrollContent.js';
+import BudgetCard from './BudgetCard.js';
+import NextMilestoneCard from './NextMilestoneCard.js';
+import ProgressCard from './ProgressCard.js';
+import SignalTiles from './SignalTiles.js';
+import SprintCard from './SprintCard.js';
+
+const TABLET_CHART_HEIGHT = 270;
+
+/** One column of compact cards on a phone; on a tablet, two columns and the full charts. */
+export default function OverviewCards({ summary, activeSprint, nextMilestones }) {
+  const currentDate = useCurrentDate();
+  const { isTablet, hasTwoPanes } = useLayoutClass();
+
+  if (!isTablet) {
+    return (
+      <ScrollContent>
+        <ProgressCard summary={summary} currentDate={currentDate} />
+        <SignalTiles summary={summary} />
+        <SprintCard sprint={activeSprint} currentDate={currentDate} />
+        <BudgetCard summary={summary} currentDate={currentDate} />
+        <NextMilestoneCard milestones={nextMilestones.slice(0, 1)} currentDate={currentDate} />
+      </ScrollContent>
+    );
+  }
+
+  const chartCards = [
+    <SprintCard
+      key="sprint"
+      sprint={activeSprint}
+      currentDate={currentDate}
+      chartHeight={TABLET_CHART_HEIGHT}
+    />,
+    <BudgetCard
+      key="budget"
+      summary={summary}
+      currentDate={currentDate}
+      chartHeight={TABLET_CHART_HEIGHT}
+    />,
+  ];
+  return (
+    <ScrollContent isWide>
+      <Columns>
+        <ProgressCard summary={summary} currentDate={currentDate} />
+        <>
+          <SignalTiles summary={summary} />
+          <NextMilestoneCard milestones={nextMilestones} currentDate={currentDate} />
+        </>
+      </Columns>
+      {hasTwoPanes ? <Columns>{chartCards}</Columns> : chartCards}
+    </ScrollContent>
+  );
+}

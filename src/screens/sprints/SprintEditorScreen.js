@@ -1,0 +1,41 @@
+import { sprintType } from '../../../domain/records/sprint.js';
+import { suggestNextSprint } from '../../../domain/sprints.js';
+import CardsSkeleton from '../../components/common/CardsSkeleton.js';
+import Screen from '../../components/common/Screen.js';
+import RecordEditor from '../../components/forms/RecordEditor.js';
+import SprintFields from '../../components/sprints/SprintFields.js';
+import { useCurrentDate } from '../../hooks/useCurrentTime.js';
+import { useSprints } from '../../hooks/useSprints.js';
+
+export default function SprintEditorScreen({ route, navigation }) {
+  const sprintId = route.params?.sprintId;
+  const currentDate = useCurrentDate();
+  const sprintsResult = useSprints(sprintId);
+  const { sprint, openSprints, closedSprints } = sprintsResult.data;
+  const status = sprint?.status ?? 'planned';
+
+  function openPlanning(newSprintId) {
+    navigation.replace('SprintPlanning', { ...route.params, sprintId: newSprintId });
+  }
+
+  // The form reads its default values once, and they continue from the latest sprint.
+  if (!sprintId && sprintsResult.status === 'loading') {
+    return (
+      <Screen title="New sprint">
+        <CardsSkeleton heights={[72, 128, 72, 72]} />
+      </Screen>
+    );
+  }
+  return (
+    <RecordEditor
+      recordType={sprintType}
+      recordId={sprintId}
+      noun="sprint"
+      defaultValues={suggestNextSprint(openSprints.at(-1) ?? closedSprints[0], currentDate)}
+      isDeletable={status === 'planned'}
+      onCreate={openPlanning}
+    >
+      <SprintFields status={status} />
+    </RecordEditor>
+  );
+}
