@@ -11,7 +11,8 @@ service cloud.firestore {
     }
 
     function isUser(userId) {
-      return isActiveUser() && request.auth.uid == userId;
+      return isActiveUser()
+        && request.auth.uid == userId;
     }
 
     function getMembershipPath(projectId) {
@@ -19,15 +20,18 @@ service cloud.firestore {
     }
 
     function isMember(projectId) {
-      return isActiveUser() && exists(getMembershipPath(projectId));
+      return isActiveUser()
+        && exists(getMembershipPath(projectId));
     }
 
     function hasRole(projectId, roles) {
-      return isMember(projectId) && get(getMembershipPath(projectId)).data.role in roles;
+      return isMember(projectId)
+        && get(getMembershipPath(projectId)).data.role in roles;
     }
 
     function hasExactFields(data, fields) {
-      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+      return data.keys().hasAll(fields)
+        && data.keys().hasOnly(fields);
     }
 
     function changesOnly(fields) {
@@ -35,11 +39,29 @@ service cloud.firestore {
     }
 
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.size() >= minLength
+        && value.size() <= maxLength;
     }
 
     function isIntegerWithin(value, maxMagnitude) {
-      return value is int && math.abs(value) <= maxMagnitude;
+      return value is int
+        && math.abs(value) <= maxMagnitude;
+    }
+
+    // A conversation's id is `userId~userId` or `projectId~type~key`: see domain/conversations.js.
+    function canReadConversation(conversationId) {
+      let idParts = conversationId.split('~');
+      return idParts.size() == 2 ? isParticipant(idParts) : isMember(idParts[0]);
+    }
+
+    function isParticipant(participantIds) {
+      return isActiveUser()
+        && request.auth.uid in participantIds;
+    }
+
+    function getConversation(conversationId) {
+      return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
     }
 
     match /users/{userId} {
@@ -78,11 +100,38 @@ service cloud.firestore {
       match /inbox/{eventId} {
         allow read: if isUser(userId);
       }
+
+      match /unreadCounts/{streamId} {
+        allow read: if isUser(userId);
+      }
+
+      match /readMarks/{streamId} {
+        function getLastReadAt(mark) {
+          return mark.get('lastReadAt', timestamp.value(0));
+        }
+
+        function isValidMark(mark) {
+          return mark.keys().hasOnly(['projectId', 'conversationId', 'lastReadAt', 'isMuted', 'updatedAt'])
+            && canReadConversation(mark.conversationId)
+            && mark.projectId == getConversation(mark.conversationId).projectId
+            && getLastReadAt(mark) <= request.time
+            && mark.get('isMuted', false) is bool
+            && mark.updatedAt == request.time;
+        }
+
+        allow read: if isUser(userId);
+        allow create: if isUser(userId)
+          && isValidMark(request.resource.data);
+        allow update: if isUser(userId)
+          && isValidMark(request.resource.data)
+          && getLastReadAt(request.resource.data) >= getLastReadAt(resource.data);
+      }
     }
 
     // A remote address would let its author track who views the image.
     function isImageDataUrl(value, maxLength) {
-      return isText(value, 24, maxLength) && value[0:24].matches('data:image/(jpeg|png|webp);base64,.*');
+      return isText(value, 24, maxLength)
+        && value[0:24].matches('data:image/(jpeg|png|webp);base64,.*');
     }
 
     match /pushTokens/{tokenHash} {
@@ -97,7 +146,8 @@ service cloud.firestore {
       }
 
       allow create: if isValidToken(request.resource.data);
-      allow update: if isUser(resource.data.userId) && isValidToken(request.resource.data);
+      allow update: if isUser(resource.data.userId)
+        && isValidToken(request.resource.data);
       allow delete: if isUser(resource.data.userId);
     }
 
@@ -115,7 +165,7 @@ service cloud.firestore {
       match /{collectionName}/{recordId} {
         allow read: if isMember(projectId)
           && collectionName in ['backlogItems', 'bugs', 'buildRuns', 'changeRequests',
-            'checklistItems', 'checklists', 'designItems', 'docBodies', 'docs', 'events',
+            'checklistItems', 'checklists', 'designItems', 'docListings', 'docs', 'events',
             'formerMembers', 'images', 'memberships', 'milestones', 'pipelines', 'reportNotes',
             'risks', 'spend', 'sprints', 'summaries'];
       }
@@ -144,6 +194,7 @@ service cloud.firestore {
         function isProposal(data) {
           return hasExactFields(data, ['projectId', 'title', 'description', 'costMinor',
               'scheduleDays', 'proposerId', 'status', 'revision', 'createdAt', 'updatedAt'])
+            && changeRequestId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
             && data.projectId == projectId
             && data.proposerId == request.auth.uid
             && data.status == 'open'
@@ -173,6 +224,97 @@ service cloud.firestore {
 
       match /buildRuns/{runId}/logChunks/{chunkId} {
         allow read: if isMember(projectId);
+      }
+    }
+
+    match /conversations/{conversationId} {
+      function getMessage(messageId) {
+        return get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data;
+      }
+
+      function hasPostingRole(conversation) {
+        return conversation.kind == 'direct'
+          || conversation.parentType == 'change_request'
+          || hasRole(conversation.projectId, conversation.kind == 'announcement' ? ['manager'] : ['manager', 'engineer']);
+      }
+
+      function canReact() {
+        return canReadConversation(conversationId)
+          && !getConversation(conversationId).isArchived;
+      }
+
+      function canPost() {
+        return canReact()
+          && hasPostingRole(getConversation(conversationId));
+      }
+
+      allow get: if canReadConversation(conversationId);
+      allow list: if isParticipant(resource.data.participantIds);
+      allow list: if isMember(resource.data.projectId);
+
+      match /messages/{messageId} {
+        function isId(value) {
+          return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+        }
+
+        // Each mentioned id is part of the body, so the ids together are never longer than it.
+        function hasValidBody(message) {
+          return isText(message.body, 1, 4000)
+            && message.mentions.join(',').size() <= message.body.size();
+        }
+
+        function isNewMessage(message) {
+          return hasExactFields(message, ['conversationId', 'authorId', 'body', 'mentions',
+              'replyToId', 'changeRequestId', 'isDeleted', 'createdAt'])
+            && isId(messageId)
+            && message.conversationId == conversationId
+            && message.authorId == request.auth.uid
+            && hasValidBody(message)
+            && (message.replyToId == null || getMessage(message.replyToId).replyToId == null)
+            && (message.changeRequestId == null || isId(message.changeRequestId))
+            && message.isDeleted == false
+            && message.createdAt == request.time;
+        }
+
+        function isMessageEdit(message) {
+          return changesOnly(['body', 'mentions', 'editedAt'])
+            && hasValidBody(message)
+            && canPost();
+        }
+
+        function isMessageDeletion(message) {
+          return changesOnly(['body', 'mentions', 'changeRequestId', 'isDeleted', 'editedAt'])
+            && message.isDeleted == true
+            && message.body == ''
+            && message.mentions == []
+            && message.changeRequestId == null;
+        }
+
+        allow read: if canReadConversation(conversationId);
+        allow create: if canPost()
+          && isNewMessage(request.resource.data);
+        allow update: if canReadConversation(conversationId)
+          && resource.data.authorId == request.auth.uid
+          && !resource.data.isDeleted
+          && request.resource.data.editedAt == request.time
+          && (isMessageEdit(request.resource.data) || isMessageDeletion(request.resource.data));
+      }
+
+      match /reactions/{reactionId} {
+        function isValidReaction(reaction) {
+          return hasExactFields(reaction, ['messageId', 'replyToId', 'messageTime', 'userId', 'emoji'])
+            && reaction.userId == request.auth.uid
+            && reactionId == [reaction.messageId, reaction.userId, reaction.emoji].join('~')
+            && reaction.emoji in ['👍', '❤️', '🎉', '👀', '✅', '😂', '🙏', '🚀', '🔥', '🤔', '😢', '👎']
+            && reaction.replyToId == getMessage(reaction.messageId).replyToId
+            && reaction.messageTime == getMessage(reaction.messageId).createdAt.toMillis();
+        }
+
+        allow read: if canReadConversation(conversationId);
+        allow create: if canReact()
+          && isValidReaction(request.resource.data);
+        allow delete: if canReact()
+          && resource.data.userId == request.auth.uid;
       }
     }
   }

@@ -1,3 +1,6 @@
+import { sumUnreadCounts } from '../../domain/conversations.js';
+import { useUnreadCounts } from './useUnreadCounts.js';
+
 export function useUnreadMessageCount() {
-  return 0;
+  return sumUnreadCounts(useUnreadCounts());
 }

@@ -1,1 +1,92 @@
-export const MESSAGE_SCENES = [];
+import {
+  getAnnouncementsId,
+  getChangeRequestThreadId,
+  getChannelId,
+  getGeneralChannelId,
+} from '../../../domain/conversations.js';
+import { pressButtons } from '../../browser.js';
+import { DEMO_PROJECTS } from '../../demo/projects.js';
+import { DEMO_USERS, EMPTY_PROJECT_USER, NO_PROJECT_USER } from '../../demo/users.js';
+import { listStateScenes } from '../stateScenes.js';
+
+const PROJECT_ID = DEMO_PROJECTS.checkout.id;
+const GENERAL_PATH = `conversation/${getGeneralChannelId(PROJECT_ID)}`;
+const DESIGN_PATH = `conversation/${getChannelId(PROJECT_ID, 'design')}`;
+
+function typeMessage(text, ...buttonNames) {
+  return async (page) => {
+    await page.getByRole('textbox').fill(text);
+    await pressButtons(...buttonNames)(page);
+  };
+}
+
+function listPhoneScenes(path, stepsByName) {
+  return Object.entries(stepsByName).map(([name, prepare]) => ({
+    name,
+    path,
+    prepare,
+    isPhoneOnly: true,
+  }));
+}
+
+export const MESSAGE_SCENES = [
+  { name: 'messages', path: 'messages' },
+  ...listStateScenes({ name: 'messages', path: 'messages', collectionName: 'conversations' }),
+  { name: 'messages-no-project', path: 'messages', user: NO_PROJECT_USER, isPhoneOnly: true },
+  { name: 'new-message', path: 'messages/new' },
+  { name: 'new-message-empty', path: 'messages/new', user: EMPTY_PROJECT_USER, isPhoneOnly: true },
+  { name: 'new-channel', path: 'messages/new-channel' },
+  { name: 'rename-channel', path: `${DESIGN_PATH}/rename` },
+  { name: 'conversation', path: GENERAL_PATH },
+  ...listStateScenes({
+    name: 'conversation',
+    path: GENERAL_PATH,
+    collectionName: 'messages',
+    hasEmptyState: false,
+  }),
+  {
+    name: 'conversation-pending',
+    path: GENERAL_PATH,
+    isOffline: true,
+    prepare: typeMessage('On the train. I’ll check in ten minutes.', 'Send'),
+  },
+  {
+    name: 'conversation-actions',
+    path: GENERAL_PATH,
+    prepare: pressButtons(/^Saved cards are on/),
+  },
+  { name: 'conversation-menu', path: DESIGN_PATH, prepare: pressButtons('Conversation menu') },
+  ...listPhoneScenes(GENERAL_PATH, {
+    'conversation-mention': typeMessage('Over to you, @'),
+    'conversation-mention-picker': pressButtons('Mention someone'),
+    'conversation-too-long': typeMessage('This message goes on. '.repeat(190)),
+    'conversation-edit': pressButtons(/^Thanks, I’ll add/, 'Edit'),
+    'conversation-delete': pressButtons(/^Thanks, I’ll add/, 'Delete'),
+  }),
+  ...listPhoneScenes(DESIGN_PATH, {
+    'conversation-archive': pressButtons('Conversation menu', 'Archive channel'),
+    'messages-draft': typeMessage('About the tax rounding', 'Back'),
+  }),
+  {
+    name: 'conversation-archived',
+    path: `conversation/${getChannelId(PROJECT_ID, 'kickoff')}`,
+    isPhoneOnly: true,
+  },
+  { name: 'conversation-direct', path: `conversation?recipientId=${DEMO_USERS.mina.id}` },
+  {
+    name: 'conversation-empty',
+    path: `conversation?recipientId=${DEMO_USERS.theo.id}`,
+    isPhoneOnly: true,
+  },
+  {
+    name: 'conversation-comments',
+    path: `conversation/${getChangeRequestThreadId(PROJECT_ID, 'demo-change-request')}`,
+  },
+  {
+    name: 'conversation-read-only',
+    path: `conversation/${getAnnouncementsId(PROJECT_ID)}`,
+    user: DEMO_USERS.sara,
+  },
+  { name: 'message-thread', path: `${GENERAL_PATH}/thread/demo-thread` },
+  { name: 'project-thread', path: `project-thread?projectId=${PROJECT_ID}` },
+];

@@ -1,0 +1,107 @@
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { getChangeRequestThreadId } from '../../../domain/conversations.js';
+import { getProjectRef } from '../common/documents.js';
+import { pickPublicProfile } from '../members/memberships.js';
+import { getConversationRef, writeConversation } from './conversationDocuments.js';
+
+const READER_STATE_COLLECTIONS = ['unreadCounts', 'readMarks'];
+
+async function listDocumentRefs(query) {
+  return (await query.select().get()).docs.map(({ ref }) => ref);
+}
+
+async function deleteQueryResults(query) {
+  const documentRefs = await listDocumentRefs(query);
+  const writer = query.firestore.bulkWriter();
+  await Promise.all([...documentRefs.map((ref) => writer.delete(ref)), writer.close()]);
+}
+
+function buildDirectConversationsQuery(database, userId) {
+  return database.collection('conversations').where('participantIds', 'array-contains', userId);
+}
+
+/** Creates a change request's thread, or updates its title. Does nothing in a deleted project. */
+export function ensureChangeRequestThread(
+  database,
+  { projectId, changeRequestId, title, proposerId },
+) {
+  const threadId = getChangeRequestThreadId(projectId, changeRequestId);
+  const threadRef = getConversationRef(database, threadId);
+
+  return database.runTransaction(async (transaction) => {
+    const [project, thread] = await transaction.getAll(
+      getProjectRef(database, projectId),
+      threadRef,
+    );
+    if (!project.exists || thread.get('title') === title) return;
+    if (thread.exists) {
+      transaction.update(threadRef, { title });
+      return;
+    }
+    writeConversation(transaction, threadRef, {
+      title,
+      followerIds: [proposerId],
+      createdBy: proposerId,
+      createdAt: FieldValue.serverTimestamp(),
+    });
+  });
+}
+
+/** Deletes a project's conversations, and every user's read marks and unread counts for them. */
+export async function deleteProjectConversations(database, projectId) {
+  const conversationRefs = await listDocumentRefs(
+    database.collection('conversations').where('projectId', '==', projectId),
+  );
+  for (const conversationRef of conversationRefs) {
+    // The conversation goes last, so that a repeated call finds what an interrupted one left.
+    await database.recursiveDelete(conversationRef.collection('messages'));
+    await database.recursiveDelete(conversationRef.collection('reactions'));
+    await conversationRef.delete();
+  }
+  for (const collectionName of READER_STATE_COLLECTIONS) {
+    await deleteQueryResults(
+      database.collectionGroup(collectionName).where('projectId', '==', projectId),
+    );
+  }
+}
+
+/** Deletes a former member's read marks and unread counts. The membership must be deleted first. */
+export async function removeMemberMessageState(database, { projectId, userId }) {
+  for (const collectionName of READER_STATE_COLLECTIONS) {
+    await deleteQueryResults(
+      database.collection(`users/${userId}/${collectionName}`).where('projectId', '==', projectId),
+    );
+  }
+}
+
+/**
+ * Removes a deleted user's profile copies and reactions. A direct conversation stays, read-only, for
+ * as long as its other participant does.
+ */
+export async function eraseUserFromConversations(database, userId) {
+  const conversationRefs = await listDocumentRefs(buildDirectConversationsQuery(database, userId));
+  for (const conversationRef of conversationRefs) {
+    const profilePath = new FieldPath('participants', userId);
+    await conversationRef.update(profilePath, FieldValue.delete(), 'isArchived', true);
+    const participants = (await conversationRef.get()).get('participants') ?? {};
+    if (Object.keys(participants).length === 0) await database.recursiveDelete(conversationRef);
+  }
+  await deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId));
+}
+
+/** Copies the public fields of the user's current profile to their direct conversations. */
+export async function copyProfileToDirectConversations(database, userId) {
+  const conversationRefs = await listDocumentRefs(buildDirectConversationsQuery(database, userId));
+  if (conversationRefs.length === 0) return;
+
+  await database.runTransaction(async (transaction) => {
+    const [profile, deletionMarker] = await transaction.getAll(
+      database.doc(`users/${userId}`),
+      database.doc(`deletedUsers/${userId}`),
+    );
+    if (!profile.exists || deletionMarker.exists) return;
+    const profilePath = new FieldPath('participants', userId);
+    for (const conversationRef of conversationRefs)
+      transaction.update(conversationRef, profilePath, pickPublicProfile(profile.data()));
+  });
+}

@@ -1,0 +1,60 @@
+import { formatCount } from '../../../domain/text.js';
+import { useConversation } from '../../hooks/useConversation.js';
+import { useLiveQuery } from '../../hooks/useLiveQuery.js';
+import { buildProjectQuery } from '../../services/queries/projects.js';
+import ChangeRequestCard from '../changeRequests/ChangeRequestCard.js';
+import QueryBoundary from '../common/QueryBoundary.js';
+import Screen from '../common/Screen.js';
+import ScrollContent from '../common/ScrollContent.js';
+import ConversationMenu from './ConversationMenu.js';
+import ConversationView from './ConversationView.js';
+import EmptyConversation from './EmptyConversation.js';
+import MessagesSkeleton from './MessagesSkeleton.js';
+import MessageStream from './MessageStream.js';
+
+/** A whole screen for a conversation of any kind. */
+export default function ConversationDetail({ conversationId }) {
+  const { queryResult, conversation, title, role, members } = useConversation(conversationId);
+  const { kind, projectId, parentType, parentId } = conversation;
+  const project = useLiveQuery(role ? buildProjectQuery(projectId) : null).data;
+  const isReady = queryResult.status === 'ready';
+  const subtitle = projectId
+    ? [project?.name, members.length > 0 && formatCount(members.length, 'member')]
+        .filter(Boolean)
+        .join(' · ')
+    : members[0].jobTitle;
+
+  return (
+    <Screen
+      title={isReady ? title : 'Conversation'}
+      subtitle={isReady && subtitle}
+      actions={
+        isReady && <ConversationMenu conversation={conversation} title={title} role={role} />
+      }
+    >
+      <QueryBoundary
+        queryResult={queryResult}
+        skeleton={
+          <ScrollContent>
+            <MessagesSkeleton />
+          </ScrollContent>
+        }
+      >
+        {parentType === 'change_request' ? (
+          <ConversationView
+            conversationId={conversationId}
+            header={<ChangeRequestCard projectId={projectId} changeRequestId={parentId} />}
+            placeholder="Add a comment"
+          />
+        ) : (
+          <MessageStream
+            layout="chat"
+            conversationId={conversationId}
+            placeholder={kind === 'announcement' ? 'Write an announcement' : `Message ${title}`}
+            emptyState={<EmptyConversation kind={kind} />}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useContentInsets } from '../../hooks/useContentInsets.js';
+import { RADII, SPACING } from '../../theme/metrics.js';
+import { createThemedStyles } from '../../theme/theme.js';
+import IconButton from '../common/IconButton.js';
+import QueryBoundary from '../common/QueryBoundary.js';
+import TextButton from '../common/TextButton.js';
+import MessagesSkeleton from './MessagesSkeleton.js';
+
+// Within this fraction of the list's height from the end, the list follows new messages.
+const END_THRESHOLD = 0.25;
+
+const SCROLL_ANCHORING = {
+  chat: { startRenderingFromBottom: true, autoscrollToBottomThreshold: END_THRESHOLD },
+  thread: { autoscrollToBottomThreshold: END_THRESHOLD },
+  comments: {},
+};
+
+/**
+ * A virtualized list of message rows, oldest first. A `chat` opens at its end and loads older pages
+ * on scroll. A `thread` or `comments` layout opens at `header`, and loads them on request.
+ */
+export default function MessageList({
+  listRef,
+  layout,
+  queryResult,
+  rows,
+  initialRowIndex,
+  renderRow,
+  header,
+  emptyState,
+}) {
+  const styles = useStyles();
+  const { paddingHorizontal } = useContentInsets();
+  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+  const { hasMore, loadMore } = queryResult;
+
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsAwayFromEnd(distanceToEnd > END_THRESHOLD * layoutMeasurement.height);
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={({ item }) => renderRow(item)}
+        keyExtractor={({ message }) => message.id}
+        initialScrollIndex={initialRowIndex}
+        maintainVisibleContentPosition={SCROLL_ANCHORING[layout]}
+        onStartReached={layout === 'chat' ? loadMore : undefined}
+        onStartReachedThreshold={0.5}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.card }}
+        ListHeaderComponent={
+          header && (
+            <>
+              {header}
+              {hasMore && <TextButton label="Show earlier messages" onPress={loadMore} />}
+            </>
+          )
+        }
+        ListEmptyComponent={
+          <QueryBoundary queryResult={queryResult} skeleton={<MessagesSkeleton />}>
+            {emptyState}
+          </QueryBoundary>
+        }
+      />
+      {isAwayFromEnd && rows.length > 0 && (
+        <IconButton
+          icon="arrow-down"
+          label="Jump to latest"
+          size={20}
+          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+          style={[styles.jumpButton, { right: paddingHorizontal }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  jumpButton: {
+    position: 'absolute',
+    bottom: SPACING.card,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,65 @@
+import { Text } from 'react-native';
+import { useServices } from '../../hooks/useServices.js';
+import { useToast } from '../../hooks/useToast.js';
+import { createThemedStyles } from '../../theme/theme.js';
+import { FONTS } from '../../theme/typography.js';
+import AppText from '../common/AppText.js';
+
+/** Draws the `segments` of parseMessageBody. `isOwn` selects the colors for a blue bubble. */
+export default function MessageText({ segments, isOwn, isEdited, getMember }) {
+  const styles = useStyles();
+  const { device } = useServices();
+  const showToast = useToast();
+  const accentStyle = !isOwn && styles.accent;
+
+  function openLink(url) {
+    device
+      .openUrl(url)
+      .catch(() => showToast({ message: 'This link can’t be opened.', isError: true }));
+  }
+
+  function renderSegment({ type, value }, index) {
+    if (type === 'text') return value;
+    if (type === 'link') {
+      return (
+        <Text
+          key={index}
+          role="link"
+          onPress={() => openLink(value)}
+          style={[styles.link, accentStyle]}
+        >
+          {value}
+        </Text>
+      );
+    }
+    if (type === 'mention') {
+      return (
+        <Text key={index} style={[styles.mention, accentStyle]}>
+          @{getMember(value).displayName}
+        </Text>
+      );
+    }
+    return (
+      <Text key={index} style={[styles.code, isOwn && styles.ownCode]}>
+        {value}
+      </Text>
+    );
+  }
+
+  return (
+    <AppText color={isOwn ? 'onPrimary' : 'text'}>
+      {segments.map(renderSegment)}
+      {isEdited && <Text style={[styles.edited, !isOwn && styles.secondary]}> (edited)</Text>}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  accent: { color: colors.primaryText },
+  link: { textDecorationLine: 'underline' },
+  mention: { fontFamily: FONTS.semibold },
+  code: { fontFamily: FONTS.monospace, fontSize: 13, backgroundColor: colors.surfaceMuted },
+  ownCode: { backgroundColor: colors.backdrop },
+  edited: { fontSize: 12 },
+  secondary: { color: colors.textSecondary },
+}));

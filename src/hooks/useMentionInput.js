@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import {
+  encodeMentions,
+  filterMentionCandidates,
+  findMentionQuery,
+} from '../../domain/mentions.js';
+
+/**
+ * Edits a `draft` of `{ text, selectedPeople }`, whose text shows a mention as `@Display Name`.
+ * Returns the `body` to store, the `suggestions` at the caret, and the input's handlers.
+ */
+export function useMentionInput({ draft: { text, selectedPeople }, members, onChange }) {
+  const [selectionEnd, setSelectionEnd] = useState(null);
+  const caretIndex = Math.min(selectionEnd ?? text.length, text.length);
+  const mentionQuery = findMentionQuery(text, caretIndex);
+
+  function handleChangeText(nextText) {
+    onChange({
+      text: nextText,
+      selectedPeople: selectedPeople.filter(({ displayName }) =>
+        nextText.includes(`@${displayName}`),
+      ),
+    });
+  }
+
+  /** Replaces the mention being typed, or else inserts one at the caret. */
+  function insertMention({ userId, displayName }) {
+    const textBefore = mentionQuery
+      ? text.slice(0, mentionQuery.startIndex)
+      : text.slice(0, caretIndex).replace(/\S$/, '$& ');
+    const textToCaret = `${textBefore}@${displayName} `;
+    setSelectionEnd(textToCaret.length);
+    onChange({
+      text: textToCaret + text.slice(caretIndex),
+      selectedPeople: [...selectedPeople, { userId, displayName }],
+    });
+  }
+
+  return {
+    body: encodeMentions(text.trim(), { members, selectedPeople }),
+    suggestions: mentionQuery ? filterMentionCandidates(members, mentionQuery.query) : [],
+    insertMention,
+    handleChangeText,
+    handleSelectionChange: ({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end),
+  };
+}

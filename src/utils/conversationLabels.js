@@ -1,0 +1,27 @@
+import { getRecipientId } from '../../domain/conversations.js';
+import { decodeMentions } from '../../domain/mentions.js';
+import { DELETED_USER } from '../config/users.js';
+
+/** Returns the stored profile of a direct conversation's other participant. */
+export function getRecipient(conversation, userId) {
+  return conversation.participants[getRecipientId(conversation, userId)] ?? DELETED_USER;
+}
+
+export function getConversationTitle(conversation, userId) {
+  return conversation.kind === 'direct'
+    ? getRecipient(conversation, userId).displayName
+    : conversation.title;
+}
+
+function getShortName({ displayName, isDeleted }) {
+  return isDeleted ? displayName : displayName.split(' ')[0];
+}
+
+/** `Jonas: @Ana Ruiz can you look?`. The author is left out where only one is expected. */
+export function formatLastMessage({ kind, lastMessage }, { userId, getMember }) {
+  if (!lastMessage) return kind === 'announcement' ? 'No announcements yet' : 'No messages yet';
+  const text = decodeMentions(lastMessage.preview, getMember);
+  if (lastMessage.authorId === userId) return `You: ${text}`;
+  if (kind === 'direct' || kind === 'announcement') return text;
+  return `${getShortName(getMember(lastMessage.authorId))}: ${text}`;
+}

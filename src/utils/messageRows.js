@@ -1,0 +1,30 @@
+import { getCalendarDate } from '../../domain/calendar.js';
+import { formatRelativeDay } from './dateFormat.js';
+
+const GROUP_INTERVAL_MS = 5 * 60_000;
+
+function isSameGroup(previousMessage, message) {
+  return (
+    previousMessage.authorId === message.authorId &&
+    message.createdAt - previousMessage.createdAt < GROUP_INTERVAL_MS
+  );
+}
+
+/**
+ * Returns `{ message, dayLabel, isFirstUnread, isGroupStart, isGroupEnd }` per message, oldest
+ * first. A group is one author's consecutive messages, with no pause or divider between them.
+ */
+export function buildMessageRows(messages, { firstUnreadId, timeOptions }) {
+  const dates = messages.map(({ createdAt }) => getCalendarDate(createdAt, timeOptions.timezone));
+  const rows = messages.map((message, index) => {
+    const isDayStart = dates[index] !== dates[index - 1];
+    const isFirstUnread = message.id === firstUnreadId;
+    return {
+      message,
+      dayLabel: isDayStart ? formatRelativeDay(message.createdAt, timeOptions) : null,
+      isFirstUnread,
+      isGroupStart: isDayStart || isFirstUnread || !isSameGroup(messages[index - 1], message),
+    };
+  });
+  return rows.map((row, index) => ({ ...row, isGroupEnd: rows[index + 1]?.isGroupStart ?? true }));
+}
