@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getErrorMessage } from '../../config/errorMessages.js';
+import { useLogLines } from '../../hooks/useLogLines.js';
+import { TEXT_STYLES } from '../../theme/typography.js';
+import Notice from '../common/Notice.js';
+import QueryBoundary from '../common/QueryBoundary.js';
+import LogLine from './LogLine.js';
+import LogSkeleton from './LogSkeleton.js';
+
+const PRECEDING_LINE_COUNT = 3;
+const CHARACTER_WIDTH = TEXT_STYLES.code.fontSize * 0.61;
+// The line number and the row's padding.
+const GUTTER_COLUMN_COUNT = 12;
+// A much wider text view exceeds the largest texture that a phone draws.
+const MAX_UNWRAPPED_COLUMN_COUNT = 300;
+
+function calculateUnwrappedWidth(lines, fontScale) {
+  const maxLength = lines.reduce((length, line) => Math.max(length, line.text.length), 0);
+  const columnCount = Math.min(maxLength, MAX_UNWRAPPED_COLUMN_COUNT) + GUTTER_COLUMN_COUNT;
+  return columnCount * CHARACTER_WIDTH * fontScale;
+}
+
+/** Opens at `initialLineNumber` and loads further chunks as the user scrolls. */
+export default function LogLineList({
+  run,
+  initialLineNumber,
+  selectedLineNumber,
+  errorLineNumbers,
+  searchText,
+  isWrapped,
+}) {
+  const { fontScale } = useWindowDimensions();
+  const { lines, queryResult, loadEarlierLines, loadLaterLines } = useLogLines(
+    run,
+    initialLineNumber,
+  );
+  if (!lines) {
+    return (
+      <ScrollView nestedScrollEnabled>
+        <QueryBoundary queryResult={queryResult} skeleton={<LogSkeleton />} />
+      </ScrollView>
+    );
+  }
+
+  const { status, errorCode, retry } = queryResult;
+  const lineIndex = lines.findLastIndex((line) => line.lineNumber <= initialLineNumber);
+  const width = isWrapped ? '100%' : calculateUnwrappedWidth(lines, fontScale);
+
+  function renderLine({ item: line }) {
+    return (
+      <LogLine
+        line={line}
+        digitCount={String(run.log.lineCount).length}
+        searchText={searchText}
+        isError={errorLineNumbers.includes(line.lineNumber)}
+        isSelected={line.lineNumber === selectedLineNumber}
+        isWrapped={isWrapped}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        scrollEnabled={!isWrapped}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.columns, { width }]}
+      >
+        <View style={styles.list}>
+          <FlashList
+            testID="log-lines"
+            tabIndex={0}
+            nestedScrollEnabled
+            data={lines}
+            renderItem={renderLine}
+            keyExtractor={(line) => String(line.lineNumber)}
+            initialScrollIndex={Math.max(lineIndex - PRECEDING_LINE_COUNT, 0)}
+            onStartReached={loadEarlierLines}
+            onEndReached={loadLaterLines}
+            indicatorStyle="white"
+            keyboardDismissMode="on-drag"
+          />
+        </View>
+      </ScrollView>
+      {(status === 'offline' || status === 'error') && (
+        <Notice
+          message={`More lines didn’t load. ${getErrorMessage({ code: errorCode ?? status })}`}
+          actionLabel="Try again"
+          onAction={retry}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { minWidth: '100%' },
+  list: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSearchText } from '../../hooks/useSearchText.js';
+import RowGroup from '../common/RowGroup.js';
+import ScrollContent from '../common/ScrollContent.js';
+import AttemptLink from './AttemptLink.js';
+import LogViewer from './LogViewer.js';
+import MissingLog from './MissingLog.js';
+import RetryNotice from './RetryNotice.js';
+import RunSteps from './RunSteps.js';
+import RunSummaryCard from './RunSummaryCard.js';
+
+/** `originalRun` and `retryRun` are the previous and next attempts, if they exist. */
+export default function RunDetails({ run, originalRun, retryRun, currentTime }) {
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useSearchText();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // The log takes the cards' space during a search, or the keyboard would cover it.
+  const areCardsShown = !run.log || !(isSearchFocused || searchText);
+
+  return (
+    <ScrollContent isWide>
+      {areCardsShown && (
+        <>
+          <RunSummaryCard run={run} />
+          <RetryNotice retryRun={retryRun ?? run} currentTime={currentTime} />
+          {(originalRun || retryRun) && (
+            <RowGroup>
+              {originalRun && (
+                <AttemptLink
+                  title={`Retry of attempt ${originalRun.attempt}`}
+                  icon="return-up-back"
+                  run={originalRun}
+                  currentTime={currentTime}
+                />
+              )}
+              {retryRun && (
+                <AttemptLink
+                  title={`Retried as attempt ${retryRun.attempt}`}
+                  icon="refresh"
+                  run={retryRun}
+                  currentTime={currentTime}
+                />
+              )}
+            </RowGroup>
+          )}
+          <RunSteps steps={run.steps} />
+        </>
+      )}
+      {run.log ? (
+        <LogViewer
+          key={run.log.id}
+          run={run}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          onSearchFocusChange={setIsSearchFocused}
+          onExpand={() => navigation.navigate('BuildLog', { runId: run.id, query: searchText })}
+        />
+      ) : (
+        <MissingLog run={run} />
+      )}
+    </ScrollContent>
+  );
+}
