@@ -1,1 +1,36 @@
-export const CHANGE_REQUEST_SCENES = [];
+import { pressButtons } from '../../browser.js';
+import { DEMO_USERS } from '../../demo/users.js';
+import { listStateScenes } from '../stateScenes.js';
+
+const { mina, sara } = DEMO_USERS;
+const path = 'change-requests/demo-change-request';
+
+export const CHANGE_REQUEST_SCENES = [
+  { name: 'change-requests', path: 'change-requests' },
+  ...listStateScenes({
+    name: 'change-requests',
+    path: 'change-requests',
+    collectionName: 'changeRequests',
+  }),
+  { name: 'change-request', path: 'change-requests', prepare: pressButtons(/second payment/) },
+  { name: 'change-request-approve', path, prepare: pressButtons('Approve') },
+  { name: 'change-request-reject', path, prepare: pressButtons('Reject') },
+  { name: 'change-request-stakeholder', path, user: sara, isPhoneOnly: true },
+  { name: 'change-request-menu', path, user: mina, prepare: pressButtons('More actions') },
+  {
+    name: 'change-request-share',
+    path,
+    prepare: pressButtons('More actions', 'Share to a channel'),
+  },
+  {
+    name: 'change-request-withdraw',
+    path,
+    user: mina,
+    prepare: pressButtons('More actions', 'Withdraw'),
+  },
+  { name: 'change-request-own', path: `${path}-own`, isPhoneOnly: true },
+  { name: 'change-request-approved', path: `${path}-approved` },
+  { name: 'change-request-missing', path: 'change-requests/unknown', isPhoneOnly: true },
+  { name: 'change-request-new', path: 'change-requests/edit' },
+  { name: 'change-request-editor', path: 'change-requests/edit/demo-change-request', user: mina },
+];

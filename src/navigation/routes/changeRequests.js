@@ -1,1 +1,25 @@
-export const CHANGE_REQUEST_ROUTES = [];
+export const CHANGE_REQUEST_ROUTES = [
+  {
+    name: 'ChangeRequests',
+    path: 'change-requests',
+    detailPlaceholder: {
+      icon: 'git-pull-request-outline',
+      title: 'No request selected',
+      message: 'Choose a change request to read and discuss it.',
+    },
+    getComponent: () => require('../../screens/changeRequests/ChangeRequestsScreen.js').default,
+  },
+  {
+    name: 'ChangeRequest',
+    path: 'change-requests/:changeRequestId',
+    isDetail: true,
+    getComponent: () => require('../../screens/changeRequests/ChangeRequestScreen.js').default,
+  },
+  {
+    name: 'ChangeRequestEditor',
+    path: 'change-requests/edit/:changeRequestId?',
+    isDetail: true,
+    getComponent: () =>
+      require('../../screens/changeRequests/ChangeRequestEditorScreen.js').default,
+  },
+];

@@ -1,0 +1,43 @@
+import { getProjectRef, getSummaryRef, readRecord } from '../common/documents.js';
+import { ensureChangeRequestThread } from '../messages/conversationLifecycle.js';
+import { writeStatusEvent } from './changeRequestEvents.js';
+
+function countByProposer(snapshots) {
+  const counts = {};
+  for (const snapshot of snapshots) {
+    const proposerId = snapshot.get('proposerId');
+    counts[proposerId] = (counts[proposerId] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/**
+ * Writes what the proposer's own write cannot: the thread, the event and the open counts. It
+ * recounts instead of incrementing, so repeated and unordered deliveries give the same result.
+ */
+export async function handleChangeRequestWrite({ database }, { params, data }) {
+  const before = readRecord(data.before);
+  const after = readRecord(data.after);
+  if (!after) return;
+
+  const { title, proposerId } = after;
+  if (title !== before?.title) {
+    await ensureChangeRequestThread(database, { ...params, title, proposerId });
+  }
+  if (after.status === before?.status) return;
+
+  const projectRef = getProjectRef(database, params.projectId);
+  await database.runTransaction(async (transaction) => {
+    const [project, summary] = await transaction.getAll(projectRef, getSummaryRef(projectRef));
+    if (!project.exists || !summary.exists) return;
+
+    const openRequests = await transaction.get(
+      projectRef.collection('changeRequests').where('status', '==', 'open').select('proposerId'),
+    );
+    transaction.update(summary.ref, {
+      openChangeRequestCounts: countByProposer(openRequests.docs),
+    });
+    // decideChangeRequest commits the event of a decision together with the decision.
+    if (!after.decidedBy) writeStatusEvent(transaction, projectRef, after);
+  });
+}

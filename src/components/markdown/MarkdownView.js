@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
+import { useContentInsets } from '../../hooks/useContentInsets.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useToast } from '../../hooks/useToast.js';
+import { findAnchorIndex, getHeadingText, parseBlocks } from '../../utils/markdownParser.js';
+import MarkdownBlock from './MarkdownBlock.js';
+import { MarkdownContext } from './markdownContext.js';
+
+// Anchoring would push a notice that appears in the header out of view.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+function parseDocument(source, title) {
+  const { blocks, references } = parseBlocks(source);
+  const repeatsTitle = (block) => block.type === 'heading1' && getHeadingText(block) === title;
+  return { blocks: blocks.filter((block) => !repeatsTitle(block)), references };
+}
+
+/**
+ * Fills a screen with a Markdown document, and renders only the blocks in view. `header` scrolls
+ * above them and shows `title`, so a top-level heading with the same text is omitted.
+ */
+export default function MarkdownView({ source, title, header, emptyState }) {
+  const { device } = useServices();
+  const showToast = useToast();
+  const contentInsets = useContentInsets();
+  const listRef = useRef(null);
+  const { blocks, references } = useMemo(() => parseDocument(source, title), [source, title]);
+
+  const context = useMemo(() => {
+    function showLinkError() {
+      showToast({ message: 'This link can’t be opened.', isError: true });
+    }
+
+    function scrollToAnchor(url) {
+      const index = findAnchorIndex(blocks, url);
+      return index >= 0 ? listRef.current.scrollToIndex({ index }) : showLinkError();
+    }
+
+    function openLink(url) {
+      return url.startsWith('#') ? scrollToAnchor(url) : device.openUrl(url).catch(showLinkError);
+    }
+
+    return { references, openLink };
+  }, [blocks, device, references, showToast]);
+
+  return (
+    <MarkdownContext value={context}>
+      <FlashList
+        ref={listRef}
+        data={blocks}
+        renderItem={({ item }) => <MarkdownBlock block={item} />}
+        keyExtractor={(block) => block.key}
+        getItemType={(block) => block.type}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={contentInsets}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+    </MarkdownContext>
+  );
+}
