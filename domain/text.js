@@ -21,3 +21,9 @@ export const USER_TOKEN_PATTERN = /<@([\w-]{1,128})>/g;
 export function replaceUserTokens(text, getName) {
   return text.replace(USER_TOKEN_PATTERN, (token, userId) => getName(userId));
 }
+
+/** Shortens `text` to `maxLength` code units, ellipsis included, without splitting a surrogate pair. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}

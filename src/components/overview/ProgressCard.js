@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { calculateHealth } from '../../../domain/health.js';
-import { calculateProgressPercent, getRecordCount } from '../../../domain/summary.js';
-import { formatCount } from '../../../domain/text.js';
 import { HEALTH_STATUSES } from '../../config/health.js';
+import { describeProgress } from '../../config/progress.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import Badge from '../common/Badge.js';
 import CardHeader from '../common/CardHeader.js';
@@ -14,14 +13,6 @@ import ProgressBar from '../common/ProgressBar.js';
 import Touchable from '../common/Touchable.js';
 import DeliveryForecastLine from '../reports/DeliveryForecastLine.js';
 import HealthCauseRow from './HealthCauseRow.js';
-
-function describeProgress(summary) {
-  if (getRecordCount(summary, 'backlogItems') === 0) return { value: 'No items yet' };
-  const percent = calculateProgressPercent(summary);
-  if (percent === null) return { value: 'Not estimated' };
-  const caption = `${summary.donePoints.toLocaleString('en-US')} of ${formatCount(summary.totalPoints, 'point')}`;
-  return { variant: 'heroFigure', value: `${percent}%`, caption };
-}
 
 export default function ProgressCard({ summary, currentDate }) {
   const navigation = useNavigation();
