@@ -30,3 +30,8 @@ export const bugType = {
   deriveFields,
   getSummaryCounters: (bug) => ({ bugCounts: { [bug.status]: 1 } }),
 };
+
+/** Returns the number of bugs per status. A summary has no counter for a status that was never used. */
+export function getBugCounts(summary) {
+  return { open: 0, fixed: 0, closed: 0, ...summary.bugCounts };
+}

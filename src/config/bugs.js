@@ -11,6 +11,7 @@ export const BUG_STATUS_DETAILS = {
     icon: 'radio-button-on',
     tone: 'primary',
     actionLabel: 'Reopen',
+    actionIcon: 'refresh-outline',
     changeLabel: 'Reopened',
   },
   fixed: {
@@ -18,6 +19,7 @@ export const BUG_STATUS_DETAILS = {
     icon: 'checkmark-circle',
     tone: 'success',
     actionLabel: 'Mark fixed',
+    actionIcon: 'checkmark',
     changeLabel: 'Marked fixed',
   },
   closed: {
@@ -25,6 +27,7 @@ export const BUG_STATUS_DETAILS = {
     icon: 'archive',
     tone: 'neutral',
     actionLabel: 'Close bug',
+    actionIcon: 'archive-outline',
     changeLabel: 'Closed',
   },
 };

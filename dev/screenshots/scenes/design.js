@@ -1,1 +1,50 @@
-export const DESIGN_SCENES = [];
+import { pressButtons } from '../../browser.js';
+import { listStateScenes } from '../stateScenes.js';
+
+const UNREADABLE_FILE = { name: 'a.png', mimeType: 'image/png', buffer: Buffer.from('text') };
+
+async function chooseFile(page, file) {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await pressButtons('Choose from library')(page);
+  await (await fileChooserPromise).setFiles(file);
+}
+
+async function chooseMockup(page) {
+  await chooseFile(page, 'dev/demo/mockups/currency.webp');
+  await page.getByRole('button', { name: 'Replace image' }).waitFor();
+}
+
+async function chooseUnreadableFile(page) {
+  await chooseFile(page, UNREADABLE_FILE);
+  await page.getByRole('alert').waitFor();
+}
+
+export const DESIGN_SCENES = [
+  { name: 'designs', path: 'designs' },
+  ...listStateScenes({ name: 'designs', path: 'designs', collectionName: 'designItems' }),
+  { name: 'design', path: 'designs/demo-design' },
+  { name: 'design-from-gallery', path: 'designs', prepare: pressButtons(/^Order confirmation/) },
+  { name: 'design-zoomed', path: 'designs/demo-wide-design', prepare: pressButtons('Zoom in') },
+  { name: 'design-full-screen', path: 'designs/demo-design', prepare: pressButtons('Full screen') },
+  { name: 'design-menu', path: 'designs/demo-design', prepare: pressButtons('More actions') },
+  {
+    name: 'design-delete',
+    path: 'designs/demo-design',
+    prepare: pressButtons('More actions', 'Delete design'),
+  },
+  { name: 'design-missing', path: 'designs/unknown', isPhoneOnly: true },
+  { name: 'design-editor', path: 'designs/edit/demo-design' },
+  { name: 'design-editor-new', path: 'designs/edit', prepare: chooseMockup },
+  {
+    name: 'design-editor-invalid',
+    path: 'designs/edit',
+    prepare: pressButtons('Save'),
+    isPhoneOnly: true,
+  },
+  {
+    name: 'design-editor-unreadable',
+    path: 'designs/edit',
+    prepare: chooseUnreadableFile,
+    isPhoneOnly: true,
+  },
+];

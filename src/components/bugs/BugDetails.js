@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/metrics.js';
+import AppText from '../common/AppText.js';
+import Badge from '../common/Badge.js';
+import Card from '../common/Card.js';
+import ScrollContent from '../common/ScrollContent.js';
+import SectionHeader from '../common/SectionHeader.js';
+import Thumbnail from '../images/Thumbnail.js';
+import BugHeader from './BugHeader.js';
+import BugLinks from './BugLinks.js';
+
+export default function BugDetails({ bug, backlogItemResult }) {
+  const navigation = useNavigation();
+
+  function openPhoto() {
+    navigation.navigate('ImageViewer', { imageId: bug.photoId, title: bug.title });
+  }
+
+  return (
+    <ScrollContent>
+      <BugHeader bug={bug} />
+      <SectionHeader title="Steps to reproduce" />
+      <Card>
+        {bug.steps ? (
+          <AppText selectable>{bug.steps}</AppText>
+        ) : (
+          <AppText color="textSecondary">No steps were given.</AppText>
+        )}
+      </Card>
+      <BugLinks bug={bug} backlogItemResult={backlogItemResult} />
+      {bug.photoId && (
+        <>
+          <SectionHeader title="Photo" />
+          <Card aria-label="Enlarge photo" onPress={openPhoto} style={styles.photoCard}>
+            <Thumbnail imageId={bug.photoId} style={styles.photo} />
+            <Badge label="Enlarge" icon="expand-outline" tone="primary" style={styles.badge} />
+          </Card>
+        </>
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoCard: { padding: 0, overflow: 'hidden' },
+  photo: { height: 260 },
+  badge: { position: 'absolute', top: SPACING.gap, right: SPACING.gap },
+});

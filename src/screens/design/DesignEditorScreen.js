@@ -1,0 +1,37 @@
+import { designItemType } from '../../../domain/records/designItem.js';
+import ImageField from '../../components/forms/ImageField.js';
+import RecordEditor from '../../components/forms/RecordEditor.js';
+import TextField from '../../components/forms/TextField.js';
+import { useAuthorPermissions } from '../../hooks/useAuthorPermissions.js';
+import { useImageUpload } from '../../hooks/useImageUpload.js';
+
+export default function DesignEditorScreen({ route }) {
+  const getPermissions = useAuthorPermissions(designItemType);
+  const imageUpload = useImageUpload();
+
+  return (
+    <RecordEditor
+      recordType={designItemType}
+      recordId={route.params?.designItemId}
+      noun="design"
+      isDeletable={false}
+      submitLabel={imageUpload.isUploading ? 'Uploading…' : 'Save'}
+      canEditRecord={(designItem) => getPermissions(designItem).canEdit}
+      onBeforeSave={({ imageId }) => imageUpload.uploadPickedImage(imageId)}
+    >
+      <ImageField name="imageId" label="Image" imageUpload={imageUpload} />
+      <TextField
+        name="title"
+        label="Title"
+        placeholder="Which screen or flow is this?"
+        nextFieldName="specText"
+      />
+      <TextField
+        name="specText"
+        label="Spec"
+        placeholder="Sizes, states and behavior that the image doesn’t show"
+        multiline
+      />
+    </RecordEditor>
+  );
+}

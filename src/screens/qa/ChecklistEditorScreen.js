@@ -1,0 +1,16 @@
+import { checklistType } from '../../../domain/records/checklist.js';
+import RecordEditor from '../../components/forms/RecordEditor.js';
+import TextField from '../../components/forms/TextField.js';
+
+export default function ChecklistEditorScreen({ route }) {
+  return (
+    <RecordEditor
+      recordType={checklistType}
+      recordId={route.params.checklistId}
+      noun="checklist"
+      isDeletable={false}
+    >
+      <TextField name="title" label="Title" autoFocus submitsForm />
+    </RecordEditor>
+  );
+}
