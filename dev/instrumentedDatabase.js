@@ -37,6 +37,10 @@ export function instrumentDatabase(database, probe) {
   }
 
   const skipWrite = async () => {};
-  const writeOverrides = probe.isReadOnly && { setDocument: skipWrite, updateDocument: skipWrite };
+  const writeOverrides = probe.isReadOnly && {
+    setDocument: skipWrite,
+    updateDocument: skipWrite,
+    runInTransaction: skipWrite,
+  };
   return { ...database, ...writeOverrides, subscribeToQuery, fetchDocuments };
 }

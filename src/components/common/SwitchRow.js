@@ -14,6 +14,7 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
           value={value}
           onValueChange={onChange}
           thumbColor={colors.onPrimary}
+          activeThumbColor={colors.onPrimary}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
         />
       }
