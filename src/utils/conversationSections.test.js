@@ -1,0 +1,42 @@
+import { groupConversations } from './conversationSections.js';
+
+const CHANNEL = { id: 'general', kind: 'channel', lastActivityAt: 1 };
+const THREAD = { id: 'comments', kind: 'thread', lastActivityAt: 1 };
+
+/** Returns `section/id` for each item. */
+function listItems(conversations, unreadCounts = []) {
+  return Object.entries(groupConversations(conversations, unreadCounts)).flatMap(([key, items]) =>
+    items.map(({ id }) => `${key}/${id}`),
+  );
+}
+
+test('the most recently active conversation comes first', () => {
+  expect(listItems([CHANNEL, { ...CHANNEL, id: 'design', lastActivityAt: 2 }])).toEqual([
+    'channel/design',
+    'channel/general',
+  ]);
+});
+
+test('a read thread is not listed', () => {
+  expect(listItems([THREAD])).toEqual([]);
+});
+
+test('an unread thread is listed', () => {
+  expect(listItems([THREAD], [{ conversationId: 'comments' }])).toEqual(['thread/comments']);
+});
+
+test('a message with unread replies is listed as a thread', () => {
+  const unreadCount = { id: 'general~m1', conversationId: 'general', threadMessageId: 'm1' };
+
+  expect(listItems([CHANNEL], [unreadCount])).toEqual(['channel/general', 'thread/general~m1']);
+});
+
+test('an archived channel is listed apart', () => {
+  expect(listItems([{ ...CHANNEL, isArchived: true }])).toEqual(['archived/general']);
+});
+
+test('an archived channel stays among the channels while it is unread', () => {
+  expect(listItems([{ ...CHANNEL, isArchived: true }], [{ conversationId: 'general' }])).toEqual([
+    'channel/general',
+  ]);
+});

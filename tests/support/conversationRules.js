@@ -1,0 +1,54 @@
+import { serverTimestamp } from 'firebase/firestore';
+import { parseConversationId } from '../../domain/conversations.js';
+import { buildMessageFields } from '../../domain/messages.js';
+import { ALL_ACTORS, MEMBER_ACTORS, setUpRulesTest } from './rules.js';
+
+export const CONVERSATION_IDS = {
+  announcements: 'alpha~announcement~all',
+  channel: 'alpha~channel~general',
+  archivedChannel: 'alpha~channel~archived',
+  projectThread: 'alpha~project~thread',
+  changeRequestThread: 'alpha~change_request~first',
+  direct: 'engineer~stakeholder',
+  deletedUserDirect: 'deletedUser~engineer',
+};
+
+export const READERS_BY_CONVERSATION = {
+  channel: MEMBER_ACTORS,
+  direct: ['engineer', 'stakeholder'],
+  deletedUserDirect: ['engineer'],
+};
+
+/** Like setUpRulesTest, with each conversation of CONVERSATION_IDS. */
+export function setUpConversationRulesTest() {
+  const context = setUpRulesTest();
+  const conversations = Object.values(CONVERSATION_IDS).map((id) => [
+    `conversations/${id}`,
+    { ...parseConversationId(id), isArchived: id === CONVERSATION_IDS.archivedChannel },
+  ]);
+  beforeAll(() => context.seedDocuments(Object.fromEntries(conversations)));
+
+  /** Returns the actors for whom the rules allow `operation(firestore, actor)`. */
+  async function listAllowedActors(operation) {
+    const allowedActors = [];
+    for (const actor of ALL_ACTORS) {
+      try {
+        await operation(context.getFirestoreAs(actor), actor);
+        allowedActors.push(actor);
+      } catch (error) {
+        if (error.code !== 'permission-denied') throw error;
+      }
+    }
+    return allowedActors;
+  }
+
+  return { ...context, listAllowedActors };
+}
+
+export function buildTestMessage(conversationId, authorId, fields) {
+  return {
+    ...buildMessageFields({ conversationId, authorId, body: 'Hello <@manager>' }),
+    createdAt: serverTimestamp(),
+    ...fields,
+  };
+}
