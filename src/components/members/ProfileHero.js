@@ -30,6 +30,7 @@ export default function ProfileHero({ person }) {
           </AppText>
         )}
       </View>
+      {Boolean(person.bio) && <AppText isCentered>{person.bio}</AppText>}
       <View style={styles.badges}>
         {isTimezone(person.timezone) && (
           <Badge icon="time-outline" label={formatLocalTime(person.timezone, timeOptions)} />

@@ -3,49 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { PASSWORD_PROVIDER_ID } from '../../../domain/identityProviders.js';
 import AppearanceRow from '../../components/account/AppearanceRow.js';
 import DeleteAccountButton from '../../components/account/DeleteAccountButton.js';
-import ProfileCard from '../../components/account/ProfileCard.js';
+import ProfileSettings from '../../components/account/ProfileSettings.js';
 import SignOutButton from '../../components/account/SignOutButton.js';
 import AppText from '../../components/common/AppText.js';
 import IconBox from '../../components/common/IconBox.js';
 import ListRow from '../../components/common/ListRow.js';
-import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RowGroup from '../../components/common/RowGroup.js';
 import Screen from '../../components/common/Screen.js';
 import ScrollContent from '../../components/common/ScrollContent.js';
 import SectionHeader from '../../components/common/SectionHeader.js';
-import Skeleton from '../../components/common/Skeleton.js';
-import SkeletonBlock from '../../components/common/SkeletonBlock.js';
-import FocusSettings from '../../components/push/FocusSettings.js';
-import NotificationSettings from '../../components/push/NotificationSettings.js';
-import { useProfile } from '../../hooks/useProfile.js';
 import { useProviderIds } from '../../hooks/useProviderIds.js';
 import { SPACING } from '../../theme/metrics.js';
 
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={102} />
-    <SkeletonBlock height={170} />
-    <SkeletonBlock height={64} />
-  </Skeleton>
-);
-
 export default function AccountScreen({ navigation }) {
-  const profileResult = useProfile();
   const hasPassword = useProviderIds().includes(PASSWORD_PROVIDER_ID);
 
   return (
     <Screen title="Account">
       <ScrollContent>
-        <QueryBoundary queryResult={profileResult} skeleton={SKELETON}>
-          {(profile) => (
-            <>
-              <ProfileCard profile={profile} />
-              <SectionHeader title="Focus and notifications" />
-              <FocusSettings />
-              <NotificationSettings />
-            </>
-          )}
-        </QueryBoundary>
+        <ProfileSettings />
         <SectionHeader title="Settings" />
         <RowGroup>
           <AppearanceRow />

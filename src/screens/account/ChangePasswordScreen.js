@@ -36,7 +36,7 @@ export default function ChangePasswordScreen({ navigation }) {
       <PasswordField
         name="newPassword"
         label="New password"
-        hint="At least 8 characters. Your other devices will be signed out."
+        hint="At least 8 characters. Signs out your other devices."
         isNew
         submitsForm
       />

@@ -1,5 +1,3 @@
-import AppText from '../../components/common/AppText.js';
-import Card from '../../components/common/Card.js';
 import CardsSkeleton from '../../components/common/CardsSkeleton.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
@@ -44,11 +42,6 @@ export default function MemberProfileScreen({ navigation, route }) {
         {(memberships) => (
           <ScrollContent>
             <ProfileHero person={person} />
-            {Boolean(person.bio) && (
-              <Card>
-                <AppText>{person.bio}</AppText>
-              </Card>
-            )}
             <ContactRows person={person} />
             <SharedProjects memberships={memberships} projectId={projectId} />
           </ScrollContent>

@@ -5,8 +5,8 @@ import NoMatches from '../../components/common/NoMatches.js';
 import Screen from '../../components/common/Screen.js';
 import SearchInput from '../../components/common/SearchInput.js';
 import InviteRow from '../../components/members/InviteRow.js';
-import LeaveProjectButton from '../../components/members/LeaveProjectButton.js';
 import MemberRow from '../../components/members/MemberRow.js';
+import MembersFooter from '../../components/members/MembersFooter.js';
 import { useActiveInvites } from '../../hooks/useActiveInvites.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
@@ -29,7 +29,7 @@ export default function MembersScreen() {
   const { openDetail, selectedParams } = useScreenFrame();
   const [searchText, setSearchText] = useState('');
   const membersResult = useLiveQuery(buildMembersQuery(project.id));
-  const invites = useActiveInvites();
+  const invitesResult = useActiveInvites();
 
   const members = membersResult.data ?? [];
   const searchTerm = normalizeText(searchText.trim());
@@ -40,7 +40,7 @@ export default function MembersScreen() {
       title: formatCount(matchingMembers.length, 'member'),
       items: matchingMembers,
     },
-    { key: 'invites', title: 'Open invites', items: searchTerm ? [] : invites },
+    { key: 'invites', title: 'Open invites', items: searchTerm ? [] : invitesResult.data },
   ];
   const inviteButton = {
     label: 'Invite people',
@@ -76,7 +76,10 @@ export default function MembersScreen() {
           )
         }
         emptyState={<NoMatches criterion={searchText} onClear={() => setSearchText('')} />}
-        footer={members.length > 0 && !searchTerm && <LeaveProjectButton members={members} />}
+        footer={
+          members.length > 0 &&
+          !searchTerm && <MembersFooter members={members} invitesResult={invitesResult} />
+        }
       />
     </Screen>
   );

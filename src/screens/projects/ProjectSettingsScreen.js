@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { pickChangedFields, pickFields } from '../../../domain/collections.js';
 import { projectSchema } from '../../../domain/project.js';
 import { getRecordCount } from '../../../domain/summary.js';
@@ -20,7 +21,7 @@ export default function ProjectSettingsScreen({ navigation }) {
   // Edits are compared with the project as it was opened, so another manager's changes stay.
   const [initialValues] = useState(() => pickFields(project, Object.keys(projectSchema.fields)));
 
-  const [deleteProject] = useOnlineAction(async () => {
+  const [deleteProject, isDeleting] = useOnlineAction(async () => {
     await callFunction('deleteProject', { projectId: project.id });
     navigation.popToTop();
     showToast({ message: `${project.name} was deleted` });
@@ -36,6 +37,7 @@ export default function ProjectSettingsScreen({ navigation }) {
   return (
     <FormScreen
       title="Project settings"
+      actions={isDeleting && <ActivityIndicator aria-label="Deleting project" />}
       schema={projectSchema}
       initialValues={initialValues}
       deletion={{

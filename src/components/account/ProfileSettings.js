@@ -1,0 +1,46 @@
+import { useProfile } from '../../hooks/useProfile.js';
+import QueryBoundary from '../common/QueryBoundary.js';
+import SectionHeader from '../common/SectionHeader.js';
+import Skeleton from '../common/Skeleton.js';
+import SkeletonBlock from '../common/SkeletonBlock.js';
+import StateMessage from '../common/StateMessage.js';
+import FocusSettings from '../push/FocusSettings.js';
+import NotificationSettings from '../push/NotificationSettings.js';
+import ProfileCard from './ProfileCard.js';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={102} />
+    <SkeletonBlock height={174} />
+    <SkeletonBlock height={64} />
+  </Skeleton>
+);
+
+/** The part of the Account screen that needs the profile. Signing out works without it. */
+export default function ProfileSettings() {
+  const profileResult = useProfile();
+
+  // The rules deny users their own profile only once their account's deletion has begun.
+  if (profileResult.errorCode === 'permission-denied') {
+    return (
+      <StateMessage
+        icon="trash-outline"
+        tone="neutral"
+        title="This account is being deleted"
+        message="Signing out removes what’s left on this device."
+      />
+    );
+  }
+  return (
+    <QueryBoundary queryResult={profileResult} skeleton={SKELETON}>
+      {(profile) => (
+        <>
+          <ProfileCard profile={profile} />
+          <SectionHeader title="Focus and notifications" />
+          <FocusSettings />
+          <NotificationSettings />
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
