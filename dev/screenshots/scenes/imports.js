@@ -1,1 +1,94 @@
-export const IMPORT_SCENES = [];
+import { pressButtons } from '../../browser.js';
+import { DEMO_USERS } from '../../demo/users.js';
+
+const BACKLOG_FILE = {
+  name: 'Jira.csv',
+  text: `Summary,Issue key,Status,Assignee,Custom field (Story Points)
+Gift cards at checkout,PAY-11,In Progress,Mina Okafor,8
+Split a payment over two cards,PAY-12,To Do,,13
+Remember the last address,PAY-13,Done,jonas@example.com,3
+Fraud check before capture,PAY-14,Parked,Priya Nair,5
+Fix the VAT label,PAY-15,To Do,,0.5
+Apple Pay on the web,PAY-16,To Do,,large
+,PAY-17,To Do,,2`,
+};
+
+const SPEND_FILE = {
+  name: 'statement.csv',
+  text: `Date;Description;Category;Amount
+02/03/2026;Staging cluster;Hosting;-3.120,40
+05/03/2026;Accessibility audit;Contractors;-6.400,00
+09/03/2026;Device testing refund;Licences;180,00
+11/03/2026;Workshop in Berlin;Travel;-940,00 €`,
+};
+
+const WORKBOOK_FILE = { name: 'backlog.xlsx', text: 'PK\u0003\u0004\u0000' };
+
+function chooseFile({ name, text }, ...nextSteps) {
+  return async (page) => {
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      pressButtons('Choose a file')(page),
+    ]);
+    await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+    for (const runStep of nextSteps) await runStep(page);
+  };
+}
+
+function pressControl(role, name) {
+  return (page) => page.getByRole(role, { name }).click();
+}
+
+/** Starts the import without letting it reach the server. Without `result`, it stays in progress. */
+function startInterceptedImport(result) {
+  return async (page) => {
+    await page.route(
+      '**/api-importRecords',
+      (route) => result && route.fulfill({ json: { result } }),
+    );
+    await pressButtons(/^Import \d/)(page);
+  };
+}
+
+function defineBacklogScene(name, ...steps) {
+  return {
+    name: `import-backlog-${name}`,
+    path: 'import/backlog',
+    prepare: chooseFile(BACKLOG_FILE, ...steps),
+  };
+}
+
+export const IMPORT_SCENES = [
+  { name: 'import-backlog', path: 'import/backlog' },
+  defineBacklogScene('mapping'),
+  defineBacklogScene('column', pressButtons(/^Title:/)),
+  defineBacklogScene('status', pressButtons(/^Parked:/)),
+  defineBacklogScene('rows', pressControl('tab', 'Rows')),
+  defineBacklogScene('problems', pressControl('tab', 'Problems')),
+  defineBacklogScene('progress', startInterceptedImport()),
+  defineBacklogScene('complete', startInterceptedImport({ createdCount: 4, updatedCount: 1 })),
+  {
+    name: 'import-backlog-error',
+    path: 'import/backlog',
+    prepare: chooseFile(WORKBOOK_FILE),
+    isPhoneOnly: true,
+  },
+  {
+    name: 'import-backlog-restricted',
+    path: 'import/backlog',
+    user: DEMO_USERS.jonas,
+    isPhoneOnly: true,
+  },
+  { name: 'import-spend', path: 'import/spend' },
+  { name: 'import-spend-question', path: 'import/spend', prepare: chooseFile(SPEND_FILE) },
+  {
+    name: 'import-spend-rows',
+    path: 'import/spend',
+    prepare: chooseFile(
+      SPEND_FILE,
+      pressButtons('Choose'),
+      pressControl('radio', 'Day first'),
+      pressControl('tab', 'Rows'),
+    ),
+  },
+];
