@@ -1,0 +1,72 @@
+import { sumNumbers } from '../../../domain/collections.js';
+import { MAX_LIST_LENGTH } from '../../../domain/statusReport.js';
+import { getRecordCount } from '../../../domain/summary.js';
+import { CHANGE_REQUEST_STATUS_DETAILS, formatImpact } from '../../config/changeRequests.js';
+import { RISK_SEVERITY_DETAILS } from '../../config/risks.js';
+import { formatDate, formatDueDistance } from '../dateFormat.js';
+
+function describeMilestoneStatus({ status, dueDate }, currentDate) {
+  if (status === 'done') return { label: 'Done', tone: 'success' };
+  return {
+    label: formatDueDistance(dueDate, currentDate),
+    tone: dueDate < currentDate ? 'danger' : 'neutral',
+  };
+}
+
+function describeMilestones({ milestones, summary, currentDate }) {
+  const totalCount = getRecordCount(summary, 'milestones');
+  const doneCount = totalCount - sumNumbers(Object.values(summary.upcomingMilestoneCounts));
+  return {
+    title: 'Milestones',
+    caption: `${doneCount} of ${totalCount} done`,
+    emptyText: 'No milestones yet.',
+    routeName: 'Timeline',
+    rows: milestones.map((milestone) => ({
+      id: milestone.id,
+      title: milestone.title,
+      detail: formatDate(milestone.dueDate, currentDate),
+      badge: describeMilestoneStatus(milestone, currentDate),
+    })),
+  };
+}
+
+function describeRisks({ risks, summary }) {
+  return {
+    title: 'Risks',
+    caption: `${sumNumbers(Object.values(summary.openRiskCounts))} open`,
+    emptyText: 'No open risks.',
+    routeName: 'Risks',
+    rows: risks.map(({ id, title, severity }) => ({
+      id,
+      title,
+      badge: RISK_SEVERITY_DETAILS[severity],
+    })),
+  };
+}
+
+function describeDecisions({ project, decisions, openRequests }, locale) {
+  const openCountText = `${openRequests.length}${openRequests.length > MAX_LIST_LENGTH ? '+' : ''}`;
+  return {
+    title: 'Decisions',
+    caption: `${decisions.length} made, ${openCountText} open`,
+    emptyText: 'No decisions in this period.',
+    routeName: 'ChangeRequests',
+    rows: [...decisions, ...openRequests].map((request) => ({
+      id: request.id,
+      title: request.title,
+      detail: formatImpact(request, { currency: project.currency, locale }),
+      badge: CHANGE_REQUEST_STATUS_DETAILS[request.status],
+    })),
+  };
+}
+
+/** Returns the report's lists as `{ heading, emptyText, routeName, rows }`. */
+export function describeLists(report, locale) {
+  return [describeMilestones(report), describeRisks(report), describeDecisions(report, locale)].map(
+    ({ title, caption, rows, ...list }) => ({
+      ...list,
+      heading: rows.length > 0 ? `${title} · ${caption}` : title,
+      rows: rows.slice(0, MAX_LIST_LENGTH),
+    }),
+  );
+}
