@@ -1,4 +1,9 @@
 import { waitForIdleScreen } from '../browser.js';
+import { DEMO_USERS } from '../demo/users.js';
+
+export function getSceneUser({ user = DEMO_USERS.ana }) {
+  return user;
+}
 
 /**
  * A scene is `{ name, path, user?, prepare?, fault?, isOffline?, isPhoneOnly? }`.

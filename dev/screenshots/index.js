@@ -2,9 +2,9 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
-import { DEMO_USERS } from '../demo/users.js';
+
 import { exitWithError } from '../scripts/processes.js';
-import { captureScene } from './captureScene.js';
+import { captureScene, getSceneUser } from './captureScene.js';
 import { SCENES } from './scenes/index.js';
 
 const {
@@ -25,9 +25,8 @@ async function captureScenes(browser, device) {
   const scenes = SCENES.filter(
     (scene) => new RegExp(options.only).test(scene.name) && (isPhone || !scene.isPhoneOnly),
   );
-  const getUser = ({ user = DEMO_USERS.ana }) => user;
 
-  for (const user of new Set(scenes.map(getUser))) {
+  for (const user of new Set(scenes.map(getSceneUser))) {
     const context = await createBrowserContext(browser, {
       device,
       deviceScaleFactor: isPhone ? 2 : 1,
@@ -38,7 +37,7 @@ async function captureScenes(browser, device) {
       await signInThroughForm(page, user);
       await page.close();
     }
-    for (const scene of scenes.filter((candidate) => getUser(candidate) === user)) {
+    for (const scene of scenes.filter((candidate) => getSceneUser(candidate) === user)) {
       const errorMessages = await captureScene(context, scene, {
         themes: options.themes.split(','),
         getOutputFile: (theme) =>

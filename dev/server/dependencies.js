@@ -6,12 +6,16 @@ import { createDevAccountDependencies } from './accountDependencies.js';
 import { createDevBuildDependencies } from './buildDependencies.js';
 import { createDevPushDependencies } from './pushDependencies.js';
 
-/** Returns the functions' dependencies: the emulators, and a stand-in for each external service. */
-export function createDevDependencies() {
+/** Points the Admin SDK of this process at the emulators. */
+export function setEmulatorEnvironment() {
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
+}
 
+/** Returns the functions' dependencies: the emulators, and a stand-in for each external service. */
+export function createDevDependencies() {
+  setEmulatorEnvironment();
   const app = getApps()[0] ?? initializeApp({ projectId: EMULATOR_PROJECT_ID });
   const database = getFirestore(app);
   return {

@@ -73,6 +73,7 @@ export function createQueryManager({ services, store, cache }) {
     if (!subscription.stopListener || subscription.hasFailed) startListener(descriptor);
 
     return () => {
+      if (descriptor.staysOpen) return;
       subscription.referenceCount -= 1;
       if (subscription.referenceCount === 0 && subscriptions.get(queryKey) === subscription) {
         subscription.releaseTimer = setTimeout(() => closeSubscription(queryKey), RELEASE_DELAY_MS);

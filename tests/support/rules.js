@@ -8,6 +8,17 @@ export const MEMBER_ACTORS = ['manager', 'engineer', 'stakeholder'];
 export const OUTSIDER_ACTORS = ['signedOut', 'nonMember', 'removedMember', 'deletedUser'];
 export const ALL_ACTORS = [...MEMBER_ACTORS, ...OUTSIDER_ACTORS];
 
+export function loadRules(firebaseProjectId) {
+  return initializeTestEnvironment({
+    projectId: firebaseProjectId,
+    firestore: {
+      host: LOOPBACK_HOST,
+      port: EMULATOR_PORTS.firestore,
+      rules: readFileSync(process.env.FIRESTORE_RULES_FILE ?? 'firestore.rules', 'utf8'),
+    },
+  });
+}
+
 /**
  * Loads the rules into a Firebase project of the test file's own, where no function runs. Each
  * actor's user id is its name, and `projects/alpha` has one member per role.
@@ -38,14 +49,7 @@ export function setUpRulesTest() {
   }
 
   beforeAll(async () => {
-    environment = await initializeTestEnvironment({
-      projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-      firestore: {
-        host: LOOPBACK_HOST,
-        port: EMULATOR_PORTS.firestore,
-        rules: readFileSync(process.env.FIRESTORE_RULES_FILE ?? 'firestore.rules', 'utf8'),
-      },
-    });
+    environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
     const defineMembership = (projectId, userId, role) => ({
       [`projects/${projectId}/memberships/${userId}`]: { projectId, userId, role },
     });

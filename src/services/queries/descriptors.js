@@ -6,6 +6,7 @@
  *
  * `sourceCollectionPath` names a collection that this one copies, whose queued writes apply to it.
  * An `isCacheOnly` query has no listener, and returns every cached document of its collection.
+ * A `staysOpen` query keeps its listener until the session ends.
  */
 export function getQueryKey(descriptor) {
   return JSON.stringify(descriptor);

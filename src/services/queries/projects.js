@@ -21,10 +21,11 @@ export function buildSummaryQuery(projectId) {
   return buildRecordQuery(projectId, 'summaries', SUMMARY_ID);
 }
 
+// Most screens show names, so the member directory is read once per session.
 export function buildMembersQuery(projectId) {
-  return { collectionPath: getCollectionPath(projectId, 'memberships') };
+  return { collectionPath: getCollectionPath(projectId, 'memberships'), staysOpen: true };
 }
 
 export function buildFormerMembersQuery(projectId) {
-  return { collectionPath: getCollectionPath(projectId, 'formerMembers') };
+  return { collectionPath: getCollectionPath(projectId, 'formerMembers'), staysOpen: true };
 }
