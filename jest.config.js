@@ -55,5 +55,7 @@ export default {
     },
     defineAppProject('ios', 'ios', ['tests/acceptance', 'tests/flows']),
     defineAppProject('android', 'android', ['tests/acceptance']),
+    defineAppProject('screens-ios', 'ios', ['tests/screens']),
+    defineAppProject('screens-android', 'android', ['tests/screens']),
   ],
 };

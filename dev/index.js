@@ -37,6 +37,11 @@ const services = {
 };
 
 if (isBrowser) {
+  // A phone's multiline input grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content; }</style>',
+  );
   services.device = createFakeBrowserDevice(services.device);
   services.files = createFakeBrowserFileService();
   // Screenshots and benchmarks use these objects through Playwright.

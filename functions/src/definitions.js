@@ -1,7 +1,6 @@
 import { accountFunctions } from './account/index.js';
 import { buildFunctions } from './builds/index.js';
 import { changeRequestFunctions } from './changeRequests/index.js';
-import { docFunctions } from './docs/index.js';
 import { importFunctions } from './imports/index.js';
 import { inboxFunctions } from './inbox/index.js';
 import { memberFunctions } from './members/index.js';
@@ -16,7 +15,6 @@ export const FUNCTION_DEFINITIONS = {
   ...accountFunctions,
   ...buildFunctions,
   ...changeRequestFunctions,
-  ...docFunctions,
   ...importFunctions,
   ...inboxFunctions,
   ...memberFunctions,

@@ -4,19 +4,7 @@ import { buildRisksQuery } from '../../src/services/queries/risks.js';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/app.js';
 import { createTestProject } from '../support/clients.js';
 import { waitForDocuments } from '../support/queries.js';
-
-/** Returns services that behave as the SDKs do with no network. */
-function createUnreachableServices({ auth, database }) {
-  function subscribeToQuery(descriptor, onResult) {
-    queueMicrotask(() => onResult({ documents: [], isFromCache: true }));
-    return () => {};
-  }
-  return {
-    isOnline: false,
-    database: { ...database, subscribeToQuery },
-    auth: { ...auth, subscribeToUserId: () => () => {} },
-  };
-}
+import { createUnreachableServices } from '../support/unreachableServices.js';
 
 async function addHighRiskOffline(services) {
   await pressButton(/^Open risks/);

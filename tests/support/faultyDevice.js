@@ -1,0 +1,72 @@
+import { initializeApp, deleteApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
+import { AppError } from '../../domain/errors.js';
+import { createDatabaseService } from '../../src/services/database.js';
+import { createAppStore } from '../../src/store/index.js';
+import { startRuntime } from '../../src/store/runtime.js';
+import { createFakeDevice } from './fakeDevice.js';
+import { createFakeStorage } from './fakeStorage.js';
+
+/**
+ * Runs the app's store, storage and queues for `client`'s user, with no screens. When
+ * `shouldLoseReply()` holds, a write commits but the device sees a network failure.
+ */
+export async function startFaultyDevice({ firebaseProjectId, client, shouldLoseReply }) {
+  const { userId } = client;
+  const firebaseApp = initializeApp({ projectId: firebaseProjectId }, userId);
+  const firestore = getFirestore(firebaseApp);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
+    mockUserToken: { sub: userId },
+  });
+  const database = createDatabaseService(firestore);
+
+  function addReplyLoss(sendRequest) {
+    return async (...args) => {
+      const reply = await sendRequest(...args);
+      if (shouldLoseReply()) throw new AppError('unavailable', 'reply was dropped');
+      return reply;
+    };
+  }
+
+  function subscribeToUserId(onChange) {
+    onChange(userId);
+    return () => {};
+  }
+
+  const services = {
+    auth: { subscribeToUserId },
+    callFunction: addReplyLoss(client.callFunction),
+    database: { ...database, setDocument: addReplyLoss(database.setDocument) },
+    clock: { getCurrentTime: () => new Date() },
+    device: createFakeDevice(),
+    storage: createFakeStorage(),
+  };
+  let store;
+  let stopRuntime;
+
+  function restartRuntime() {
+    stopRuntime?.();
+    store = createAppStore();
+    return new Promise((resolve) => {
+      // A new process starts only after the storage writes of the previous one have ended.
+      setImmediate(() => {
+        stopRuntime = startRuntime({ services, store, onSessionChange: resolve });
+      });
+    });
+  }
+
+  function stopDevice() {
+    stopRuntime();
+    return deleteApp(firebaseApp);
+  }
+
+  await restartRuntime();
+  return {
+    userId,
+    getStore: () => store,
+    setIsOnline: services.device.setIsOnline,
+    restartRuntime,
+    stopDevice,
+  };
+}
