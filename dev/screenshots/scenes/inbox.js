@@ -2,11 +2,6 @@ import { pressButtons } from '../../browser.js';
 import { DEMO_USERS, EMPTY_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
-// Opening the Inbox commits a new lastSeenAt, which would leave nothing new for later scenes.
-function blockTransactions(page) {
-  return page.route(/documents:commit/, (route) => route.abort());
-}
-
 // The app reads the permission again when it returns to the foreground.
 function setPushPermission(permission) {
   return async (page) => {
@@ -26,7 +21,7 @@ function setPushPermission(permission) {
   };
 }
 
-const SCENES = [
+export const INBOX_SCENES = [
   { name: 'inbox', path: 'inbox' },
   ...listStateScenes({ name: 'inbox', path: 'inbox', collectionName: 'inbox' }),
   {
@@ -65,5 +60,3 @@ const SCENES = [
     prepare: pressButtons(/^From/),
   },
 ];
-
-export const INBOX_SCENES = SCENES.map((scene) => ({ ...scene, beforeLoad: blockTransactions }));

@@ -11,7 +11,8 @@ export default function AssignedItemRow({ item, project, projectName }) {
       rowKey={item.id}
       target={{ targetType: 'backlogItem', targetId: item.id, projectId: item.projectId }}
       title={item.title}
-      subtitleParts={[project && formatItemKey(project, item), projectName]}
+      detail={project && formatItemKey(project, item)}
+      projectName={projectName}
       leading={<IconBox icon={icon} tone={tone} />}
       trailing={
         item.isBlocked ? (

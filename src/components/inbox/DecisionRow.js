@@ -10,7 +10,8 @@ export default function DecisionRow({ changeRequest, projectName, timeOptions })
       rowKey={id}
       target={{ targetType: 'changeRequest', targetId: id, projectId }}
       title={title}
-      subtitleParts={[formatRelativeTime(createdAt, timeOptions), projectName]}
+      detail={formatRelativeTime(createdAt, timeOptions)}
+      projectName={projectName}
       leading={<IconBox icon={CHANGE_REQUEST_ICON} tone="accent" />}
       hasChevron
     />

@@ -11,7 +11,8 @@ export default function InboxEntryRow({ entry, projectName, textOptions, timeOpt
       rowKey={entry.id}
       target={entry}
       title={formatEventText(entry.summary, textOptions)}
-      subtitleParts={[formatEventText(entry.detail, textOptions), projectName]}
+      detail={formatEventText(entry.detail, textOptions)}
+      projectName={projectName}
       leading={<IconBox {...getEventDetails(entry)} />}
       trailing={
         <AppText variant="caption">

@@ -10,7 +10,8 @@ export default function MentionRow({ mention, projectName }) {
       rowKey={id}
       target={{ targetType: 'conversation', targetId: conversationId, projectId, threadMessageId }}
       title={title}
-      subtitleParts={[threadMessageId ? `${countText} in a thread` : countText, projectName]}
+      detail={threadMessageId ? `${countText} in a thread` : countText}
+      projectName={projectName}
       leading={<IconBox icon="at" />}
       hasChevron
     />

@@ -2,9 +2,12 @@ import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { getTargetRoute } from '../../navigation/targetRoutes.js';
 import ListRow from '../common/ListRow.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A row that opens `target`. Several rows can share a target, so `rowKey` marks the selected one. */
-export default function TargetRow({ rowKey, target, subtitleParts, ...rowProps }) {
+export default function TargetRow({ rowKey, target, detail, projectName, ...rowProps }) {
   const { openDetail, selectedParams } = useScreenFrame();
+  const subtitleParts = [detail, projectName?.replaceAll(' ', NO_BREAK_SPACE)];
 
   function openTarget() {
     const { name, params } = getTargetRoute(target);

@@ -5,7 +5,7 @@ export const SCOPE_OPTIONS = [
   {
     value: 'mine',
     label: 'For me',
-    description: 'Mentions, assignments, decisions and builds that concern you',
+    description: 'Mentions, assignments, decisions and builds',
   },
 ];
 
