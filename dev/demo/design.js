@@ -12,7 +12,7 @@ const DESIGN_ITEMS = [
     day: -1,
     mockupName: 'pay-sheet',
     title: 'Pay sheet, saved cards',
-    specLines: [
+    specSentences: [
       'The default card is preselected and shown large.',
       'Show up to three saved cards, newest first.',
       'An expired card stays in the list, dimmed, with an “Update” link.',
@@ -24,7 +24,7 @@ const DESIGN_ITEMS = [
     day: -3,
     mockupName: 'confirmation',
     title: 'Order confirmation',
-    specLines: [
+    specSentences: [
       'Lead with the delivery day, not the order number.',
       'The confetti plays once, and never with Reduce Motion on.',
     ],
@@ -34,7 +34,7 @@ const DESIGN_ITEMS = [
     day: -6,
     mockupName: 'address',
     title: 'Address search',
-    specLines: [
+    specSentences: [
       'Suggest addresses from the third character, at most five.',
       'Manual entry is always one tap away.',
     ],
@@ -44,7 +44,7 @@ const DESIGN_ITEMS = [
     day: -12,
     mockupName: 'currency',
     title: 'Currency picker',
-    specLines: [
+    specSentences: [
       'Each amount uses its own currency’s format.',
       'The rate holds for 30 minutes. After that, ask before charging a new total.',
     ],
@@ -54,7 +54,7 @@ const DESIGN_ITEMS = [
     day: -20,
     mockupName: 'cart',
     title: 'Bag',
-    specLines: ['Tax and delivery are shown before checkout starts.'],
+    specSentences: ['Tax and delivery are shown before checkout starts.'],
   },
   {
     id: 'demo-wide-design',
@@ -62,7 +62,7 @@ const DESIGN_ITEMS = [
     day: -33,
     mockupName: 'desktop-checkout',
     title: 'Desktop checkout',
-    specLines: [
+    specSentences: [
       'One page from 1,024 px up.',
       'The order summary stays in view while the form scrolls.',
     ],
@@ -71,11 +71,11 @@ const DESIGN_ITEMS = [
 
 export async function seedDesign({ driver, actAs }) {
   const projectId = DEMO_PROJECTS.checkout.id;
-  for (const { author, day, mockupName, specLines, ...fields } of DESIGN_ITEMS) {
+  for (const { author, day, mockupName, specSentences, ...fields } of DESIGN_ITEMS) {
     await createRecord(actAs(author, day), projectId, 'designItems', {
       ...fields,
       imageId: await storeMockup(driver.database, { projectId, uploaderId: author.id, mockupName }),
-      specText: specLines.map((line) => `• ${line}`).join('\n'),
+      specText: specSentences.join(' '),
     });
   }
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { INITIAL_TRANSFORM, panTransform, zoomTransform } from '../utils/zoom.js';
+import { clampTransform, INITIAL_TRANSFORM, panTransform, zoomTransform } from '../utils/zoom.js';
 
 const ANIMATION_CONFIG = { duration: 180 };
 const VIEWPORT_CENTER = { x: 0, y: 0 };
@@ -49,7 +49,8 @@ export function useZoom(bounds) {
     });
 
   const animatedStyle = useAnimatedStyle(() => {
-    const current = transform.get();
+    // Rotation changes the bounds without a gesture.
+    const current = clampTransform(transform.get(), bounds);
     return {
       transform: [{ translateX: current.x }, { translateY: current.y }, { scale: current.scale }],
     };

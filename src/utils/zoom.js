@@ -20,14 +20,19 @@ function clampOffset(offset, contentLength, viewportLength) {
   return maxOffset > 0 ? Math.min(Math.max(offset, -maxOffset), maxOffset) : 0;
 }
 
-/** Moves the image by `delta`, until its edge reaches the viewport's. */
-export function panTransform({ scale, x, y }, delta, { viewport, content }) {
+/** Limits the offsets so that the image covers as much of the viewport as it can. */
+export function clampTransform({ scale, x, y }, { viewport, content }) {
   'worklet';
   return {
     scale,
-    x: clampOffset(x + delta.x, content.width * scale, viewport.width),
-    y: clampOffset(y + delta.y, content.height * scale, viewport.height),
+    x: clampOffset(x, content.width * scale, viewport.width),
+    y: clampOffset(y, content.height * scale, viewport.height),
   };
+}
+
+export function panTransform({ scale, x, y }, delta, bounds) {
+  'worklet';
+  return clampTransform({ scale, x: x + delta.x, y: y + delta.y }, bounds);
 }
 
 /** Zooms to `requestedScale` and keeps the part of the image under `focalPoint` in position. */

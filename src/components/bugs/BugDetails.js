@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useSession } from '../../hooks/useSession.js';
 import { SPACING } from '../../theme/metrics.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
@@ -12,6 +13,7 @@ import BugLinks from './BugLinks.js';
 
 export default function BugDetails({ bug, backlogItemResult }) {
   const navigation = useNavigation();
+  const isReporter = useSession().userId === bug.reporterId;
 
   function openPhoto() {
     navigation.navigate('ImageViewer', { imageId: bug.photoId, title: bug.title });
@@ -37,6 +39,11 @@ export default function BugDetails({ bug, backlogItemResult }) {
             <Badge label="Enlarge" icon="expand-outline" tone="primary" style={styles.badge} />
           </Card>
         </>
+      )}
+      {!isReporter && (
+        <AppText variant="caption" isCentered>
+          Only its reporter can edit this bug.
+        </AppText>
       )}
     </ScrollContent>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatRunName } from '../../../domain/builds/runs.js';
 import { useLiveQueries } from '../../hooks/useLiveQuery.js';
 import { buildRecordQuery } from '../../services/queries/descriptors.js';
 import { buildSummaryQuery } from '../../services/queries/projects.js';
@@ -17,8 +18,9 @@ export default function BugLinks({ bug, backlogItemResult }) {
   ]);
   if (!sourceRunId && !sourceChecklistItemId && !backlogItemResult.data) return null;
 
-  function getRunTitle({ pipelineId, number }) {
-    return `${summaryResult.data?.pipelines[pipelineId]?.name ?? 'Run'} #${number}`;
+  function getRunTitle(run) {
+    const pipeline = summaryResult.data?.pipelines[run.pipelineId];
+    return pipeline ? formatRunName(pipeline, run) : `Run #${run.number}`;
   }
 
   return (

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useContentInsets.js';
 import { useMembers } from '../../hooks/useMembers.js';
+import { useSession } from '../../hooks/useSession.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatRelativeTime } from '../../utils/dateFormat.js';
@@ -11,6 +12,7 @@ export default function DesignSpec({ designItem }) {
   const timeOptions = useTimeOptions();
   const paddingBottom = SPACING.gutter + useBottomInset();
   const author = useMembers(designItem.projectId).getMember(designItem.createdBy);
+  const isAuthor = useSession().userId === designItem.createdBy;
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
@@ -26,6 +28,7 @@ export default function DesignSpec({ designItem }) {
       ) : (
         <AppText color="textSecondary">No spec has been written for this design.</AppText>
       )}
+      {!isAuthor && <AppText variant="caption">Only its author can edit this design.</AppText>}
     </ScrollView>
   );
 }

@@ -11,7 +11,7 @@ import Thumbnail from '../images/Thumbnail.js';
 import FieldFrame, { useFormField } from './FieldFrame.js';
 
 /** A field whose value is an image id. `imageUpload` comes from useImageUpload. */
-export default function ImageField({ name, label, hint, isOptional, imageUpload }) {
+export default function ImageField({ name, label, isOptional, imageUpload }) {
   const styles = useStyles();
   const { value: imageId, error, setValue } = useFormField(name);
   const { pickedImage, isEncoding, isUploading, pickNewImage } = imageUpload;
@@ -26,7 +26,7 @@ export default function ImageField({ name, label, hint, isOptional, imageUpload 
   );
 
   return (
-    <FieldFrame label={label} labelAction={removeButton} hint={hint} error={error}>
+    <FieldFrame label={label} labelAction={removeButton} error={error}>
       <View>
         {imageId ? (
           <Touchable

@@ -11,31 +11,25 @@ export default function ImageProgress({ message }) {
   useAnnouncement(message);
 
   return (
-    <View accessible role="progressbar" aria-label={message} style={styles.backdrop}>
-      <View style={styles.pill}>
-        <ActivityIndicator aria-hidden color={colors.primaryText} />
-        <AppText variant="label">{message}</AppText>
-      </View>
+    <View accessible role="progressbar" aria-label={message} style={styles.overlay}>
+      <ActivityIndicator aria-hidden size="large" color={colors.primaryText} />
+      <AppText variant="rowTitle" color="primaryText" isCentered>
+        {message}
+      </AppText>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: {
+  overlay: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.control,
-    backgroundColor: colors.backdrop,
-  },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.gap,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.gap,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
   },
 }));

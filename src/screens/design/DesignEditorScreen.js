@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { designItemType } from '../../../domain/records/designItem.js';
 import ImageField from '../../components/forms/ImageField.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
@@ -7,7 +8,7 @@ import { useImageUpload } from '../../hooks/useImageUpload.js';
 
 export default function DesignEditorScreen({ route }) {
   const getPermissions = useAuthorPermissions(designItemType);
-  const imageUpload = useImageUpload();
+  const imageUpload = useImageUpload('imageId');
 
   return (
     <RecordEditor
@@ -17,7 +18,7 @@ export default function DesignEditorScreen({ route }) {
       isDeletable={false}
       submitLabel={imageUpload.isUploading ? 'Uploading…' : 'Save'}
       canEditRecord={(designItem) => getPermissions(designItem).canEdit}
-      onBeforeSave={({ imageId }) => imageUpload.uploadPickedImage(imageId)}
+      onBeforeSave={imageUpload.uploadPickedImage}
     >
       <ImageField name="imageId" label="Image" imageUpload={imageUpload} />
       <TextField
@@ -31,7 +32,10 @@ export default function DesignEditorScreen({ route }) {
         label="Spec"
         placeholder="Sizes, states and behavior that the image doesn’t show"
         multiline
+        style={styles.specText}
       />
     </RecordEditor>
   );
 }
+
+const styles = StyleSheet.create({ specText: { minHeight: 180 } });

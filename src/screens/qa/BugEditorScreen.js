@@ -13,7 +13,7 @@ const PREFILLED_FIELDS = ['title', 'steps', 'sourceRunId', 'sourceChecklistItemI
 
 export default function BugEditorScreen({ route: { params = {} }, navigation }) {
   const getPermissions = useAuthorPermissions(bugType);
-  const imageUpload = useImageUpload();
+  const imageUpload = useImageUpload('photoId');
 
   return (
     <RecordEditor
@@ -25,7 +25,7 @@ export default function BugEditorScreen({ route: { params = {} }, navigation }) 
       isDeletable={false}
       submitLabel={imageUpload.isUploading ? 'Uploading…' : 'Save'}
       canEditRecord={(bug) => getPermissions(bug).canEdit}
-      onBeforeSave={({ photoId }) => imageUpload.uploadPickedImage(photoId)}
+      onBeforeSave={imageUpload.uploadPickedImage}
       onCreate={(bugId) => navigation.replace('Bug', { bugId, projectId: params.projectId })}
     >
       <TextField

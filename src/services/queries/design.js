@@ -3,6 +3,6 @@ import { getCollectionPath } from './descriptors.js';
 export function buildDesignItemsQuery(projectId) {
   return {
     collectionPath: getCollectionPath(projectId, 'designItems'),
-    order: [['createdAt', 'desc']],
+    order: [['updatedAt', 'desc']],
   };
 }
