@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProjectContext, useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useModalFocus } from '../../hooks/useModalFocus.js';
 import { RADII } from '../../theme/metrics.js';
-import { createThemedStyles } from '../../theme/theme.js';
+import { useTheme } from '../../theme/theme.js';
 
 const SHEET_MAX_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: 220 };
@@ -23,9 +23,13 @@ function Backdrop(props) {
   );
 }
 
+function Background({ style }) {
+  const { colors } = useTheme();
+  return <View style={[style, { backgroundColor: colors.surface }]} />;
+}
+
 /** Presents a bottom sheet above the whole app for as long as it is mounted. Use it through Sheet. */
 export default function SheetFrame({ title, onClose, children, ...sheetProps }) {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const navigation = useNavigation();
@@ -62,7 +66,7 @@ export default function SheetFrame({ title, onClose, children, ...sheetProps }) 
               accessibilityRole={null}
               accessibilityLabel={null}
               handleComponent={null}
-              backgroundComponent={null}
+              backgroundComponent={Background}
               backdropComponent={Backdrop}
               animationConfigs={ANIMATION_CONFIG}
               keyboardBlurBehavior="restore"
@@ -83,11 +87,10 @@ export default function SheetFrame({ title, onClose, children, ...sheetProps }) 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   sheet: {
     overflow: 'hidden',
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
-    backgroundColor: colors.surface,
   },
-}));
+});
