@@ -1,4 +1,4 @@
-import { USER_TOKEN_PATTERN } from './text.js';
+import { truncateText, USER_TOKEN_PATTERN } from './text.js';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 const MAX_PREVIEW_LENGTH = 200;
@@ -26,11 +26,8 @@ export function parseMessageBody(body) {
   return splitSegments(withMentions, LINK_PATTERN, 'link').filter(({ value }) => value !== '');
 }
 
-/** Returns the start of `body` on one line. It cuts neither a user token nor a surrogate pair. */
+/** Returns the start of `body` on one line. It never ends in part of a user token. */
 export function createMessagePreview(body) {
-  const characters = [...body.replaceAll('`', '').replace(/\s+/g, ' ').trim()];
-  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
-  return characters.length > MAX_PREVIEW_LENGTH
-    ? `${preview.replace(/<(@[\w-]*)?$/, '')}…`
-    : preview;
+  const line = body.replaceAll('`', '').replace(/\s+/g, ' ').trim();
+  return truncateText(line, MAX_PREVIEW_LENGTH).replace(/<(@[\w-]*)?…$/, '…');
 }

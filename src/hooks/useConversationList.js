@@ -15,7 +15,7 @@ function listDocuments(results) {
 }
 
 /** Returns the `sections` of groupConversations across the user's projects, and their `queryResult`. */
-export function useConversationList() {
+export function useConversationList(filter) {
   const { userId } = useSession();
   const membershipsResult = useOwnMemberships();
   const projectResults = useLiveQueries(
@@ -45,6 +45,7 @@ export function useConversationList() {
     sections: groupConversations(
       [...listedConversations, ...listDocuments(unlistedResults)],
       unreadCounts,
+      filter,
     ),
   };
 }

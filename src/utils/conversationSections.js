@@ -6,11 +6,17 @@ function getSectionKey({ conversation: { kind, isArchived }, unreadCount }) {
   return kind === 'channel' && isArchived && !unreadCount ? 'archived' : kind;
 }
 
+function matchesFilter({ conversation, unreadCount }, filter) {
+  if (filter === 'unread') return Boolean(unreadCount);
+  return ['all', conversation.kind, conversation.projectId].includes(filter);
+}
+
 /**
  * Returns the list's `{ id, conversation, unreadCount }` items by section: `announcement`,
  * `channel`, `direct`, `archived`, and `thread`, which has the threads with unread messages.
+ * `filter` is `all`, `unread`, `direct` or a project's id.
  */
-export function groupConversations(conversations, unreadCounts) {
+export function groupConversations(conversations, unreadCounts, filter = 'all') {
   const sections = { announcement: [], channel: [], direct: [], archived: [], thread: [] };
   for (const conversation of conversations) {
     const streamCounts = unreadCounts.filter((entry) => entry.conversationId === conversation.id);
@@ -21,6 +27,10 @@ export function groupConversations(conversations, unreadCounts) {
     for (const replyCount of streamCounts.filter(({ threadMessageId }) => threadMessageId))
       sections.thread.push({ id: replyCount.id, conversation, unreadCount: replyCount });
   }
-  Object.values(sections).forEach((items) => items.sort(compareByActivity));
-  return sections;
+  return Object.fromEntries(
+    Object.entries(sections).map(([key, items]) => [
+      key,
+      items.filter((item) => matchesFilter(item, filter)).sort(compareByActivity),
+    ]),
+  );
 }

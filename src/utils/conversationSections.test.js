@@ -4,9 +4,9 @@ const CHANNEL = { id: 'general', kind: 'channel', lastActivityAt: 1 };
 const THREAD = { id: 'comments', kind: 'thread', lastActivityAt: 1 };
 
 /** Returns `section/id` for each item. */
-function listItems(conversations, unreadCounts = []) {
-  return Object.entries(groupConversations(conversations, unreadCounts)).flatMap(([key, items]) =>
-    items.map(({ id }) => `${key}/${id}`),
+function listItems(conversations, unreadCounts = [], filter) {
+  return Object.entries(groupConversations(conversations, unreadCounts, filter)).flatMap(
+    ([key, items]) => items.map(({ id }) => `${key}/${id}`),
   );
 }
 
@@ -39,4 +39,18 @@ test('an archived channel stays among the channels while it is unread', () => {
   expect(listItems([{ ...CHANNEL, isArchived: true }], [{ conversationId: 'general' }])).toEqual([
     'channel/general',
   ]);
+});
+
+test.each([
+  ['unread', ['channel/general']],
+  ['direct', ['direct/zoe']],
+  ['beta', ['channel/design']],
+])('the %s filter leaves %j', (filter, expectedItems) => {
+  const conversations = [
+    CHANNEL,
+    { id: 'zoe', kind: 'direct' },
+    { ...CHANNEL, id: 'design', projectId: 'beta' },
+  ];
+
+  expect(listItems(conversations, [{ conversationId: 'general' }], filter)).toEqual(expectedItems);
 });

@@ -35,3 +35,14 @@ test('a day divider falls at midnight in the device’s time zone', () => {
 
   expect(rows.map(({ dayLabel }) => dayLabel)).toEqual(['Yesterday', null, 'Today']);
 });
+
+test('a first reply on its parent’s day has no day divider', () => {
+  const headerTime = Date.parse('2027-01-12T09:00Z');
+
+  const rows = buildMessageRows([{ id: 'reply', authorId: 'ana', createdAt: headerTime + 1000 }], {
+    headerTime,
+    timeOptions: TIME_OPTIONS,
+  });
+
+  expect(rows).toMatchObject([{ dayLabel: null, isGroupStart: true }]);
+});

@@ -1,8 +1,9 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { getChangeRequestThreadId } from '../../../domain/conversations.js';
+import { getChangeRequestThreadId, parseConversationId } from '../../../domain/conversations.js';
 import { getProjectRef } from '../common/documents.js';
 import { pickPublicProfile } from '../members/memberships.js';
 import { getConversationRef, writeConversation } from './conversationDocuments.js';
+import { haveSharedProject } from './sharedProjects.js';
 
 const READER_STATE_COLLECTIONS = ['unreadCounts', 'readMarks'];
 
@@ -89,19 +90,36 @@ export async function eraseUserFromConversations(database, userId) {
   await deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId));
 }
 
-/** Copies the public fields of the user's current profile to their direct conversations. */
+function copyParticipantProfiles(database, conversationRef) {
+  const { participantIds } = parseConversationId(conversationRef.id);
+
+  return database.runTransaction(async (transaction) => {
+    const [conversation, ...profiles] = await transaction.getAll(
+      conversationRef,
+      ...participantIds.map((userId) => database.doc(`users/${userId}`)),
+    );
+    if (!conversation.exists) return;
+
+    const areTeammates = await haveSharedProject(transaction, database, participantIds);
+    const entries = profiles
+      // An erased participant has no entry, and must not get one again.
+      .filter((profile) => profile.exists && profile.id in conversation.get('participants'))
+      .map((profile) => [
+        profile.id,
+        areTeammates
+          ? pickPublicProfile(profile.data())
+          : { displayName: profile.get('displayName') },
+      ]);
+    transaction.update(conversationRef, { participants: Object.fromEntries(entries) });
+  });
+}
+
+/**
+ * Refreshes both profile copies in each of the user's direct conversations. Participants who no
+ * longer share a project see only each other's name.
+ */
 export async function copyProfileToDirectConversations(database, userId) {
   const conversationRefs = await listDocumentRefs(buildDirectConversationsQuery(database, userId));
-  if (conversationRefs.length === 0) return;
-
-  await database.runTransaction(async (transaction) => {
-    const [profile, deletionMarker] = await transaction.getAll(
-      database.doc(`users/${userId}`),
-      database.doc(`deletedUsers/${userId}`),
-    );
-    if (!profile.exists || deletionMarker.exists) return;
-    const profilePath = new FieldPath('participants', userId);
-    for (const conversationRef of conversationRefs)
-      transaction.update(conversationRef, profilePath, pickPublicProfile(profile.data()));
-  });
+  for (const conversationRef of conversationRefs)
+    await copyParticipantProfiles(database, conversationRef);
 }

@@ -6,23 +6,10 @@ import {
 import { AppError } from '../../../domain/errors.js';
 import { authorizeMember, authorizeUser } from '../common/access.js';
 import { getProjectRef, requireRecord } from '../common/documents.js';
-import { retryOnConflict } from '../common/retryOnConflict.js';
-import { buildUserMembershipsQuery, pickPublicProfile } from '../members/memberships.js';
+import { pickPublicProfile } from '../members/memberships.js';
 import { getConversationRef, writeConversation } from './conversationDocuments.js';
 import { ensureChangeRequestThread } from './conversationLifecycle.js';
-
-async function listProjectIds(database, userId) {
-  const memberships = await buildUserMembershipsQuery(database, userId).select('projectId').get();
-  return memberships.docs.map((membership) => membership.get('projectId'));
-}
-
-async function assertSharedProject(database, userIds) {
-  const [firstProjectIds, secondProjectIds] = await Promise.all(
-    userIds.map((userId) => listProjectIds(database, userId)),
-  );
-  if (!firstProjectIds.some((projectId) => secondProjectIds.includes(projectId)))
-    throw new AppError('permission-denied', `users ${userIds.join(' and ')} share no project`);
-}
+import { haveSharedProject } from './sharedProjects.js';
 
 async function ensureDirectConversation({ database, clock }, { userId, conversationId }) {
   const recipientId = getRecipientId(parseConversationId(conversationId), userId);
@@ -34,20 +21,25 @@ async function ensureDirectConversation({ database, clock }, { userId, conversat
   }
   const profile = await authorizeUser(database, userId);
   const conversationRef = getConversationRef(database, conversationId);
-  if ((await conversationRef.get()).exists) return;
 
-  await assertSharedProject(database, [userId, recipientId]);
-  const recipientProfile = await authorizeUser(database, recipientId);
-  const batch = database.batch();
-  writeConversation(batch, conversationRef, {
-    participants: {
-      [userId]: pickPublicProfile(profile),
-      [recipientId]: pickPublicProfile(recipientProfile),
-    },
-    createdBy: userId,
-    createdAt: clock.getCurrentTime(),
+  await database.runTransaction(async (transaction) => {
+    if ((await transaction.get(conversationRef)).exists) return;
+    if (!(await haveSharedProject(transaction, database, [userId, recipientId])))
+      throw new AppError(
+        'permission-denied',
+        `users ${userId} and ${recipientId} share no project`,
+      );
+
+    const recipientProfile = await authorizeUser(database, recipientId);
+    writeConversation(transaction, conversationRef, {
+      participants: {
+        [userId]: pickPublicProfile(profile),
+        [recipientId]: pickPublicProfile(recipientProfile),
+      },
+      createdBy: userId,
+      createdAt: clock.getCurrentTime(),
+    });
   });
-  await batch.commit();
 }
 
 async function ensureThread(database, { userId, projectId, changeRequestId }) {
@@ -68,10 +60,7 @@ async function ensureThread(database, { userId, projectId, changeRequestId }) {
  */
 export function ensureConversation(dependencies, { userId, input: { conversationId } }) {
   const { kind, projectId, parentType, parentId } = parseConversationId(conversationId);
-  if (kind === 'direct')
-    return retryOnConflict(() =>
-      ensureDirectConversation(dependencies, { userId, conversationId }),
-    );
+  if (kind === 'direct') return ensureDirectConversation(dependencies, { userId, conversationId });
   if (parentType === 'change_request')
     return ensureThread(dependencies.database, { userId, projectId, changeRequestId: parentId });
   throw new AppError('invalid-argument', `conversation ${conversationId} is not created on demand`);

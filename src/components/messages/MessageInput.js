@@ -105,7 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 12,
     paddingBottom: 12,
     color: colors.text,
-    fieldSizing: 'content',
   },
   submitButton: { borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: colors.primary },
 }));

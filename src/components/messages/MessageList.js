@@ -55,6 +55,7 @@ export default function MessageList({
         onStartReached={layout === 'chat' ? loadMore : undefined}
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.card }}
         ListHeaderComponent={

@@ -56,5 +56,12 @@ export default function MessageResponses({
 
 const styles = StyleSheet.create({
   // The touch targets overlap the gaps around the row instead of making it taller.
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: -3, marginBottom: -6 },
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginTop: -3,
+    marginBottom: -6,
+  },
 });

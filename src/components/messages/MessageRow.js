@@ -60,13 +60,15 @@ function MessageRow({
               <ChangeRequestCard projectId={projectId} changeRequestId={message.changeRequestId} />
             </View>
           )}
-          <MessageResponses message={message} {...responseProps} />
+          <View style={styles.footer}>
+            <MessageResponses message={message} {...responseProps} />
+            {isOwn && isGroupEnd && !unsentEntry && (
+              <AppText variant="secondary" style={styles.time}>
+                {timeLabel}
+              </AppText>
+            )}
+          </View>
           {unsentEntry && <DeliveryStatus entry={unsentEntry} />}
-          {isOwn && isGroupEnd && !unsentEntry && (
-            <AppText variant="secondary" style={styles.time}>
-              {timeLabel}
-            </AppText>
-          )}
         </View>
       </View>
     </View>
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
   continuation: { paddingTop: 4 },
   otherContent: { alignItems: 'flex-start', marginLeft: AVATAR_COLUMN_WIDTH, marginRight: '10%' },
   ownContent: { alignItems: 'flex-end', marginLeft: '20%' },
-  card: { width: '100%', maxWidth: 360, marginTop: 4 },
+  card: { maxWidth: '100%', marginTop: 4 },
+  footer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   time: { marginTop: 3 },
 });

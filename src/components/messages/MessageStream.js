@@ -38,11 +38,16 @@ export default function MessageStream({
   const [editedMessage, setEditedMessage] = useState(null);
   useReadMarking(stream, messages);
 
-  const rows = useMemo(
-    () => (isReadMarkLoaded ? buildMessageRows(messages, { firstUnreadId, timeOptions }) : []),
-    [firstUnreadId, isReadMarkLoaded, messages, timeOptions],
-  );
   const opensAtHeader = layout === 'comments';
+  const headerTime = opensAtHeader ? timeOptions.currentTime : parentMessage?.createdAt;
+  const rows = useMemo(
+    () =>
+      isReadMarkLoaded
+        ? buildMessageRows(messages, { firstUnreadId, headerTime, timeOptions })
+        : [],
+    [firstUnreadId, headerTime, isReadMarkLoaded, messages, timeOptions],
+  );
+
   const firstUnreadIndex = opensAtHeader ? -1 : rows.findIndex((row) => row.isFirstUnread);
 
   function renderRow(row) {

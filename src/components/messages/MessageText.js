@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { decodeMentions } from '../../../domain/mentions.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
 import { createThemedStyles } from '../../theme/theme.js';
@@ -41,7 +42,7 @@ export default function MessageText({ segments, isOwn, isEdited, getMember }) {
     }
     return (
       <Text key={index} style={[styles.code, isOwn && styles.ownCode]}>
-        {value}
+        {decodeMentions(value, getMember)}
       </Text>
     );
   }

@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatCount } from '../../../domain/text.js';
+import { SPACING } from '../../theme/metrics.js';
+import { createThemedStyles } from '../../theme/theme.js';
 import { formatTimeOrDay } from '../../utils/dateFormat.js';
 import AppText from '../common/AppText.js';
-import ListRow from '../common/ListRow.js';
+import Touchable from '../common/Touchable.js';
 import UnreadBadge from './UnreadBadge.js';
 
 /** The layout of every row in the Messages list. `caption` follows the title, such as a project's name. */
 export default function StreamRow({
+  leading,
   title,
   caption,
   preview,
@@ -15,8 +18,10 @@ export default function StreamRow({
   time,
   timeOptions,
   unreadCount,
-  ...rowProps
+  isSelected,
+  onPress,
 }) {
+  const styles = useStyles();
   const timeLabel = time && formatTimeOrDay(time, timeOptions);
   const labelParts = [
     title,
@@ -29,36 +34,46 @@ export default function StreamRow({
   ];
 
   return (
-    <ListRow
-      {...rowProps}
+    <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      titleLineCount={1}
-      title={
-        <>
-          {title}
-          {Boolean(caption) && <AppText variant="secondary">{`  ${caption}`}</AppText>}
-        </>
-      }
-      subtitle={
-        <>
-          {isDraft && (
-            <AppText variant="secondary" color="dangerText">
-              {'Draft: '}
-            </AppText>
-          )}
-          {preview}
-        </>
-      }
-      trailing={
-        <View style={styles.trailing}>
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.text}>
+            {title}
+            {Boolean(caption) && <AppText variant="secondary"> · {caption}</AppText>}
+          </AppText>
           <AppText variant="caption">{timeLabel}</AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="secondary" numberOfLines={1} style={styles.text}>
+            {isDraft && (
+              <AppText variant="secondary" color="dangerText">
+                {'Draft: '}
+              </AppText>
+            )}
+            {preview}
+          </AppText>
           {unreadCount && <UnreadBadge unreadCount={unreadCount} />}
         </View>
-      }
-    />
+      </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  trailing: { alignSelf: 'stretch', alignItems: 'flex-end', gap: 3 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+  line: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  text: { flex: 1 },
+}));

@@ -3,9 +3,10 @@ import { formatCount } from '../../../domain/text.js';
 import CardList from '../../components/common/CardList.js';
 import IconButton from '../../components/common/IconButton.js';
 import Screen from '../../components/common/Screen.js';
-import StateMessage from '../../components/common/StateMessage.js';
 import TextButton from '../../components/common/TextButton.js';
+import ConversationFilters from '../../components/messages/ConversationFilters.js';
 import ConversationRow from '../../components/messages/ConversationRow.js';
+import EmptyConversationList from '../../components/messages/EmptyConversationList.js';
 import FocusPill from '../../components/messages/FocusPill.js';
 import ReplyThreadRow from '../../components/messages/ReplyThreadRow.js';
 import UnsentMessagesNotice from '../../components/messages/UnsentMessagesNotice.js';
@@ -13,13 +14,15 @@ import PushPermissionPrompt from '../../components/push/PushPermissionPrompt.js'
 import { useConversationList } from '../../hooks/useConversationList.js';
 import { useMarkAllRead } from '../../hooks/useMarkAllRead.js';
 import { useOwnProjects } from '../../hooks/useOwnProjects.js';
+import { useRouteState } from '../../hooks/useRouteState.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 
 export default function ConversationsScreen() {
   const { openDetail } = useScreenFrame();
   const projects = useOwnProjects();
-  const { queryResult, sections } = useConversationList();
+  const [filter, setFilter] = useRouteState('filter', 'all');
+  const { queryResult, sections } = useConversationList(filter);
   const timeOptions = useTimeOptions();
   const markAllRead = useMarkAllRead();
   const [showsArchived, setShowsArchived] = useState(false);
@@ -72,6 +75,9 @@ export default function ConversationsScreen() {
         renderItem={renderItem}
         header={
           <>
+            {projects.length > 0 && (
+              <ConversationFilters projects={projects} value={filter} onChange={setFilter} />
+            )}
             <UnsentMessagesNotice />
             <PushPermissionPrompt />
           </>
@@ -85,13 +91,7 @@ export default function ConversationsScreen() {
           )
         }
         emptyState={
-          <StateMessage
-            icon="chatbubbles-outline"
-            title="No conversations yet"
-            message="Each project comes with announcements and a channel for its team."
-            actionLabel="Create a project"
-            onAction={() => openDetail('NewProject')}
-          />
+          <EmptyConversationList filter={filter} onFilterClear={() => setFilter('all')} />
         }
       />
     </Screen>
