@@ -76,13 +76,13 @@ async function seedBacklog(context, project, backlog) {
     const fields = { id, name, goal, startDate: getDate(startDay), endDate: getDate(endDay) };
     await createRecord(actAs(manager, planningDay), project.id, 'sprints', fields);
   }
-  await replaySprints(context, project.id, sprints);
   for (const { assignee, ...fields } of backlog.unplannedItems) {
-    await createRecord(actAs(manager, -12), project.id, 'backlogItems', {
+    await createRecord(actAs(manager, project.startDay - 1), project.id, 'backlogItems', {
       ...fields,
       assigneeId: assignee?.id,
     });
   }
+  await replaySprints(context, project.id, sprints);
 }
 
 export async function seedSprints(context) {

@@ -19,7 +19,13 @@ export default function TodayRow({ currentDate }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dot: { width: 8, height: 8, marginVertical: 4, borderRadius: 4, backgroundColor: colors.primary },
+  dot: {
+    width: 8,
+    height: 8,
+    marginVertical: 13,
+    borderRadius: 4,
+    backgroundColor: colors.primary,
+  },
   content: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   line: { flex: 1, height: 2, borderRadius: 1, backgroundColor: colors.primary },
 }));
