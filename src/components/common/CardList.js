@@ -37,9 +37,10 @@ export default function CardList({
   header,
   footer,
   emptyState,
+  isWide,
 }) {
   const styles = useStyles();
-  const contentInsets = useContentInsets();
+  const contentInsets = useContentInsets({ isWide });
   const rows = (sections ?? [{ key: 'all', items: queryResult.data ?? [] }]).flatMap(
     flattenSection,
   );

@@ -25,6 +25,7 @@ export default function RecordEditor({
   newRecordId,
   onBeforeSave,
   onCreate,
+  onDelete,
   children,
   ...screenProps
 }) {
@@ -69,7 +70,11 @@ export default function RecordEditor({
 
   function handleDelete() {
     deleteRecord(recordResult.data ?? openedRecord);
-    navigation.goBack();
+    if (onDelete) {
+      onDelete();
+    } else {
+      navigation.goBack();
+    }
   }
 
   const { schema } = recordType;
