@@ -1,7 +1,10 @@
 import { getProjectRef } from '../common/documents.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
 import { removeProjectInboxEntries } from '../inbox/inboxEntries.js';
-import { removeMemberMessageState } from '../messages/conversationLifecycle.js';
+import {
+  copyProfileToDirectConversations,
+  removeMemberMessageState,
+} from '../messages/conversationLifecycle.js';
 import { getMembershipRef } from './memberships.js';
 
 const PAGE_SIZE = 400;
@@ -45,5 +48,7 @@ export async function cleanUpMembership({ database, clock }, { params: { project
     project.exists && unassignOpenItems(projectRef, { userId, time: clock.getCurrentTime() }),
     removeProjectInboxEntries(database, { projectId, userId }),
     removeMemberMessageState(database, { projectId, userId }),
+    // Reduces the copies to a name where the two participants no longer share a project.
+    copyProfileToDirectConversations(database, userId),
   ]);
 }

@@ -5,6 +5,7 @@ import { formatUserToken } from '../../../domain/text.js';
 import { authorizeUser } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
+import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
 import {
   assertUserProjectLimit,
   fetchMembers,
@@ -49,16 +50,12 @@ function assertRedeemable(invite, time) {
   }
 }
 
-/** Adds the caller to the invite's project. An existing member keeps their role and uses nothing up. */
-export async function redeemInvite({ database, clock }, { userId, input }) {
-  await authorizeUser(database, userId);
-  const time = clock.getCurrentTime();
-  const inviteRef = database.collection('invites').doc(input.code);
-  await assertInviteExists(inviteRef, { userId, time });
+function joinProject(inviteRef, { userId, time }) {
+  const database = inviteRef.firestore;
 
   return database.runTransaction(async (transaction) => {
     const invite = (await transaction.get(inviteRef)).data();
-    if (!invite) throw new AppError('invite-not-found', `invite ${input.code} was revoked`);
+    if (!invite) throw new AppError('invite-not-found', `invite ${inviteRef.id} was revoked`);
 
     const { projectId, role } = invite;
     const projectRef = getProjectRef(database, projectId);
@@ -83,4 +80,17 @@ export async function redeemInvite({ database, clock }, { userId, input }) {
     });
     return { projectId };
   });
+}
+
+/** Adds the caller to the invite's project. An existing member keeps their role and uses nothing up. */
+export async function redeemInvite({ database, clock }, { userId, input }) {
+  await authorizeUser(database, userId);
+  const time = clock.getCurrentTime();
+  const inviteRef = database.collection('invites').doc(input.code);
+  await assertInviteExists(inviteRef, { userId, time });
+
+  const { projectId } = await joinProject(inviteRef, { userId, time });
+  // Restores the full profile for former teammates who now share a project again.
+  await copyProfileToDirectConversations(database, userId);
+  return { projectId };
 }

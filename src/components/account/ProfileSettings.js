@@ -20,6 +20,8 @@ const SKELETON = (
 export default function ProfileSettings() {
   const profileResult = useProfile();
 
+  // A new account has no profile until the session has created it.
+  if (profileResult.status === 'missing') return SKELETON;
   // The rules deny users their own profile only once their account's deletion has begun.
   if (profileResult.errorCode === 'permission-denied') {
     return (

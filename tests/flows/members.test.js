@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { commitProfileEdit } from '../../src/services/profile.js';
+import { buildInvitesQuery } from '../../src/services/queries/members.js';
+import { buildProjectQuery } from '../../src/services/queries/projects.js';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderApp,
+  waitForTextRemoval,
+} from '../support/app.js';
+import { createTestMember, createTestProject, createTestUser } from '../support/clients.js';
+import { fetchRecord } from '../support/queries.js';
+
+async function openEngineerProfileAsManager() {
+  const project = await createTestProject();
+  const engineer = await createTestMember(project, 'engineer', 'Jonas Lind');
+  renderApp(project.manager, { path: 'members' });
+  await pressButton('Jonas Lind');
+  return { ...project, engineer };
+}
+
+async function openManagerProfileAsStakeholder(profileFields) {
+  const manager = await createTestUser('Ana Manager');
+  await commitProfileEdit(manager, manager.userId, profileFields);
+  const stakeholder = await createTestMember(await createTestProject({ manager }), 'stakeholder');
+  const clock = { getCurrentTime: () => new Date('2027-01-11T05:30:00Z') };
+  return renderApp(stakeholder, { path: `members/${manager.userId}`, clock });
+}
+
+test('a new invite is shared as a link to its code', async () => {
+  const { projectId, manager } = await createTestProject();
+  const { device } = renderApp(manager, { path: 'members' });
+
+  await pressButton('Invite people');
+  await pressControl('radio', 'Stakeholder');
+  await pressButton('Create invite');
+  await pressButton('Share invite');
+
+  const [invite] = await manager.database.fetchDocuments(buildInvitesQuery(projectId));
+  expect(invite.role).toBe('stakeholder');
+  expect(device.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(`milepost://join/${invite.id}`),
+  );
+});
+
+test('a manager revokes an open invite', async () => {
+  const { projectId, manager } = await createTestProject();
+  await manager.callFunction('createInvite', { projectId, role: 'engineer' });
+  renderApp(manager, { path: 'members' });
+
+  await pressButton(/1 use left/);
+  await pressButton('Revoke invite');
+  await pressDialogButton('Revoke');
+
+  await screen.findByText('Invite revoked');
+  await waitForTextRemoval(/1 use left/);
+});
+
+test('a manager promotes a member', async () => {
+  const { projectId, engineer } = await openEngineerProfileAsManager();
+
+  await pressButton('Change role');
+  await pressControl('radio', 'Manager');
+
+  await screen.findByText('Role changed to Manager');
+  expect((await fetchRecord(engineer, projectId, 'memberships', engineer.userId)).role).toBe(
+    'manager',
+  );
+});
+
+test('a removed member leaves the list', async () => {
+  await openEngineerProfileAsManager();
+
+  await pressButton('Remove from project');
+  await pressDialogButton('Remove');
+
+  expect(await screen.findByRole('heading', { name: '1 member' })).toBeOnTheScreen();
+});
+
+test('an engineer has no control to invite or manage members', async () => {
+  renderApp(await createTestMember(await createTestProject(), 'engineer'), { path: 'members' });
+  await screen.findByRole('heading', { name: '2 members' });
+  expect(screen.queryByRole('button', { name: 'Invite people' })).not.toBeOnTheScreen();
+
+  await pressButton('Ana Manager');
+
+  await screen.findByRole('heading', { name: 'Role' });
+  expect(screen.queryByRole('button', { name: /Change role|Remove/ })).not.toBeOnTheScreen();
+});
+
+test('leaving the only project opens the empty dashboard', async () => {
+  renderApp(await createTestMember(await createTestProject(), 'stakeholder'), { path: 'members' });
+
+  await pressButton('Leave project');
+  await pressDialogButton('Leave');
+
+  expect(await screen.findByRole('button', { name: 'Create a project' })).toBeOnTheScreen();
+});
+
+test('a teammate’s profile shows their local time and Focus state', async () => {
+  await openManagerProfileAsStakeholder({ timezone: 'Asia/Tokyo', focusOn: true });
+
+  expect(await screen.findByText('2:30 PM in Tokyo')).toBeOnTheScreen();
+  expect(screen.getByText('Focus on')).toBeOnTheScreen();
+});
+
+test('Call dials a teammate’s number', async () => {
+  const { device } = await openManagerProfileAsStakeholder({ phone: '+1 (202) 555-0141' });
+
+  await pressButton('Call');
+
+  expect(device.openUrl).toHaveBeenCalledWith('tel:+12025550141');
+});
+
+test('saving project settings keeps a field that another manager changed meanwhile', async () => {
+  const { projectId, manager } = await createTestProject();
+  renderApp(manager, { path: 'projects/settings' });
+  await fillField('Name', 'Checkout v3');
+  await manager.callFunction('updateProject', {
+    projectId,
+    fields: { description: 'Saved cards' },
+  });
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Checkout v3, switch project' });
+  expect(await manager.database.fetchDocuments(buildProjectQuery(projectId))).toMatchObject([
+    { description: 'Saved cards' },
+  ]);
+});
+
+test('deleting the only project opens the empty dashboard', async () => {
+  renderApp((await createTestProject()).manager, { path: 'projects/settings' });
+
+  await pressButton('Delete project');
+  await pressDialogButton('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Create a project' })).toBeOnTheScreen();
+});
