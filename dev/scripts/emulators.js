@@ -27,12 +27,13 @@ async function checkPrerequisites() {
 }
 
 // E-mail enumeration protection is on by default in production and off in the emulator.
-function enableEmailPrivacy() {
-  return fetch(`${AUTH_EMULATOR_API_URL}/config`, {
+async function enableEmailPrivacy() {
+  const response = await fetch(`${AUTH_EMULATOR_API_URL}/config`, {
     method: 'PATCH',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ emailPrivacyConfig: { enableImprovedEmailPrivacy: true } }),
   });
+  if (!response.ok) throw new Error(`Auth emulator config returned status ${response.status}`);
 }
 
 /** Starts the emulators, runs `operation` and stops them. Resolves to the operation's result. */

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { clampNumber } from '../../../domain/numbers.js';
 import { TONES } from '../../theme/colors.js';
 import { createThemedStyles, useTheme } from '../../theme/theme.js';
 
 function formatWidth(ratio) {
-  return `${Math.min(Math.max(ratio || 0, 0), 1) * 100}%`;
+  return `${clampNumber(ratio || 0, 0, 1) * 100}%`;
 }
 
 /** Decorative: the figure beside it states the value. `projectedRatio` is drawn fainter behind it. */
