@@ -38,6 +38,7 @@ export const sprintType = {
     donePoints: 0,
     itemCounts: {},
     // The burndown: the points at Start, and the changes by calendar date while active.
+    startedAt: null,
     committedPoints: 0,
     scopeDeltas: {},
     doneDeltas: {},

@@ -10,7 +10,7 @@ import {
 } from '../support/app.js';
 import { createTestMember, createTestProject, getTestDate } from '../support/clients.js';
 import { waitForDocuments } from '../support/queries.js';
-import { createActiveSprint } from '../support/sprints.js';
+import { createActiveSprint, createPlannedSprint } from '../support/sprints.js';
 
 /** Creates an active sprint with 8 of 20 points done, and an empty planned one with the id `next`. */
 async function createProjectWithSprints(activeSprintFields) {
@@ -58,6 +58,42 @@ test('closing a sprint shows its unfinished item in the next one', async () => {
 
   await screen.findByRole('heading', { name: 'Sprint 2' });
   expect(await screen.findByRole('button', { name: /^Sales tax/ })).toBeOnTheScreen();
+});
+
+test('deleting a planned sprint returns to the current one', async () => {
+  const { manager } = await createProjectWithSprints();
+  renderApp(manager, { path: 'sprint/next' });
+
+  await pressButton('More actions');
+  await pressButton('Edit sprint');
+  await pressButton('Delete sprint');
+  await pressDialogButton('Delete');
+
+  expect(await screen.findByRole('heading', { name: 'Sprint 1' })).toBeOnTheScreen();
+});
+
+test('Start waits for a planning edit that is still queued', async () => {
+  const { projectId, manager } = await createTestProject();
+  await createPlannedSprint({ projectId, manager });
+  let releaseMutations;
+  const releasePromise = new Promise((resolve) => {
+    releaseMutations = resolve;
+  });
+  async function callFunction(name, ...args) {
+    if (name === 'applyMutation') await releasePromise;
+    return manager.callFunction(name, ...args);
+  }
+  renderApp(manager, { path: 'sprints/plan/sprint', callFunction });
+  await pressControl('checkbox', /^Sales tax/);
+  await pressButton('Done');
+
+  await pressButton('Start sprint');
+  await pressDialogButton('Start sprint');
+  releaseMutations();
+
+  expect(await waitForDocuments(manager, buildActiveSprintQuery(projectId))).toMatchObject([
+    { committedPoints: 8 },
+  ]);
 });
 
 test('planning compares the selection with the recent velocity', async () => {

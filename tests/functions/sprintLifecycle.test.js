@@ -28,6 +28,32 @@ describe('startSprint', () => {
     });
   });
 
+  test('an item that was done before the start cannot join afterwards', async () => {
+    const project = await createProjectWithPlannedSprints();
+    await project.updateRecord('backlogItems', { id: 'cards', status: 'done' });
+    project.setTime('2027-03-01T13:00Z');
+    await project.callFunction('startSprint', { sprintId: 'sprint' });
+
+    await expect(
+      project.updateRecord('backlogItems', { id: 'cards', sprintId: 'sprint' }),
+    ).rejects.toThrow('This item was done before that sprint started.');
+  });
+
+  test('an item that was done after the start can join', async () => {
+    const project = await createProjectWithActiveSprint();
+    project.setTime('2027-03-01T13:00Z');
+    await project.createRecord('backlogItems', {
+      id: 'logs',
+      title: 'Logs',
+      points: 5,
+      status: 'done',
+    });
+
+    await project.updateRecord('backlogItems', { id: 'logs', sprintId: 'sprint' });
+
+    expect((await project.fetchRecord('sprints', 'sprint')).donePoints).toBe(5);
+  });
+
   test('an early start moves the start date to today', async () => {
     const project = await createProjectWithPlannedSprints();
 

@@ -8,11 +8,24 @@ function hasNewAssignee({ before, after }) {
   return after.assigneeId !== null && after.assigneeId !== before?.assigneeId;
 }
 
-async function prepareWrite({ batch, projectRef, before, after, parentRecord: sprint }) {
-  if (!after) return {};
-  if (sprint?.status === 'closed' && sprint.id !== before?.sprintId) {
+// An item that was imported as done has no `doneAt`.
+function wasDoneBeforeStart({ doneAt }, { startedAt }) {
+  return doneAt === null || doneAt < startedAt;
+}
+
+function assertCanJoinSprint({ before, after }, sprint) {
+  if (sprint.status === 'closed') {
     throw createFieldError('sprintId', 'That sprint is already closed.');
   }
+  const staysDone = before?.status === 'done' && after.status === 'done';
+  if (sprint.status === 'active' && staysDone && wasDoneBeforeStart(before, sprint)) {
+    throw createFieldError('sprintId', 'This item was done before that sprint started.');
+  }
+}
+
+async function prepareWrite({ batch, projectRef, before, after, parentRecord: sprint }) {
+  if (!after) return {};
+  if (sprint && sprint.id !== before?.sprintId) assertCanJoinSprint({ before, after }, sprint);
   if (hasNewAssignee({ before, after })) {
     const membership = await projectRef.collection('memberships').doc(after.assigneeId).get();
     if (!membership.exists)

@@ -45,6 +45,7 @@ async function commitSprintStart({ database, clock }, userId, { projectId, sprin
   updateSprint(context, sprintSnapshot, {
     ...adjustSprintCounters(sprint, movedCounters, -1),
     status: 'active',
+    startedAt: time,
     committedPoints,
     startDate: sprint.startDate > currentDate ? currentDate : sprint.startDate,
   });

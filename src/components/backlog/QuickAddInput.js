@@ -19,6 +19,7 @@ export default function QuickAddInput({ sprintId, onAdd }) {
   const { createRecord } = useRecordMutations(backlogItemType);
   const [draft, setDraft] = useDraft(`backlogItem/${useCurrentProject().id}`);
   const [errorMessage, setErrorMessage] = useState(null);
+  const [isFocused, setIsFocused] = useState(false);
   const title = draft?.trim();
 
   function handleChangeText(text) {
@@ -39,7 +40,13 @@ export default function QuickAddInput({ sprintId, onAdd }) {
 
   return (
     <View style={styles.container}>
-      <View style={[inputStyles.box, errorMessage && inputStyles.invalid]}>
+      <View
+        style={[
+          inputStyles.box,
+          isFocused && inputStyles.focused,
+          errorMessage && inputStyles.invalid,
+        ]}
+      >
         <Icon name="add" color="textSecondary" />
         <TextInput
           aria-label="Quick add"
@@ -49,6 +56,8 @@ export default function QuickAddInput({ sprintId, onAdd }) {
           enterKeyHint="done"
           submitBehavior={title ? 'submit' : 'blurAndSubmit'}
           onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           onSubmitEditing={handleSubmit}
           style={inputStyles.input}
         />

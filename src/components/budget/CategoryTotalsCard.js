@@ -6,7 +6,6 @@ import { useMoneyOptions } from '../../hooks/useMoneyOptions.js';
 import { SPACING } from '../../theme/metrics.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
-import CardHeader from '../common/CardHeader.js';
 import ProgressBar from '../common/ProgressBar.js';
 
 const MAX_ROW_COUNT = 10;
@@ -27,7 +26,7 @@ export default function CategoryTotalsCard({ summary }) {
 
   return (
     <Card style={styles.card}>
-      <CardHeader label="By category" />
+      {totals.length === 0 && <AppText variant="secondary">Refunds cancel out all spend.</AppText>}
       {totals.map(({ category, spentMinor }) => (
         <View key={category} accessible style={styles.total}>
           <View style={styles.labels}>
@@ -46,7 +45,7 @@ export default function CategoryTotalsCard({ summary }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.gap },
+  card: { flexGrow: 1, gap: SPACING.card },
   total: { gap: 4 },
   labels: { flexDirection: 'row', gap: SPACING.gap },
   category: { flex: 1 },

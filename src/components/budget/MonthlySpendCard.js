@@ -1,18 +1,20 @@
 import { StyleSheet } from 'react-native';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import BarLegend from '../charts/BarLegend.js';
 import MonthlySpendChart from '../charts/MonthlySpendChart.js';
 import Card from '../common/Card.js';
-import CardHeader from '../common/CardHeader.js';
 
-export default function MonthlySpendCard({ summary, currentDate, chartHeight }) {
+const PHONE_CHART_HEIGHT = 170;
+const TABLET_CHART_HEIGHT = 230;
+
+export default function MonthlySpendCard({ summary, currentDate }) {
+  const chartHeight = useLayoutClass().isTablet ? TABLET_CHART_HEIGHT : PHONE_CHART_HEIGHT;
   return (
     <Card style={styles.card}>
-      <CardHeader label="By month">
-        <BarLegend valueLabel="Spent" backgroundLabel="Projected" />
-      </CardHeader>
       <MonthlySpendChart summary={summary} currentDate={currentDate} height={chartHeight} />
+      <BarLegend valueLabel="Spent" backgroundLabel="Projected" />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center', gap: 4 } });

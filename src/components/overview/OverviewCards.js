@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useCurrentDate } from '../../hooks/useCurrentTime.js';
 import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import Columns from '../common/Columns.js';
@@ -44,7 +45,7 @@ export default function OverviewCards({ summary, activeSprint, nextMilestones })
   return (
     <ScrollContent isWide>
       <Columns>
-        <ProgressCard summary={summary} currentDate={currentDate} />
+        <ProgressCard summary={summary} currentDate={currentDate} style={styles.fullHeight} />
         <>
           <SignalTiles summary={summary} />
           <NextMilestoneCard milestones={nextMilestones} currentDate={currentDate} />
@@ -54,3 +55,5 @@ export default function OverviewCards({ summary, activeSprint, nextMilestones })
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({ fullHeight: { flexGrow: 1 } });

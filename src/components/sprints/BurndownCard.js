@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { calculateBurndown } from '../../../domain/burndown.js';
 import { formatPointDelta } from '../../utils/sprintFormat.js';
 import BurndownChart from '../charts/BurndownChart.js';
@@ -7,7 +8,7 @@ import StatRow from '../common/StatRow.js';
 export default function BurndownCard({ sprint, currentDate, chartHeight }) {
   const burndown = calculateBurndown(sprint, currentDate);
   return (
-    <Card>
+    <Card style={styles.card}>
       <StatRow
         stats={[
           {
@@ -23,3 +24,5 @@ export default function BurndownCard({ sprint, currentDate, chartHeight }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 4 } });

@@ -43,6 +43,7 @@ export default function SprintItemList({ sprint, header }) {
 
   return (
     <CardList
+      isWide
       queryResult={itemsResult}
       header={
         <>

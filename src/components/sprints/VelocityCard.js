@@ -9,7 +9,7 @@ import StatRow from '../common/StatRow.js';
 export default function VelocityCard({ closedSprints, chartHeight }) {
   if (closedSprints.length === 0) {
     return (
-      <Card>
+      <Card style={styles.card}>
         <StateMessage
           icon="bar-chart-outline"
           title="No velocity yet"
@@ -36,4 +36,4 @@ export default function VelocityCard({ closedSprints, chartHeight }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 4 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 4 } });

@@ -61,10 +61,11 @@ export default function BudgetScreen({ navigation }) {
     >
       <QueryBoundary
         queryResult={summaryResult}
-        skeleton={<CardsSkeleton heights={[170, 44, 216, 186]} />}
+        skeleton={<CardsSkeleton isWide heights={[170, 44, 216, 186]} />}
       >
         {(summary) => (
           <CardList
+            isWide
             queryResult={spendResult}
             sections={groupByMonth(spendResult.data ?? [], {
               summary,

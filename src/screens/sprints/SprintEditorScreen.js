@@ -4,18 +4,24 @@ import CardsSkeleton from '../../components/common/CardsSkeleton.js';
 import Screen from '../../components/common/Screen.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import SprintFields from '../../components/sprints/SprintFields.js';
+import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useCurrentDate } from '../../hooks/useCurrentTime.js';
 import { useSprints } from '../../hooks/useSprints.js';
 
 export default function SprintEditorScreen({ route, navigation }) {
   const sprintId = route.params?.sprintId;
+  const { id: projectId } = useCurrentProject();
   const currentDate = useCurrentDate();
   const sprintsResult = useSprints(sprintId);
   const { sprint, openSprints, closedSprints } = sprintsResult.data;
   const status = sprint?.status ?? 'planned';
 
   function openPlanning(newSprintId) {
-    navigation.replace('SprintPlanning', { ...route.params, sprintId: newSprintId });
+    navigation.replace('SprintPlanning', { projectId, sprintId: newSprintId });
+  }
+
+  function openCurrentSprint() {
+    navigation.popTo('SprintTracker', { projectId });
   }
 
   // The form reads its default values once, and they continue from the latest sprint.
@@ -34,6 +40,7 @@ export default function SprintEditorScreen({ route, navigation }) {
       defaultValues={suggestNextSprint(openSprints.at(-1) ?? closedSprints[0], currentDate)}
       isDeletable={status === 'planned'}
       onCreate={openPlanning}
+      onDelete={openCurrentSprint}
     >
       <SprintFields status={status} />
     </RecordEditor>

@@ -16,7 +16,7 @@ export default function SprintTrackerScreen({ route }) {
       <Screen title="Sprint">
         <QueryBoundary
           queryResult={sprintsResult}
-          skeleton={<CardsSkeleton heights={[44, 264, 250]} />}
+          skeleton={<CardsSkeleton isWide heights={[44, 264, 250]} />}
         >
           <NoSprints />
         </QueryBoundary>
