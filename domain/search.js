@@ -1,7 +1,7 @@
 // A substring scan, unlike a word index, needs no build step and also finds text without spaces.
 import { normalizeText } from './text.js';
 
-const MATCH_QUALITIES = { none: 0, infix: 0.1, prefix: 0.5, word: 1 };
+const MATCH_QUALITIES = { none: 0, infix: 0.08, prefix: 0.5, word: 1 };
 const TITLE_WEIGHT = 5;
 const MAX_COUNTED_OCCURRENCES = 8;
 // In a body of this length, one occurrence earns half of the frequency bonus.
@@ -41,9 +41,10 @@ function measureOccurrences(text, term) {
 
 function scoreTitle(title, term) {
   const { quality } = measureOccurrences(title, term);
-  const startBonus = title.startsWith(term) ? 0.5 : 0;
-  const equalityBonus = title === term ? 1 : 0;
-  return TITLE_WEIGHT * quality * (1 + startBonus + equalityBonus);
+  if (quality === MATCH_QUALITIES.none) return 0;
+  const startBonus = title.startsWith(term) ? 1 : 0;
+  const coverageBonus = term.length / title.length;
+  return TITLE_WEIGHT * quality * (1 + startBonus + coverageBonus);
 }
 
 function scoreBody(body, term) {

@@ -4,6 +4,7 @@ import { normalizeText } from './text.js';
 const EXCERPT_LEADING_LENGTH = 30;
 const EXCERPT_LENGTH = 200;
 const LINE_MARKER_PATTERN = /^ *(?:#{1,6}|>|[-*+](?: \[[ x]\])?) |^[-:| ]{3,}$|^```.*$/gm;
+const LINK_PATTERN = /!?\[([^\]]*)\]\([^)]*\)/g;
 const INLINE_MARKER_PATTERN = /\*\*|~~|`|<!--|-->/g;
 
 /** Maps an index in `normalizeText(text)`, whose length can differ, to the index in `text`. */
@@ -66,6 +67,7 @@ export function buildExcerpt(body, query) {
   const excerpt = body
     .slice(start, start + EXCERPT_LENGTH)
     .replace(LINE_MARKER_PATTERN, '')
+    .replace(LINK_PATTERN, '$1')
     .replace(INLINE_MARKER_PATTERN, '')
     .replace(/[\s|]+/g, ' ')
     .trim();

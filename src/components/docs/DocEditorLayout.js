@@ -10,10 +10,11 @@ import DocFields from './DocFields.js';
 
 /** The editor's screen, inside its Form: the fields or their preview. It reports each change. */
 export default function DocEditorLayout({ notice, onChange, children, ...screenProps }) {
-  const { values, errors, isSubmitting } = useFormikContext();
+  const { values, isValid, submitCount } = useFormikContext();
   const [isPreviewing, setIsPreviewing] = useState(false);
+  const hasVisibleErrors = submitCount > 0 && !isValid;
   // A failed save returns to the fields, where the error is.
-  if (isPreviewing && isSubmitting && Object.keys(errors).length > 0) setIsPreviewing(false);
+  if (isPreviewing && hasVisibleErrors) setIsPreviewing(false);
 
   const reportChange = useEffectEvent(onChange);
   useEffect(() => {
@@ -37,6 +38,7 @@ export default function DocEditorLayout({ notice, onChange, children, ...screenP
           label={isPreviewing ? 'Write' : 'Preview'}
           icon={isPreviewing ? 'create-outline' : 'eye-outline'}
           variant="secondary"
+          isDisabled={hasVisibleErrors}
           onPress={togglePreview}
         />
         <SubmitButton label="Save" />
