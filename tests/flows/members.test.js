@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { commitProfileEdit } from '../../src/services/profile.js';
 import { buildInvitesQuery } from '../../src/services/queries/members.js';
 import { buildProjectQuery } from '../../src/services/queries/projects.js';
@@ -77,6 +77,18 @@ test('a removed member leaves the list', async () => {
   await pressDialogButton('Remove');
 
   expect(await screen.findByRole('heading', { name: '1 member' })).toBeOnTheScreen();
+});
+
+test('a removal clears the project from the member’s device', async () => {
+  const project = await createTestProject({ name: 'Secret launch' });
+  const { projectId, manager } = project;
+  const engineer = await createTestMember(project, 'engineer');
+  const { storage } = renderApp(engineer);
+  await waitFor(() => expect(JSON.stringify([...storage.rows])).toContain('Secret launch'));
+
+  await manager.callFunction('removeMember', { projectId, memberId: engineer.userId });
+
+  await waitFor(() => expect(JSON.stringify([...storage.rows])).not.toContain(projectId));
 });
 
 test('an engineer has no control to invite or manage members', async () => {

@@ -5,6 +5,7 @@ import {
   copyProfileToDirectConversations,
   removeMemberMessageState,
 } from '../messages/conversationLifecycle.js';
+import { sendPush } from '../push/sendPush.js';
 import { getMembershipRef } from './memberships.js';
 
 const PAGE_SIZE = 400;
@@ -35,7 +36,8 @@ async function unassignOpenItems(projectRef, { userId, time }) {
 }
 
 /** Runs when a membership ends for any reason: removal, or deletion of the project or account. */
-export async function cleanUpMembership({ database, clock }, { params: { projectId, userId } }) {
+export async function cleanUpMembership(dependencies, { params: { projectId, userId } }) {
+  const { database, clock } = dependencies;
   const projectRef = getProjectRef(database, projectId);
   const [project, membership] = await database.getAll(
     projectRef,
@@ -51,4 +53,5 @@ export async function cleanUpMembership({ database, clock }, { params: { project
     // Reduces the copies to a name where the two participants no longer share a project.
     copyProfileToDirectConversations(database, userId),
   ]);
+  await sendPush(dependencies, { userId, isBadgeOnly: true });
 }

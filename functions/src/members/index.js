@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { inviteCodeSchema, inviteSchema } from '../../../domain/invites.js';
 import { roleSchema } from '../../../domain/members.js';
 import { idSchema } from '../../../domain/validation.js';
+import { PUSH_SECRETS } from '../push/settings.js';
 import { changeMemberRole } from './changeMemberRole.js';
 import { cleanUpMembership } from './cleanUpMembership.js';
 import { createInvite } from './createInvite.js';
@@ -33,6 +34,7 @@ export const memberFunctions = {
     type: 'documentDeleted',
     document: 'projects/{projectId}/memberships/{userId}',
     handler: cleanUpMembership,
+    secrets: PUSH_SECRETS,
     options: { timeoutSeconds: 540 },
   },
 };

@@ -7,7 +7,7 @@ import Screen from '../../components/common/Screen.js';
 import ScrollContent from '../../components/common/ScrollContent.js';
 import FormScreen from '../../components/forms/FormScreen.js';
 import NumericField from '../../components/forms/NumericField.js';
-import RadioField from '../../components/forms/RadioField.js';
+import OptionListField from '../../components/forms/OptionListField.js';
 import InviteCard from '../../components/members/InviteCard.js';
 import { ROLE_DETAILS } from '../../config/roles.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
@@ -55,7 +55,7 @@ export default function InviteScreen({ navigation, route }) {
       initialValues={{ role: route.params?.role ?? 'engineer', maxUses: 1 }}
       onSubmit={handleSubmit}
     >
-      <RadioField name="role" label="Role" options={listOptions(ROLE_DETAILS)} />
+      <OptionListField name="role" label="Role" options={listOptions(ROLE_DETAILS)} />
       <NumericField
         name="maxUses"
         label="Number of people"
