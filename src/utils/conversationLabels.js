@@ -1,6 +1,6 @@
 import { getRecipientId } from '../../domain/conversations.js';
 import { decodeMentions } from '../../domain/mentions.js';
-import { DELETED_USER } from '../config/users.js';
+import { DELETED_USER, UNLOADED_USER } from '../config/users.js';
 
 /** Returns the stored profile of a direct conversation's other participant. */
 export function getRecipient(conversation, userId) {
@@ -22,6 +22,7 @@ export function formatLastMessage({ kind, lastMessage }, { userId, getMember }) 
   if (!lastMessage) return kind === 'announcement' ? 'No announcements yet' : 'No messages yet';
   const text = decodeMentions(lastMessage.preview, getMember);
   if (lastMessage.authorId === userId) return `You: ${text}`;
-  if (kind === 'direct' || kind === 'announcement') return text;
-  return `${getShortName(getMember(lastMessage.authorId))}: ${text}`;
+  const author = getMember(lastMessage.authorId);
+  if (kind === 'direct' || kind === 'announcement' || author === UNLOADED_USER) return text;
+  return `${getShortName(author)}: ${text}`;
 }

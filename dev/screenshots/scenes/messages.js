@@ -11,6 +11,7 @@ import { listStateScenes } from '../stateScenes.js';
 
 const PROJECT_ID = DEMO_PROJECTS.checkout.id;
 const GENERAL_PATH = `conversation/${getGeneralChannelId(PROJECT_ID)}`;
+const NEW_DIRECT_PATH = `conversation?recipientId=${DEMO_USERS.theo.id}`;
 const DESIGN_PATH = `conversation/${getChannelId(PROJECT_ID, 'design')}`;
 
 function typeMessage(text, ...buttonNames) {
@@ -18,6 +19,20 @@ function typeMessage(text, ...buttonNames) {
     await page.getByRole('textbox').fill(text);
     await pressButtons(...buttonNames)(page);
   };
+}
+
+/** Fails the call that would create the conversation, so that nothing is saved. */
+async function sendRejectedMessage(page) {
+  await page.route('**/api-ensureConversation', (route) =>
+    route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
+  );
+  await typeMessage('Do you have a minute to go over the budget?', 'Send')(page);
+  await page.getByText(/^Not sent/).waitFor();
+}
+
+async function reviewRejectedMessage(page) {
+  await sendRejectedMessage(page);
+  await pressButtons('Back', 'Review')(page);
 }
 
 function listPhoneScenes(path, stepsByName) {
@@ -33,6 +48,13 @@ export const MESSAGE_SCENES = [
   { name: 'messages', path: 'messages' },
   ...listStateScenes({ name: 'messages', path: 'messages', collectionName: 'conversations' }),
   { name: 'messages-no-project', path: 'messages', user: NO_PROJECT_USER, isPhoneOnly: true },
+  { name: 'messages-direct', path: 'messages?filter=direct', isPhoneOnly: true },
+  {
+    name: 'messages-all-read',
+    path: 'messages?filter=unread',
+    user: EMPTY_PROJECT_USER,
+    isPhoneOnly: true,
+  },
   { name: 'new-message', path: 'messages/new' },
   { name: 'new-message-empty', path: 'messages/new', user: EMPTY_PROJECT_USER, isPhoneOnly: true },
   { name: 'new-channel', path: 'messages/new-channel' },
@@ -63,6 +85,10 @@ export const MESSAGE_SCENES = [
     'conversation-edit': pressButtons(/^Thanks, I’ll add/, 'Edit'),
     'conversation-delete': pressButtons(/^Thanks, I’ll add/, 'Delete'),
   }),
+  ...listPhoneScenes(NEW_DIRECT_PATH, {
+    'conversation-rejected': sendRejectedMessage,
+    'messages-unsent': reviewRejectedMessage,
+  }),
   ...listPhoneScenes(DESIGN_PATH, {
     'conversation-archive': pressButtons('Conversation menu', 'Archive channel'),
     'messages-draft': typeMessage('About the tax rounding', 'Back'),
@@ -75,7 +101,7 @@ export const MESSAGE_SCENES = [
   { name: 'conversation-direct', path: `conversation?recipientId=${DEMO_USERS.mina.id}` },
   {
     name: 'conversation-empty',
-    path: `conversation?recipientId=${DEMO_USERS.theo.id}`,
+    path: NEW_DIRECT_PATH,
     isPhoneOnly: true,
   },
   {

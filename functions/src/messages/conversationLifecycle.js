@@ -1,5 +1,6 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { getChangeRequestThreadId, parseConversationId } from '../../../domain/conversations.js';
+import { deleteQueryResults } from '../common/deleteQueryResults.js';
 import { getProjectRef } from '../common/documents.js';
 import { pickPublicProfile } from '../members/memberships.js';
 import { getConversationRef, writeConversation } from './conversationDocuments.js';
@@ -9,12 +10,6 @@ const READER_STATE_COLLECTIONS = ['unreadCounts', 'readMarks'];
 
 async function listDocumentRefs(query) {
   return (await query.select().get()).docs.map(({ ref }) => ref);
-}
-
-async function deleteQueryResults(query) {
-  const documentRefs = await listDocumentRefs(query);
-  const writer = query.firestore.bulkWriter();
-  await Promise.all([...documentRefs.map((ref) => writer.delete(ref)), writer.close()]);
 }
 
 function buildDirectConversationsQuery(database, userId) {

@@ -12,6 +12,8 @@ import EmptyConversation from './EmptyConversation.js';
 import MessagesSkeleton from './MessagesSkeleton.js';
 import MessageStream from './MessageStream.js';
 
+const PLACEHOLDERS_BY_KIND = { announcement: 'Write an announcement', thread: 'Message the team' };
+
 /** A whole screen for a conversation of any kind. */
 export default function ConversationDetail({ conversationId }) {
   const { queryResult, conversation, title, role, members } = useConversation(conversationId);
@@ -50,7 +52,7 @@ export default function ConversationDetail({ conversationId }) {
           <MessageStream
             layout="chat"
             conversationId={conversationId}
-            placeholder={kind === 'announcement' ? 'Write an announcement' : `Message ${title}`}
+            placeholder={PLACEHOLDERS_BY_KIND[kind] ?? `Message ${title}`}
             emptyState={<EmptyConversation kind={kind} />}
           />
         )}

@@ -10,4 +10,6 @@ export default function EmptyThread({ message }) {
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingHorizontal: 2, paddingTop: SPACING.gap } });
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: 2, paddingVertical: SPACING.gap },
+});

@@ -40,7 +40,7 @@ export default function MessageBubble({ message, isOwn, getMember, onSelect }) {
     <Touchable
       // A button's content is presentational, which would hide a link from screen readers.
       role={segments.some(({ type }) => type === 'link') ? 'article' : 'button'}
-      accessibilityHint="Opens reactions and actions"
+      accessibilityHint={isOwn ? 'Opens actions for your message' : 'Opens reactions and actions'}
       onPress={() => onSelect(message)}
       onLongPress={handleLongPress}
       style={style}

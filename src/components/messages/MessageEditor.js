@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { decodeMentions, listMentionedIds } from '../../../domain/mentions.js';
 import { buildBodyFields } from '../../../domain/messages.js';
+import { useDraft } from '../../hooks/useDraft.js';
 import { useEnqueueMessageWrite } from '../../hooks/useEnqueueMessageWrite.js';
 import { buildMessageUpdateEntry } from '../../store/messageEntries.js';
 import Notice from '../common/Notice.js';
@@ -13,9 +13,15 @@ function createDraft({ body }, getMember) {
   };
 }
 
+/** An edit that is left unfinished is restored when the message is edited again. */
 export default function MessageEditor({ message, members, getMember, onClose }) {
   const enqueueMessageWrite = useEnqueueMessageWrite();
-  const [draft, setDraft] = useState(() => createDraft(message, getMember));
+  const [draft, saveDraft] = useDraft(`messageEdits/${message.conversationId}/${message.id}`);
+
+  function closeEditor() {
+    saveDraft(null);
+    onClose();
+  }
 
   function handleSubmit({ body, typedText }) {
     if (body !== message.body)
@@ -24,7 +30,7 @@ export default function MessageEditor({ message, members, getMember, onClose }) 
         fields: buildBodyFields(body),
         typedText,
       });
-    onClose();
+    closeEditor();
   }
 
   return (
@@ -34,16 +40,16 @@ export default function MessageEditor({ message, members, getMember, onClose }) 
         icon="pencil-outline"
         message="Editing your message"
         actionLabel="Cancel"
-        onAction={onClose}
+        onAction={closeEditor}
       />
       <MessageInput
         autoFocus
-        draft={draft}
+        draft={draft ?? createDraft(message, getMember)}
         members={members}
         placeholder="Edit message"
         submitLabel="Save"
         submitIcon="checkmark"
-        onChange={setDraft}
+        onChange={saveDraft}
         onSubmit={handleSubmit}
       />
     </>

@@ -33,7 +33,7 @@ export default function MessageList({
   emptyState,
 }) {
   const styles = useStyles();
-  const { paddingHorizontal } = useContentInsets();
+  const { paddingHorizontal, paddingTop } = useContentInsets();
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const { hasMore, loadMore } = queryResult;
 
@@ -42,13 +42,18 @@ export default function MessageList({
     setIsAwayFromEnd(distanceToEnd > END_THRESHOLD * layoutMeasurement.height);
   }
 
+  // FlashList ignores the container's bottom padding when it aligns a short list to the bottom.
+  function renderItem({ item, index }) {
+    return <View style={index === rows.length - 1 && styles.lastRow}>{renderRow(item)}</View>;
+  }
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, layout !== 'comments' && styles.bordered]}>
       <FlashList
         ref={listRef}
         testID="message-list"
         data={rows}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={renderItem}
         keyExtractor={({ message }) => message.id}
         initialScrollIndex={initialRowIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING[layout]}
@@ -57,7 +62,7 @@ export default function MessageList({
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.card }}
+        contentContainerStyle={{ paddingHorizontal, paddingTop }}
         ListHeaderComponent={
           header && (
             <>
@@ -87,6 +92,8 @@ export default function MessageList({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
+  bordered: { borderTopWidth: 1, borderColor: colors.border },
+  lastRow: { paddingBottom: SPACING.card },
   jumpButton: {
     position: 'absolute',
     bottom: SPACING.card,
