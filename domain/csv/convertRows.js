@@ -96,7 +96,6 @@ export function convertRows(table, { columns, schema, context, readFields, getRo
     result.rows.push({ rowNumber: row.rowNumber, ...identity, fields });
   }
 
-  if (table.rows.length === 0) throw new CsvError('This file has a header but no rows.');
   for (const row of table.rows) {
     try {
       convertRow(row);

@@ -2,7 +2,6 @@ import Papa from 'papaparse';
 import { MAX_IMPORT_ROWS } from '../imports.js';
 import { CsvError } from './problems.js';
 
-const MAX_COLUMN_COUNT = 2000;
 // Includes blank rows, which spreadsheets can append by the thousand.
 const MAX_ROW_NUMBER = 20 * MAX_IMPORT_ROWS;
 
@@ -17,9 +16,7 @@ export function countFilledCells(cells) {
 
 /** Unifies line ends, and removes the space in `a, "b"`, after which a quotation mark is literal. */
 function normalizeCsv(text) {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(/"[^"]*"|([,;|]) +(?=")/g, (match, separator) => separator ?? match);
+  return text.replace(/\r\n?/g, '\n').replace(/("[^"]*")|([,;|]) +(?=")/g, '$1$2');
 }
 
 /**
@@ -33,8 +30,6 @@ export function splitRows(text, { delimiter, maxRowCount }) {
   function addRow({ data: cells, errors }, parser) {
     rowNumber += 1;
     if (rowNumber > MAX_ROW_NUMBER) throw new CsvError(TOO_MANY_ROWS_MESSAGE);
-    if (cells.length > MAX_COLUMN_COUNT)
-      throw new CsvError('A file can have at most 2,000 columns.');
     if (cells.some((cell) => CONTENT_PATTERN.test(cell))) {
       rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0 });
     }

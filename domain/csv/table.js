@@ -6,8 +6,11 @@ import { countFilledCells, splitRows, TOO_MANY_ROWS_MESSAGE } from './splitRows.
 
 // A tie goes to the first. A comma comes last, because cells of the other dialects often hold commas.
 const DELIMITERS = ['\t', ';', '|', ','];
+const MAX_COLUMN_COUNT = 2000;
 const SAMPLE_ROW_COUNT = 30;
 const SAMPLE_LENGTH = 100_000;
+// One known column name can be a title, such as `Summary`; two make a header.
+const MIN_HEADER_FIELD_COUNT = 2;
 
 /** Splits the start of `text` at `delimiter`, and rates how much the result looks like a table. */
 function sampleDialect(text, delimiter, countFields) {
@@ -15,10 +18,11 @@ function sampleDialect(text, delimiter, countFields) {
     delimiter,
     maxRowCount: SAMPLE_ROW_COUNT,
   });
+  const headerIndex = rows.findIndex((row) => countFields(row) >= MIN_HEADER_FIELD_COUNT);
   const widths = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
   return {
     delimiter,
-    hasHeader: rows.some((row) => countFields(row) >= 2),
+    headerIndex: headerIndex >= 0 ? headerIndex : SAMPLE_ROW_COUNT,
     medianWidth: widths[Math.floor(widths.length / 2)],
   };
 }
@@ -26,8 +30,11 @@ function sampleDialect(text, delimiter, countFields) {
 // Papa Parse's own guess compares the first rows' widths, which title rows and decimal commas mislead.
 function detectDelimiter(text, countFields) {
   const dialects = DELIMITERS.map((delimiter) => sampleDialect(text, delimiter, countFields));
-  dialects.sort((first, second) => second.medianWidth - first.medianWidth);
-  return (dialects.find(({ hasHeader }) => hasHeader) ?? dialects[0]).delimiter;
+  dialects.sort(
+    (first, second) =>
+      first.headerIndex - second.headerIndex || second.medianWidth - first.medianWidth,
+  );
+  return dialects[0].delimiter;
 }
 
 /** Returns the index of the header, or else of the first row that is too wide to be a title. */
@@ -35,18 +42,20 @@ function findTableStart(rows, countFields) {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const widths = sampleRows.map(({ cells }) => countFilledCells(cells));
   const maxWidth = Math.max(...widths);
-  const headerIndex = sampleRows.findIndex((row) => countFields(row) >= Math.min(maxWidth, 2));
+  const headerIndex = sampleRows.findIndex(
+    (row) => countFields(row) >= Math.min(maxWidth, MIN_HEADER_FIELD_COUNT),
+  );
   return headerIndex >= 0 ? headerIndex : widths.findIndex((width) => width > maxWidth / 2);
 }
 
 function isHeaderRow(cells, fieldCount) {
-  if (fieldCount >= Math.min(cells.length, 2)) return true;
+  if (fieldCount >= Math.min(cells.length, MIN_HEADER_FIELD_COUNT)) return true;
   return cells.length > 1 && !cells.some((cell) => isDateCell(cell) || /^\d+$/.test(cell));
 }
 
 /** Returns the index at which a further table starts, with its title, or -1. */
 function findTableEnd(rows, countFields) {
-  const namesFields = (row) => row !== undefined && countFields(row) >= 2;
+  const namesFields = (row) => row !== undefined && countFields(row) >= MIN_HEADER_FIELD_COUNT;
   return rows.findIndex((row, index) => {
     const followsBlankRow = index > 0 && row.rowNumber > rows[index - 1].rowNumber + 1;
     if (!followsBlankRow) return false;
@@ -57,12 +66,17 @@ function findTableEnd(rows, countFields) {
 function readRows(text, countFields) {
   if (text.length > MAX_IMPORT_BYTES) throw new CsvError(FILE_TOO_LARGE_MESSAGE);
   if (text.includes('\0')) {
-    throw new CsvError('This file isn’t UTF-8 text. Save it as “CSV UTF-8” and choose it again.');
+    throw new CsvError(
+      'Milepost reads CSV files in UTF-8. Save this one as “CSV UTF-8” and choose it again.',
+    );
   }
   const maxRowCount = MAX_IMPORT_ROWS + SAMPLE_ROW_COUNT + 1;
   const rows = splitRows(text, { delimiter: detectDelimiter(text, countFields), maxRowCount });
   if (rows.length === 0) throw new CsvError('This file is empty.');
   if (rows.length === maxRowCount) throw new CsvError(TOO_MANY_ROWS_MESSAGE);
+  if (rows.some(({ cells }) => cells.length > MAX_COLUMN_COUNT)) {
+    throw new CsvError('A file can have at most 2,000 columns.');
+  }
   return rows;
 }
 
@@ -84,6 +98,7 @@ export function readTable(text, { matchColumns, hasHeader: hasHeaderOption }) {
     : [firstRow, ...laterRows];
   const endIndex = findTableEnd(dataRows, countFields);
   const rows = endIndex >= 0 ? dataRows.slice(0, endIndex) : dataRows;
+  if (rows.length === 0) throw new CsvError('This file has a header but no rows.');
   if (rows.length > MAX_IMPORT_ROWS) throw new CsvError(TOO_MANY_ROWS_MESSAGE);
 
   return {

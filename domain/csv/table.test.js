@@ -39,6 +39,15 @@ test.each([
   expect({ items, errors }).toEqual({ items: EXPECTED_ITEMS, errors: [] });
 });
 
+test.each([
+  ['a table', '|Name|Status|Owner|\n'.repeat(40).trim()],
+  ['thousands of semicolons', 'a;'.repeat(3000)],
+])('keeps the separator when a cell holds %s', (summary, description) => {
+  expect(parseBacklogCsv(`Title,Description\nA,"${description}"`).items).toMatchObject([
+    { description },
+  ]);
+});
+
 test('counts title rows and empty rows in a row number', () => {
   expect(parseBacklogCsv(`Backlog\n\n${HEADER}\n\nA,abc,Done`).errors[0].rowNumber).toBe(5);
 });

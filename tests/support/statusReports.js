@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from '../../domain/records/reportNote.js';
 import { listReportPeriods } from '../../domain/reportPeriods.js';
 import { buildStatusReport } from '../../domain/statusReport.js';
 import { createEmptySummary } from '../../domain/summary.js';
@@ -124,6 +125,6 @@ export function createLongestReport(filler) {
       decidedAt: THIS_WEEK,
     }),
     openRequests: createRecords(5, { title: createText(120), status: 'open' }),
-    notes: [{ text: createText(600), updatedAt: THIS_WEEK }],
+    notes: [{ text: createText(MAX_NOTE_LENGTH), updatedAt: THIS_WEEK }],
   });
 }

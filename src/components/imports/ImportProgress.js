@@ -1,3 +1,4 @@
+import { IMPORT_BATCH_SIZE } from '../../../domain/imports.js';
 import { formatCount } from '../../../domain/text.js';
 import ProgressBar from '../common/ProgressBar.js';
 import StateMessage from '../common/StateMessage.js';
@@ -9,7 +10,10 @@ export default function ImportProgress({ sentRowCount, rowCount }) {
       title="Importing…"
       message={`${sentRowCount.toLocaleString('en-US')} of ${formatCount(rowCount, 'row')}. Keep Milepost open.`}
     >
-      <ProgressBar ratio={sentRowCount / rowCount} />
+      <ProgressBar
+        ratio={sentRowCount / rowCount}
+        projectedRatio={(sentRowCount + IMPORT_BATCH_SIZE) / rowCount}
+      />
     </StateMessage>
   );
 }

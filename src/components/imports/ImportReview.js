@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { formatCount } from '../../../domain/text.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useCurrentDate } from '../../hooks/useCurrentTime.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useMoneyOptions } from '../../hooks/useMoneyOptions.js';
 import { useCallFunction, useOnlineAction } from '../../hooks/useOnlineAction.js';
@@ -40,12 +41,22 @@ export default function ImportReview({ importer, source, onCancel }) {
     setTotals(await importRows(callFunction, { ...target, rows, onProgress: setSentRowCount }));
   });
 
+  const isPreviewing = Boolean(table) && !totals && !isImporting;
+  useDiscardGuard(isPreviewing);
+
   function renderContent() {
     if (totals)
       return <ImportResult destination={importer.destination} preview={preview} totals={totals} />;
     if (isImporting) return <ImportProgress sentRowCount={sentRowCount} rowCount={rows.length} />;
     if (table)
-      return <PreviewList importer={importer} preview={preview} onChangeSetting={changeSetting} />;
+      return (
+        <PreviewList
+          importer={importer}
+          preview={preview}
+          sentRowCount={sentRowCount}
+          onChangeSetting={changeSetting}
+        />
+      );
     return (
       <StateMessage
         icon="alert-circle-outline"
@@ -58,7 +69,6 @@ export default function ImportReview({ importer, source, onCancel }) {
     );
   }
 
-  const isPreviewing = table && !totals && !isImporting;
   const buttons = [
     { label: 'Start over', variant: 'secondary', onPress: onCancel },
     {

@@ -42,6 +42,7 @@ export default function ImportSourceForm({ importer, pastedText, onPaste, onPick
       schema={pasteSchema}
       initialValues={{ text: pastedText }}
       submitLabel="Preview pasted rows"
+      submitVariant="secondary"
       onSubmit={({ text }) => onPaste(text)}
     >
       <Card style={styles.card}>

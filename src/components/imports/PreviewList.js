@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatCount } from '../../../domain/text.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useMoneyOptions } from '../../hooks/useMoneyOptions.js';
@@ -41,8 +42,8 @@ function listViewOptions({ errors, warnings }) {
   ];
 }
 
-/** Shows what an import will write, and the guesses behind it. */
-export default function PreviewList({ importer, preview, onChangeSetting }) {
+/** Shows what an import will write, and the guesses behind it. `sentRowCount` is that of a failed attempt. */
+export default function PreviewList({ importer, preview, sentRowCount, onChangeSetting }) {
   const { members, getMember } = useMembers(useCurrentProject().id);
   const moneyOptions = useMoneyOptions();
   const [view, setView] = useState('mapping');
@@ -80,6 +81,12 @@ export default function PreviewList({ importer, preview, onChangeSetting }) {
     />
   ) : (
     <>
+      {sentRowCount > 0 && (
+        <Notice
+          tone="danger"
+          message={`The import stopped after ${formatCount(sentRowCount, 'row')}. Import again to finish it. Nothing is added twice.`}
+        />
+      )}
       <PreviewSummaryCard importer={importer} preview={preview} />
       <SegmentedControl options={listViewOptions(preview)} value={view} onChange={setView} />
     </>

@@ -1,4 +1,4 @@
-import { reportNoteType } from '../../../domain/records/reportNote.js';
+import { MAX_NOTE_LENGTH, reportNoteType } from '../../../domain/records/reportNote.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import TextField from '../../components/forms/TextField.js';
 
@@ -18,7 +18,7 @@ export default function ReportNoteEditorScreen({ route }) {
         name="text"
         label="Note"
         placeholder="What should readers know, and what do you need from them?"
-        hint={`Everyone in the project sees it ${lifetimeText}. Up to 600 characters.`}
+        hint={`Everyone in the project sees it ${lifetimeText}. Up to ${MAX_NOTE_LENGTH} characters.`}
         multiline
         autoFocus
       />

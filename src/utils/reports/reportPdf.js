@@ -63,7 +63,7 @@ function renderBurndown({ period, burndown }) {
 
 function renderRow({ title, detail, badge }) {
   return html`<div class="row">
-    <p class="two-lines" dir="auto">${title}</p>
+    <p class="row-title" dir="auto">${title}</p>
     <p class="secondary one-line">${renderBadge(badge)} ${detail}</p>
   </div>`;
 }

@@ -7,14 +7,14 @@ const toneRules = Object.entries(TONES).map(
 );
 
 // A Letter page is 1,056 CSS pixels high in Chromium, and fewer in WebKit, which prints at a larger
-// scale. Line clamps keep the longest content under the body's max-height, so nothing is cut off.
+// scale. Line clamps keep the longest content under the max-height of main, so nothing is cut off.
 // The text goes through the html tag, so it must hold no quotation mark or angle bracket.
 export const REPORT_STYLES = `
   @page { margin: 0; }
   * { box-sizing: border-box; min-width: 0; margin: 0; padding: 0; }
   body { font: 11.5px/15px -apple-system, Inter, Roboto, sans-serif; color: ${colors.text};
     overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
-  main { display: grid; gap: 10px; align-content: start; max-height: 985px; overflow: hidden; padding: 36px 40px 0; }
+  main { display: grid; gap: 10px; align-content: start; max-height: 985px; overflow: hidden; padding: 32px 40px 0; }
   h1 { font-size: 22px; line-height: 28px; letter-spacing: -0.4px; }
   h2 { margin-bottom: 4px; font-size: 9px; letter-spacing: 0.7px; text-transform: uppercase; }
   h2, .secondary { color: ${colors.textSecondary}; }
@@ -25,7 +25,7 @@ export const REPORT_STYLES = `
   .card { padding: 10px 12px; border: 1px solid ${colors.border}; border-radius: 12px; }
   .hero { gap: 28px; padding: 14px 18px; border-radius: 14px; color: ${heroColors.text}; background: ${colors.hero}; }
   .hero h2, .hero .secondary { color: ${heroColors.textSecondary}; }
-  .hero .figure { font-size: 32px; line-height: 36px; }
+  .hero .figure { margin-right: 4px; font-size: 32px; line-height: 36px; }
   .cause { line-height: 17px; }
   .figure { font-size: 21px; line-height: 25px; font-weight: 700; letter-spacing: -0.5px; }
   .track, .fill { height: 5px; border-radius: 3px; }
@@ -37,7 +37,9 @@ export const REPORT_STYLES = `
   .note h2 { color: ${colors.primaryText}; }
   .row + .row { margin-top: 4px; padding-top: 4px; border-top: 1px solid ${colors.border}; }
   .one-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-  .two-lines { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
+  .row-title, .highlight { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; }
+  .row-title { -webkit-line-clamp: 2; }
+  .highlight { -webkit-line-clamp: 3; }
   svg { display: block; font-size: 9px; fill: ${colors.textSecondary}; }
   polygon { fill: ${colors.primary}; fill-opacity: 0.12; }
   polyline { fill: none; stroke-linejoin: round; }
