@@ -5,6 +5,7 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { getWebhookUrl } from '../domain/builds/pipelines.js';
 import { getRunId } from '../domain/builds/runs.js';
+import { signGithubBody } from '../functions/src/builds/sourceTokens.js';
 import { getFunctionsUrl } from './emulatorConfig.js';
 
 /** Returns `{ projectId, pipelineId, token }`, which the functions below take as `pipeline`. */
@@ -31,6 +32,24 @@ export async function postWebhook(pipeline, { headers, body, method = 'POST' }) 
   });
   const [response] = await once(clientRequest.end(body), 'response');
   return { status: response.statusCode, text: await text(response) };
+}
+
+export function postGithubEvent(pipeline, eventName, body, headers) {
+  return postWebhook(pipeline, {
+    headers: {
+      'x-github-event': eventName,
+      'x-hub-signature-256': signGithubBody(pipeline.token, body),
+      ...headers,
+    },
+    body,
+  });
+}
+
+export function postGitlabEvent(pipeline, eventName, body) {
+  return postWebhook(pipeline, {
+    headers: { 'x-gitlab-event': eventName, 'x-gitlab-token': pipeline.token },
+    body,
+  });
 }
 
 /** Returns the run's id. Throws unless the webhook accepts the record. */

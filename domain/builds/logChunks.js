@@ -52,7 +52,7 @@ export function searchLogChunks(chunks, searchText) {
 }
 
 /** Returns `text` as `{ text, isMatch }` parts, for highlighting `searchText` in any letter case. */
-export function splitByMatches(text, searchText) {
+export function splitLogLine(text, searchText) {
   if (!searchText) return [{ text, isMatch: false }];
   const escapedText = searchText.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
   // A captured separator stays in the result, at the odd indexes.

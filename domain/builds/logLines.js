@@ -1,4 +1,6 @@
-export const MAX_LINE_LENGTH = 4000;
+import { truncateText } from '../text.js';
+
+const MAX_LINE_LENGTH = 4000;
 
 // Control sequences such as colors, operating system commands such as links, and short escapes.
 const ESCAPE_SEQUENCE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*|[ -/]*[0-~])/g;
@@ -8,10 +10,9 @@ const CONTROL_CHARACTER = /[\x00-\x08\x0b-\x1f\x7f\ufeff]/;
 const CONTROL_CHARACTERS = new RegExp(CONTROL_CHARACTER, 'g');
 const RUNNER_TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{6,7}Z (?:\d\d[OE][ +])?/;
 
-/** Returns at most `maxLength` UTF-16 units, with no unpaired surrogate, which Firestore rejects. */
-export function truncateText(text, maxLength) {
-  const truncatedText = text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
-  return truncatedText.replace(/\p{Surrogate}/gu, '');
+/** Shortens a sender's text and drops its unpaired surrogates, which UTF-8 cannot encode. */
+export function sanitizeText(text, maxLength) {
+  return truncateText(text, maxLength).replace(/\p{Surrogate}/gu, '');
 }
 
 function applyBackspaces(text) {
@@ -36,7 +37,7 @@ function removeTerminalCodes(rawLine) {
 
 function cleanLogLine(rawLine) {
   const line = CONTROL_CHARACTER.test(rawLine) ? removeTerminalCodes(rawLine) : rawLine;
-  return truncateText(line.replace(RUNNER_TIMESTAMP, ''), MAX_LINE_LENGTH);
+  return sanitizeText(line.replace(RUNNER_TIMESTAMP, ''), MAX_LINE_LENGTH);
 }
 
 /** Splits on `\n` only, so line numbers match the raw log. A final newline adds no line. */

@@ -36,6 +36,7 @@ export function createRun({ pipelineId, number, attempt }, time) {
     steps: [],
     log: null,
     queuedAt: time,
+    reportedRunningAt: null,
     startedAt: null,
     finishedAt: null,
     retryOf: attempt > 1 ? getRunId({ pipelineId, number, attempt: attempt - 1 }) : null,
@@ -75,11 +76,12 @@ export function mergeRunDelivery(run, delivery, time) {
     compareProgress(progress, run) >= 0
       ? { ...run, ...fields, ...progress }
       : { ...run, ...fields, ...omitEmptyFields(run) };
+  const hasJustStarted = delivery.status === 'running' && !isFinished(mergedRun);
 
   return {
     ...mergedRun,
     steps: delivery.jobs ? mergeJobs(mergedRun.steps, delivery.jobs) : mergedRun.steps,
-    startedAt: mergedRun.startedAt ?? (mergedRun.status === 'running' ? time : null),
+    reportedRunningAt: run.reportedRunningAt ?? (hasJustStarted ? time : null),
     finishedAt: isFinished(mergedRun) ? (mergedRun.finishedAt ?? time) : null,
     ...(run.retryState && { retryState: 'accepted' }),
   };

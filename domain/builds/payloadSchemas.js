@@ -3,7 +3,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { array, number, object, string } from 'yup';
 import { pickFields } from '../collections.js';
-import { truncateText } from './logLines.js';
+import { sanitizeText } from './logLines.js';
 
 const MAX_LABEL_LENGTH = 255;
 const TIMESTAMP_PATTERN =
@@ -27,7 +27,7 @@ export function countSecondsBetween(startText, endText) {
 /** Returns the first line of optional text, at a length that suits a row. */
 export function parseLabel(text) {
   const [firstLine] = (text ?? '').trim().split('\n', 1);
-  return truncateText(firstLine.trim(), MAX_LABEL_LENGTH);
+  return sanitizeText(firstLine.trim(), MAX_LABEL_LENGTH);
 }
 
 /** Senders add fields over time, so unknown ones are dropped. */

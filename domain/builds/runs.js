@@ -50,8 +50,9 @@ export function isRetryable(run, retryRun, currentTime) {
 /** Returns seconds, up to `currentTime` for a running run, or null if the CI reported no times. */
 export function calculateRunSeconds(run, currentTime) {
   if (run.status === 'queued') return null;
-  if (!run.startedAt) return sumNumbers(run.steps.map((step) => step.seconds ?? 0)) || null;
-  return Math.max(Math.floor(((run.finishedAt ?? currentTime) - run.startedAt) / 1000), 0);
+  const startedAt = run.startedAt ?? run.reportedRunningAt;
+  if (!startedAt) return sumNumbers(run.steps.map((step) => step.seconds ?? 0)) || null;
+  return Math.max(Math.floor(((run.finishedAt ?? currentTime) - startedAt) / 1000), 0);
 }
 
 /** Counts passed and failed runs. The typical duration is the median of the passed ones. */

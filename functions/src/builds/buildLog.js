@@ -1,7 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { findErrorLineNumbers } from '../../../domain/builds/firstError.js';
-import { parseLogLines, truncateText } from '../../../domain/builds/logLines.js';
+import { parseLogLines } from '../../../domain/builds/logLines.js';
 import { sumNumbers } from '../../../domain/collections.js';
+import { truncateText } from '../../../domain/text.js';
 
 const MAX_LOG_BYTES = 20 * 1024 * 1024;
 const MAX_CHUNK_COUNT = 1000;

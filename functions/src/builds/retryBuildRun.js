@@ -18,7 +18,7 @@ import {
 const INHERITED_FIELDS = ['externalId', 'title', 'branch', 'commit', 'author', 'url'];
 
 /** Queues the next attempt. Returns it with the pipeline's retry settings, or null if one is pending. */
-async function enqueueRetry(projectRef, { run, userId, time }) {
+async function enqueueRetry(projectRef, { run, time }) {
   // One read, so that the address and the Authorization value are from the same save.
   const [pipelineSnapshot, secretsSnapshot, retrySnapshot] = await projectRef.firestore.getAll(
     getPipelineRef(projectRef, run.pipelineId),
@@ -33,7 +33,6 @@ async function enqueueRetry(projectRef, { run, userId, time }) {
   const retryRun = {
     ...createRun({ ...run, attempt: run.attempt + 1 }, time),
     ...pickFields(run, INHERITED_FIELDS),
-    retriedBy: userId,
     retryState: pipeline.retryUrl ? 'requested' : 'manual',
   };
   const batch = projectRef.firestore.batch();
@@ -82,7 +81,7 @@ export async function retryBuildRun(dependencies, { userId, input }) {
 
   const runId = getRetryRunId(run);
   const time = clock.getCurrentTime();
-  const retry = await retryOnConflict(() => enqueueRetry(projectRef, { run, userId, time }));
+  const retry = await retryOnConflict(() => enqueueRetry(projectRef, { run, time }));
   if (retry?.retryUrl) {
     await getRunRef(projectRef, runId).update(await requestRetry(dependencies, retry));
   }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { splitByMatches } from '../../../domain/builds/logChunks.js';
+import { splitLogLine } from '../../../domain/builds/logChunks.js';
 import { formatCount } from '../../../domain/text.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import AppText from '../common/AppText.js';
@@ -33,7 +33,7 @@ function LogLine({ line, digitCount, searchText, isError, isSelected, isWrapped 
           numberOfLines={isWrapped ? undefined : 1}
           style={styles.text}
         >
-          {splitByMatches(text, searchText).map((part, index) =>
+          {splitLogLine(text, searchText).map((part, index) =>
             part.isMatch ? (
               <Text key={index} style={isSelected ? styles.selectedMatch : styles.match}>
                 {part.text}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useLogLines } from '../../hooks/useLogLines.js';
@@ -30,7 +31,8 @@ export default function LogLineList({
   searchText,
   isWrapped,
 }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [topLineNumber, setTopLineNumber] = useState(initialLineNumber - PRECEDING_LINE_COUNT);
   const { lines, queryResult, loadEarlierLines, loadLaterLines } = useLogLines(
     run,
     initialLineNumber,
@@ -44,8 +46,11 @@ export default function LogLineList({
   }
 
   const { status, errorCode, retry } = queryResult;
-  const lineIndex = lines.findLastIndex((line) => line.lineNumber <= initialLineNumber);
   const width = isWrapped ? '100%' : calculateUnwrappedWidth(lines, fontScale);
+
+  function handleViewableItemsChanged({ viewableItems }) {
+    if (viewableItems[0]?.item) setTopLineNumber(viewableItems[0].item.lineNumber);
+  }
 
   function renderLine({ item: line }) {
     return (
@@ -70,17 +75,21 @@ export default function LogLineList({
       >
         <View style={styles.list}>
           <FlashList
+            // Row heights depend on the width, so a new width reopens the list at its top line.
+            key={`${isWrapped}/${windowWidth}`}
             testID="log-lines"
             tabIndex={0}
             nestedScrollEnabled
             data={lines}
             renderItem={renderLine}
             keyExtractor={(line) => String(line.lineNumber)}
-            initialScrollIndex={Math.max(lineIndex - PRECEDING_LINE_COUNT, 0)}
+            initialScrollIndex={lines.findIndex((line) => line.lineNumber >= topLineNumber)}
+            onViewableItemsChanged={handleViewableItemsChanged}
             onStartReached={loadEarlierLines}
             onEndReached={loadLaterLines}
             indicatorStyle="white"
             keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.lines}
           />
         </View>
       </ScrollView>
@@ -98,4 +107,6 @@ export default function LogLineList({
 const styles = StyleSheet.create({
   columns: { minWidth: '100%' },
   list: { flex: 1 },
+  // Keeps the last line in view if a card that loads later shortens the list.
+  lines: { paddingBottom: 100 },
 });

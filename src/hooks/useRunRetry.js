@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { getRetryFailure, getRetryRunId, isRetryable } from '../../domain/builds/runs.js';
+import { buildRunQuery } from '../services/queries/builds.js';
+import { playDecisionHaptic } from '../utils/haptics.js';
+import { useCurrentProject, usePermission } from './useCurrentProject.js';
+import { useLiveQuery } from './useLiveQuery.js';
+import { useOnlineAction } from './useOnlineAction.js';
+import { useServices } from './useServices.js';
+
+/** Returns the id of the failed run that Retry repeats: this one, or the original of an unstarted retry. */
+function findRetryableRunId(run, retryResult, currentTime) {
+  if (!run || retryResult.status === 'loading') return null;
+  if (isRetryable(run, retryResult.data, currentTime)) return run.id;
+  return getRetryFailure(run, currentTime) ? run.retryOf : null;
+}
+
+/** Watches the next attempt of `run`. `requestRetry` queues that attempt and then shows it. */
+export function useRunRetry(run, currentTime) {
+  const navigation = useNavigation();
+  const projectId = useCurrentProject().id;
+  const canRetry = usePermission('buildRun.retry');
+  const { callFunction } = useServices();
+  const [queuedRunId, setQueuedRunId] = useState(null);
+  const retryResult = useLiveQuery(buildRunQuery(projectId, run && getRetryRunId(run)));
+  const retryableRunId = findRetryableRunId(run, retryResult, currentTime);
+
+  const [requestRetry, isRetrying] = useOnlineAction(async () => {
+    const { runId } = await callFunction('retryBuildRun', { projectId, runId: retryableRunId });
+    playDecisionHaptic();
+    setQueuedRunId(runId);
+  });
+
+  // The reply can arrive before the snapshot that holds the queued run.
+  const isQueuedRunLoaded = retryResult.data?.id === queuedRunId;
+  useEffect(() => {
+    if (isQueuedRunLoaded) navigation.setParams({ runId: queuedRunId, query: '' });
+  }, [isQueuedRunLoaded, navigation, queuedRunId]);
+
+  return {
+    retryRun: retryResult.data,
+    isRetryOffered: isRetrying || (canRetry && retryableRunId !== null),
+    isRetrying,
+    requestRetry,
+  };
+}

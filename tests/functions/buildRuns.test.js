@@ -1,0 +1,160 @@
+import { createPipeline, postRunRecord } from '../../dev/buildActions.js';
+import { createServerDriver } from '../../dev/server/serverDriver.js';
+import { parseBuildWebhook } from '../../domain/builds/webhook.js';
+import { ingestDelivery } from '../../functions/src/builds/ingestDelivery.js';
+import {
+  createProjectWithPipeline,
+  fetchRuns,
+  generateLog,
+  updatePipeline,
+} from '../support/builds.js';
+import { createTestUser } from '../support/clients.js';
+import { fetchRecords, fetchSummary } from '../support/queries.js';
+
+const driver = createServerDriver();
+
+let manager;
+let projectId;
+let pipeline;
+
+beforeAll(async () => {
+  manager = await createTestUser();
+});
+
+beforeEach(async () => {
+  ({ projectId, pipeline } = await createProjectWithPipeline({ manager }));
+});
+
+async function postRecords(...records) {
+  for (const record of records) await postRunRecord(pipeline, record);
+}
+
+async function fetchIsFailing() {
+  return (await fetchSummary(manager, projectId)).pipelines[pipeline.pipelineId].isFailing;
+}
+
+async function fetchEvents() {
+  const events = await fetchRecords(manager, projectId, 'events');
+  return events.sort((first, second) => first.createdAt - second.createdAt);
+}
+
+function fetchLogChunks(runId) {
+  return fetchRecords(manager, projectId, `buildRuns/${runId}/logChunks`);
+}
+
+test.each([
+  ['queued', 'running', 'failed'],
+  ['queued', 'failed', 'running'],
+  ['running', 'queued', 'failed'],
+  ['running', 'failed', 'queued'],
+  ['failed', 'queued', 'running'],
+  ['failed', 'running', 'queued'],
+])('%s, %s and %s, each twice, converge on one failed run', async (...statuses) => {
+  await postRecords(...[...statuses, ...statuses].map((status) => ({ number: 42, status })));
+  await postRecords({ number: 43, status: 'passed' }, { number: 42, status: 'failed' });
+
+  expect(await fetchRuns(manager, pipeline)).toMatchObject([
+    { number: 43, status: 'passed' },
+    { number: 42, status: 'failed' },
+  ]);
+  expect(await fetchEvents()).toMatchObject([
+    { summary: 'web #42 failed' },
+    { summary: 'web #43 passed' },
+  ]);
+  expect(await fetchIsFailing()).toBe(false);
+});
+
+test('concurrent deliveries converge on one run, one event and one log', async () => {
+  const deliveries = ['failed', 'running', 'queued', 'failed', 'running'].map((status) =>
+    parseBuildWebhook({ headers: {}, body: { number: 42, status, log: `log while ${status}` } }),
+  );
+
+  const [run] = await Promise.all(
+    deliveries.map((delivery) => ingestDelivery(driver.dependencies, pipeline, delivery)),
+  );
+
+  expect(await fetchRuns(manager, pipeline)).toMatchObject([{ status: 'failed' }]);
+  expect(await fetchEvents()).toHaveLength(1);
+  expect(await fetchLogChunks(run.id)).toMatchObject([{ text: 'log while failed' }]);
+});
+
+describe('after run 42 fails with no branch', () => {
+  beforeEach(() => postRecords({ number: 42, status: 'failed' }));
+
+  test.each([
+    ['an earlier run passes', { number: 41, status: 'passed' }, true],
+    ['another branch passes', { number: 43, status: 'passed', branch: 'feature' }, true],
+    ['a later run is cancelled', { number: 43, status: 'cancelled' }, true],
+    ['its next attempt is running', { number: 42, attempt: 2, status: 'running' }, true],
+    ['its next attempt passes', { number: 42, attempt: 2, status: 'passed' }, false],
+    ['the default branch passes', { number: 43, status: 'passed', branch: 'main' }, false],
+    [
+      'a late delivery names another branch',
+      { number: 42, status: 'queued', branch: 'feature' },
+      false,
+    ],
+  ])('and %s (%j), failing is %s', async (description, record, expectedIsFailing) => {
+    await postRecords(record);
+
+    expect(await fetchIsFailing()).toBe(expectedIsFailing);
+  });
+
+  test('a new default branch decides the pipeline’s health', async () => {
+    await postRecords({ number: 43, status: 'passed', branch: 'trunk' });
+
+    await updatePipeline(manager, pipeline, { defaultBranch: 'trunk' });
+
+    expect(await fetchIsFailing()).toBe(false);
+  });
+
+  test('only the first failure and the recovery have push recipients', async () => {
+    await postRecords({ number: 43, status: 'failed' }, { number: 44, status: 'passed' });
+
+    expect(await fetchEvents()).toMatchObject([
+      { kind: 'buildRun.failed', recipientRoles: ['manager', 'engineer'] },
+      { kind: 'buildRun.failed', recipientRoles: [] },
+      { kind: 'buildRun.recovered', recipientRoles: ['manager', 'engineer'] },
+    ]);
+  });
+
+  test('a later log puts its first error in the event', async () => {
+    await postRecords({ number: 42, log: 'ok\nFAIL cart.test.js' });
+
+    expect(await fetchEvents()).toMatchObject([{ detail: 'FAIL cart.test.js' }]);
+  });
+});
+
+test('a failure outside the default pipeline has no push recipients', async () => {
+  await postRunRecord(await createPipeline(manager, projectId), { number: 1, status: 'failed' });
+
+  expect(await fetchEvents()).toMatchObject([{ recipientRoles: [] }]);
+});
+
+test('a failure on another branch writes no event', async () => {
+  await postRecords({ number: 1, status: 'failed', branch: 'feature' });
+
+  expect(await fetchEvents()).toEqual([]);
+});
+
+test('a newer log replaces the stored chunks', async () => {
+  const runId = await postRunRecord(pipeline, { number: 1, status: 'running', log: 'partial' });
+
+  await postRecords({ number: 1, status: 'passed', log: 'complete' });
+
+  expect(await fetchLogChunks(runId)).toMatchObject([{ text: 'complete' }]);
+});
+
+test('an outdated log leaves the stored chunks alone', async () => {
+  const runId = await postRunRecord(pipeline, { number: 1, status: 'passed', log: 'complete' });
+
+  await postRecords({ number: 1, status: 'running', log: 'partial' });
+
+  expect(await fetchLogChunks(runId)).toMatchObject([{ text: 'complete' }]);
+});
+
+test('the run list holds no text of a 5 MB log but its first error', async () => {
+  const log = generateLog({ lineCount: 50_000, errorLineNumber: 49_990 });
+  await postRecords({ number: 1, status: 'failed', log });
+
+  expect(JSON.stringify(await fetchRuns(manager, pipeline)).length).toBeLessThan(2000);
+});
