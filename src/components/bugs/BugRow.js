@@ -11,6 +11,7 @@ export default function BugRow({ bug, reporter, timeOptions, ...rowProps }) {
   return (
     <ListRow
       title={bug.title}
+      titleLineCount={3}
       subtitle={`${reporter.displayName} · ${formatRelativeTime(bug.createdAt, timeOptions)}`}
       leading={<IconBox icon="bug-outline" tone={tone} />}
       trailing={bug.photoId && <Icon name="image-outline" size={18} color="textSecondary" />}

@@ -15,6 +15,7 @@ export default function ChecklistRow({ checklist, timeOptions, ...rowProps }) {
     <ListRow
       title={title}
       subtitle={`${progress} · ${formatRelativeTime(updatedAt, timeOptions)}`}
+      subtitleLineCount={2}
       leading={<IconBox icon="checkbox-outline" tone={isComplete ? 'success' : 'warning'} />}
       trailing={
         isComplete ? (
