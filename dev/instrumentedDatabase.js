@@ -8,6 +8,7 @@ export function instrumentDatabase(database, probe) {
 
   function subscribeToQuery(descriptor, onResult, onError) {
     if (probe.fault && descriptor.collectionPath.endsWith(probe.fault.collectionName)) {
+      probe.isFaultReached = true;
       if (probe.fault.state === 'error') queueMicrotask(() => onError({ code: 'internal' }));
       return () => {};
     }

@@ -21,6 +21,7 @@ export async function openScene(page, scene) {
   }, scene.fault);
   await page.goto(`/${scene.path}`);
 
+  if (scene.fault) await page.waitForFunction(() => window.databaseProbe.isFaultReached);
   const idleOptions = { allowsSkeleton: Boolean(scene.fault) };
   await waitForIdleScreen(page, idleOptions);
   if (scene.isOffline) await page.evaluate(() => window.dispatchEvent(new Event('offline')));
