@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
-import { createDevDependencies } from '../../dev/server/dependencies.js';
+import { createIsolatedDatabase } from '../../dev/server/isolatedDatabase.js';
 import { getProjectRef, readRecord } from '../../functions/src/common/documents.js';
 import { writeEvent } from '../../functions/src/common/events.js';
 import { writeMembership } from '../../functions/src/members/memberships.js';
@@ -11,9 +9,8 @@ const JOINED_AT = new Date('2027-01-01T00:00Z');
 
 /** Returns dependencies and seed functions for a Firebase project of its own, where no trigger runs. */
 export function createIsolatedInboxServer() {
-  const { clock } = createDevDependencies();
-  const firebaseProjectId = `demo-inbox-${randomUUID().slice(0, 8)}`;
-  const database = getFirestore(initializeApp({ projectId: firebaseProjectId }, firebaseProjectId));
+  const { database } = createIsolatedDatabase();
+  const clock = { getCurrentTime: () => new Date() };
   const deliveries = [];
 
   async function deliverPush({ userId, token }, push) {

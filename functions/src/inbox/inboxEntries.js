@@ -1,6 +1,5 @@
 import { MAX_NEW_EVENT_COUNT } from '../../../domain/inbox.js';
-
-const DELETE_BATCH_SIZE = 500;
+import { deleteQueryResults } from '../common/deleteQueryResults.js';
 
 function getInboxRef(database, userId) {
   return database.collection('users').doc(userId).collection('inbox');
@@ -40,17 +39,6 @@ export async function countNewInboxEntries(database, { userId, lastSeenAt }) {
 }
 
 /** Call it after the membership is deleted; until then, new entries can still arrive. */
-export async function removeProjectInboxEntries(database, { projectId, userId }) {
-  const query = getInboxRef(database, userId)
-    .where('projectId', '==', projectId)
-    .select()
-    .limit(DELETE_BATCH_SIZE);
-
-  let entries;
-  do {
-    entries = await query.get();
-    const batch = database.batch();
-    entries.forEach((entry) => batch.delete(entry.ref));
-    await batch.commit();
-  } while (entries.size === DELETE_BATCH_SIZE);
+export function removeProjectInboxEntries(database, { projectId, userId }) {
+  return deleteQueryResults(getInboxRef(database, userId).where('projectId', '==', projectId));
 }
