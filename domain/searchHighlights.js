@@ -5,6 +5,7 @@ const EXCERPT_LEADING_LENGTH = 30;
 const EXCERPT_LENGTH = 200;
 const LINE_MARKER_PATTERN = /^ *(?:#{1,6}|>|[-*+](?: \[[ x]\])?) |^[-:| ]{3,}$|^```.*$/gm;
 const LINK_PATTERN = /!?\[([^\]]*)\]\([^)]*\)/g;
+const EMPHASIS_PATTERN = /\b_([^_\n]+)_\b/g;
 const INLINE_MARKER_PATTERN = /\*\*|~~|`|<!--|-->/g;
 
 /** Maps an index in `normalizeText(text)`, whose length can differ, to the index in `text`. */
@@ -68,6 +69,7 @@ export function buildExcerpt(body, query) {
     .slice(start, start + EXCERPT_LENGTH)
     .replace(LINE_MARKER_PATTERN, '')
     .replace(LINK_PATTERN, '$1')
+    .replace(EMPHASIS_PATTERN, '$1')
     .replace(INLINE_MARKER_PATTERN, '')
     .replace(/[\s|]+/g, ' ')
     .trim();

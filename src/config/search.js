@@ -2,14 +2,13 @@ import { formatItemKey } from '../../domain/project.js';
 import { ITEM_STATUS_DETAILS } from './backlog.js';
 import { BUG_STATUS_DETAILS } from './bugs.js';
 import { CHANGE_REQUEST_ICON, CHANGE_REQUEST_STATUS_DETAILS } from './changeRequests.js';
-import { DOC_ICON, DOC_TYPE_DETAILS } from './docs.js';
+import { DOC_TYPE_DETAILS } from './docs.js';
 
 /** What search covers, by collection name. */
 export const SEARCH_SOURCES = {
   backlogItems: {
     label: 'Items',
-    icon: 'list-outline',
-    tone: 'accent',
+    getAppearance: () => ({ icon: 'list-outline', tone: 'accent' }),
     routeName: 'BacklogItem',
     idParameterName: 'itemId',
     getText: (item, project) => ({
@@ -20,8 +19,7 @@ export const SEARCH_SOURCES = {
   },
   docs: {
     label: 'Docs',
-    icon: DOC_ICON,
-    tone: 'success',
+    getAppearance: (doc) => DOC_TYPE_DETAILS[doc.type],
     routeName: 'Doc',
     idParameterName: 'docId',
     getText: (doc) => doc,
@@ -29,8 +27,7 @@ export const SEARCH_SOURCES = {
   },
   bugs: {
     label: 'Bugs',
-    icon: 'bug-outline',
-    tone: 'warning',
+    getAppearance: () => ({ icon: 'bug-outline', tone: 'warning' }),
     routeName: 'Bug',
     idParameterName: 'bugId',
     getText: (bug) => ({ title: bug.title, body: bug.steps }),
@@ -38,8 +35,7 @@ export const SEARCH_SOURCES = {
   },
   changeRequests: {
     label: 'Change requests',
-    icon: CHANGE_REQUEST_ICON,
-    tone: 'primary',
+    getAppearance: () => ({ icon: CHANGE_REQUEST_ICON, tone: 'primary' }),
     routeName: 'ChangeRequest',
     idParameterName: 'changeRequestId',
     getText: (request) => ({ title: request.title, body: request.description }),

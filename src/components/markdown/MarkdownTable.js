@@ -5,7 +5,7 @@ import MarkdownText from './MarkdownText.js';
 
 const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8;
-const MAX_COLUMN_CHARACTERS = 22;
+const MAX_COLUMN_CHARACTERS = 18;
 
 function getCellSource(cell) {
   return cell.children[0].content;

@@ -10,8 +10,9 @@ import HighlightedText from './HighlightedText.js';
 /** `match` comes from useRecordSearch. */
 export default function SearchResultRow({ match: { collectionName, record }, query }) {
   const { openDetail, selectedParams } = useScreenFrame();
-  const { icon, tone, routeName, idParameterName, getText, getCaption } =
+  const { routeName, idParameterName, getAppearance, getText, getCaption } =
     SEARCH_SOURCES[collectionName];
+  const { icon, tone } = getAppearance(record);
   const { title, body } = getText(record, useCurrentProject());
   const excerpt = useMemo(() => buildExcerpt(body, query), [body, query]);
 

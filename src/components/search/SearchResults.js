@@ -16,6 +16,8 @@ export default function SearchResults({ searchResult, isIncluded, onClear }) {
 
   return (
     <CardList
+      // A new query starts at its best match, not at the previous scroll position.
+      key={query}
       queryResult={{ ...searchResult, data: matches.slice(0, MAX_RESULT_COUNT) }}
       header={!isOnline && <Notice message="Searching only what’s saved on this device." />}
       renderItem={(match) => <SearchResultRow match={match} query={query} />}
@@ -26,7 +28,7 @@ export default function SearchResults({ searchResult, isIncluded, onClear }) {
           </AppText>
         )
       }
-      emptyState={<NoMatches criterion={query} onClear={onClear} />}
+      emptyState={<NoMatches criterion={query} clearLabel="Start over" onClear={onClear} />}
     />
   );
 }
