@@ -79,3 +79,9 @@ export function pressButtons(...names) {
     for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
   };
 }
+
+/** The emulator keeps serving the listeners of a page that just disappears, and slows down. */
+export async function closePage(page) {
+  await page.evaluate(() => window.closeFirebase?.());
+  await page.close();
+}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { deleteApp } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import App from '../src/App.js';
@@ -45,6 +46,7 @@ if (isBrowser) {
   services.device = createFakeBrowserDevice(services.device);
   services.files = createFakeBrowserFileService();
   // Screenshots and benchmarks use these objects through Playwright.
+  window.closeFirebase = () => deleteApp(emulatorConnection.firebaseApp);
   window.pushGateway = services.pushGateway;
   services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));
 }

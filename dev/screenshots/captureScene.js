@@ -1,4 +1,4 @@
-import { waitForIdleScreen } from '../browser.js';
+import { closePage, waitForIdleScreen } from '../browser.js';
 import { DEMO_USERS } from '../demo/users.js';
 
 export function getSceneUser({ user = DEMO_USERS.ana }) {
@@ -50,6 +50,6 @@ export async function captureScene(context, scene, { themes, getOutputFile }) {
     );
     await page.screenshot({ path: getOutputFile(theme) });
   }
-  await page.close();
+  await closePage(page);
   return errorMessages;
 }

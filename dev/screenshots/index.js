@@ -1,7 +1,7 @@
 // Usage: npm run screenshots -- DIR [--only REGEX] [--devices a,b] [--themes a,b]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
+import { closePage, createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
 
 import { exitWithError } from '../scripts/processes.js';
 import { captureScene, getSceneUser } from './captureScene.js';
@@ -35,7 +35,7 @@ async function captureScenes(browser, device) {
     if (user) {
       const page = await context.newPage();
       await signInThroughForm(page, user);
-      await page.close();
+      await closePage(page);
     }
     for (const scene of scenes.filter((candidate) => getSceneUser(candidate) === user)) {
       const errorMessages = await captureScene(context, scene, {
