@@ -52,10 +52,11 @@ export const HELP_BACKLOG = {
     },
     {
       goal: 'Start a return without calling us',
+      startDay: 1,
       items: [
-        { title: 'Order lookup', points: 5, assignee: jonas, doneDay: 3 },
-        { title: 'Return request form', points: 8, assignee: mina, doneDay: 6 },
-        { title: 'Printable return label', points: 8, assignee: theo, status: 'doing' },
+        { title: 'Order lookup', points: 5, assignee: jonas },
+        { title: 'Return request form', points: 8, assignee: mina },
+        { title: 'Printable return label', points: 8, assignee: theo },
       ],
     },
   ],

@@ -7,16 +7,19 @@ import { DEMO_USERS } from './users.js';
 const SPRINT_DAYS = 14;
 const { ana: manager } = DEMO_USERS;
 
-/** Sprints follow each other from the project's start. Their days are offsets from today. */
+/** Sprints follow each other from the project's start, unless one has a `startDay` of its own. */
 function scheduleSprints(project, sprints) {
-  return sprints.map((sprint, index) => ({
-    ...sprint,
-    id: `demo-sprint-${index + 1}`,
-    name: `Sprint ${index + 1}`,
-    startDay: project.startDay + index * SPRINT_DAYS,
-    endDay: project.startDay + (index + 1) * SPRINT_DAYS - 1,
-    planningDay: Math.min(project.startDay + index * SPRINT_DAYS - 1, -2),
-  }));
+  return sprints.map((sprint, index) => {
+    const { startDay = project.startDay + index * SPRINT_DAYS } = sprint;
+    return {
+      ...sprint,
+      id: `demo-sprint-${index + 1}`,
+      name: `Sprint ${index + 1}`,
+      startDay,
+      endDay: startDay + SPRINT_DAYS - 1,
+      planningDay: Math.min(startDay - 1, -2),
+    };
+  });
 }
 
 /**

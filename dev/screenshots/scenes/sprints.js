@@ -35,6 +35,11 @@ export const SPRINT_SCENES = [
   { name: 'sprint-close', path: 'sprint', prepare: pressButtons('More actions', 'Close sprint') },
   { name: 'sprint-closed', path: 'sprint/demo-sprint-6' },
   { name: 'sprint-planned', path: 'sprint/demo-sprint-8' },
+  {
+    name: 'sprint-start',
+    path: 'sprint?projectId=demo-help',
+    prepare: pressButtons('Start sprint'),
+  },
   { name: 'sprint-stakeholder', path: 'sprint', user: DEMO_USERS.sara, isPhoneOnly: true },
   ...listStateScenes({ name: 'sprint', path: 'sprint', collectionName: 'sprints' }),
   { name: 'sprint-planning', path: 'sprints/plan/demo-sprint-8' },

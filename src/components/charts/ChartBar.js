@@ -2,7 +2,7 @@ import { Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/theme.js';
 import ChartLabel from './ChartLabel.js';
 
-export const BACKGROUND_BAR_OPACITY = 0.22;
+export const BACKGROUND_BAR_OPACITY = 0.3;
 const CORNER_RADIUS = 5;
 
 /** One bar of a BarChart, centered on `x`. A negative value has no height. */

@@ -26,7 +26,7 @@ export default function ChartTooltip({ text, x, chartWidth }) {
 const useStyles = createThemedStyles((colors) => ({
   tooltip: {
     position: 'absolute',
-    top: -8,
+    top: -2,
     left: 0,
     maxWidth: '100%',
     paddingHorizontal: 10,
