@@ -1,14 +1,19 @@
 import StateMessage from './StateMessage.js';
 
 /** `criterion` is the search text or the filter's label. */
-export default function NoMatches({ criterion, isFilter, onClear }) {
+export default function NoMatches({
+  criterion,
+  isFilter,
+  clearLabel = 'Show everything',
+  onClear,
+}) {
   return (
     <StateMessage
       icon={isFilter ? 'funnel-outline' : 'search-outline'}
       tone="neutral"
       title="No matches"
       message={`Nothing here matches “${criterion}”.`}
-      actionLabel={isFilter ? 'Clear filter' : 'Show everything'}
+      actionLabel={isFilter ? 'Clear filter' : clearLabel}
       onAction={onClear}
     />
   );
