@@ -41,7 +41,10 @@ const SERVER_ONLY_PATHS = [
   'deletedUsers',
   'projects/alpha/counters',
   'projects/alpha/idempotencyKeys',
+  'projects/alpha/locks',
+  'projects/alpha/pendingJobs',
   'projects/alpha/pipelineSecrets',
+  'deletedProjects',
   'users/manager/rateLimits',
 ];
 
