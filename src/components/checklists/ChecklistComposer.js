@@ -3,12 +3,12 @@ import { TextInput, View } from 'react-native';
 import { buildNewItems } from '../../../domain/checklists.js';
 import { checklistItemType } from '../../../domain/records/checklistItem.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
-import { useBottomInset, useContentInsets } from '../../hooks/useContentInsets.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useRecordMutations } from '../../hooks/useRecordMutations.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles, useTheme } from '../../theme/theme.js';
 import { INPUT_TEXT_STYLE } from '../../theme/typography.js';
+import ButtonBar from '../common/ButtonBar.js';
 import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
 
@@ -16,8 +16,6 @@ import Notice from '../common/Notice.js';
 export default function ChecklistComposer({ checklist, items }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { paddingHorizontal } = useContentInsets();
-  const paddingBottom = SPACING.gap + useBottomInset();
   const { createRecord } = useRecordMutations(checklistItemType);
   const [draft, saveDraft] = useDraft(`checklistItems/${checklist.projectId}/${checklist.id}`);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -40,8 +38,7 @@ export default function ChecklistComposer({ checklist, items }) {
   }
 
   return (
-    <View style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+    <ButtonBar notice={errorMessage && <Notice tone="danger" message={errorMessage} />}>
       <View style={styles.row}>
         <TextInput
           aria-label="New items"
@@ -64,18 +61,11 @@ export default function ChecklistComposer({ checklist, items }) {
           style={styles.addButton}
         />
       </View>
-    </View>
+    </ButtonBar>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    gap: SPACING.gap,
-    paddingTop: SPACING.gap,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.gap },
   input: {
     ...INPUT_TEXT_STYLE,
