@@ -5,6 +5,7 @@ import NoMatches from '../../components/common/NoMatches.js';
 import Screen from '../../components/common/Screen.js';
 import SearchInput from '../../components/common/SearchInput.js';
 import InviteRow from '../../components/members/InviteRow.js';
+import InviteSheet from '../../components/members/InviteSheet.js';
 import MemberRow from '../../components/members/MemberRow.js';
 import MembersFooter from '../../components/members/MembersFooter.js';
 import { useActiveInvites } from '../../hooks/useActiveInvites.js';
@@ -28,9 +29,11 @@ export default function MembersScreen() {
   const canManageMembers = usePermission('member.manage');
   const { openDetail, selectedParams } = useScreenFrame();
   const [searchText, setSearchText] = useState('');
+  const [selectedInviteId, setSelectedInviteId] = useState(null);
   const membersResult = useLiveQuery(buildMembersQuery(project.id));
   const invitesResult = useActiveInvites();
 
+  const selectedInvite = invitesResult.data.find(({ id }) => id === selectedInviteId);
   const members = membersResult.data ?? [];
   const searchTerm = normalizeText(searchText.trim());
   const matchingMembers = searchMembers(members, searchTerm);
@@ -49,8 +52,8 @@ export default function MembersScreen() {
   };
 
   function renderItem(item, sectionKey) {
-    // The list recycles rows, and the key keeps an open sheet from passing to another invite.
-    if (sectionKey === 'invites') return <InviteRow key={item.id} invite={item} />;
+    if (sectionKey === 'invites')
+      return <InviteRow invite={item} onPress={() => setSelectedInviteId(item.id)} />;
     return (
       <MemberRow
         member={item}
@@ -81,6 +84,9 @@ export default function MembersScreen() {
           !searchTerm && <MembersFooter members={members} invitesResult={invitesResult} />
         }
       />
+      {selectedInvite && (
+        <InviteSheet invite={selectedInvite} onClose={() => setSelectedInviteId(null)} />
+      )}
     </Screen>
   );
 }
