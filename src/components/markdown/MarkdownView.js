@@ -7,9 +7,6 @@ import { findAnchorIndex, getHeadingText, parseBlocks } from '../../utils/markdo
 import MarkdownBlock from './MarkdownBlock.js';
 import { MarkdownContext } from './markdownContext.js';
 
-// Anchoring would push a notice that appears in the header out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
-
 function parseDocument(source, title) {
   const { blocks, references } = parseBlocks(source);
   const repeatsTitle = (block) => block.type === 'heading1' && getHeadingText(block) === title;
@@ -32,9 +29,15 @@ export default function MarkdownView({ source, title, header, emptyState }) {
       showToast({ message: 'This link can’t be opened.', isError: true });
     }
 
-    function scrollToAnchor(url) {
+    async function scrollToAnchor(url) {
       const index = findAnchorIndex(blocks, url);
-      return index >= 0 ? listRef.current.scrollToIndex({ index }) : showLinkError();
+      if (index < 0) {
+        showLinkError();
+        return;
+      }
+      // The first scroll relies on estimated block heights, and the second on measured ones.
+      await listRef.current.scrollToIndex({ index });
+      await listRef.current?.scrollToIndex({ index });
     }
 
     function openLink(url) {
@@ -52,7 +55,6 @@ export default function MarkdownView({ source, title, header, emptyState }) {
         renderItem={({ item }) => <MarkdownBlock block={item} />}
         keyExtractor={(block) => block.key}
         getItemType={(block) => block.type}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={contentInsets}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
