@@ -18,7 +18,7 @@ export default function NextMilestoneCard({ milestones, currentDate }) {
         key={milestone.id}
         title={milestone.title}
         subtitle={index === 0 ? `Next milestone · ${dateText}` : dateText}
-        subtitleLineCount={2}
+        subtitleLineCount={3}
         leading={<IconBox icon="flag-outline" tone={isOverdue ? 'danger' : 'primary'} />}
         trailing={
           <Badge

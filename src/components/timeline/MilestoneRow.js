@@ -1,29 +1,37 @@
+import { StyleSheet, View } from 'react-native';
 import { isMilestoneOverdue } from '../../../domain/records/milestone.js';
 import { describeMilestoneState } from '../../config/milestones.js';
 import { formatCalendarDate, formatDate } from '../../utils/dateFormat.js';
+import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
-import ListRow from '../common/ListRow.js';
-import RowGroup from '../common/RowGroup.js';
+import Card from '../common/Card.js';
 import MilestoneMarker from './MilestoneMarker.js';
 import TimelineRow from './TimelineRow.js';
 
 export default function MilestoneRow({ milestone, currentDate, onSelect }) {
   const { label, icon, tone } = describeMilestoneState(milestone, currentDate);
   const weekday = formatCalendarDate(milestone.dueDate, { weekday: 'short' });
+  const titleColor = isMilestoneOverdue(milestone, currentDate) ? 'dangerText' : 'text';
 
   return (
     <TimelineRow marker={<MilestoneMarker milestone={milestone} icon={icon} tone={tone} />}>
-      <RowGroup>
-        <ListRow
-          title={milestone.title}
-          titleColor={isMilestoneOverdue(milestone, currentDate) ? 'dangerText' : 'text'}
-          titleLineCount={6}
-          subtitle={`${weekday}, ${formatDate(milestone.dueDate, currentDate)}`}
-          subtitleLineCount={2}
-          trailing={<Badge label={label} tone={tone} />}
-          onPress={onSelect && (() => onSelect(milestone.id))}
-        />
-      </RowGroup>
+      <Card onPress={onSelect && (() => onSelect(milestone.id))} style={styles.card}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" color={titleColor}>
+            {milestone.title}
+          </AppText>
+          <AppText variant="secondary">
+            {weekday}, {formatDate(milestone.dueDate, currentDate)}
+          </AppText>
+        </View>
+        <Badge label={label} tone={tone} />
+      </Card>
     </TimelineRow>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  // The badge wraps below the text when less than this basis remains beside it.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});
