@@ -27,7 +27,7 @@ export const INBOX_SCENES = [
   {
     name: 'inbox-target',
     path: 'inbox?scope=mine',
-    prepare: (page) => page.getByText('proposed a change').first().click(),
+    prepare: (page) => page.getByText('#482 failed').first().click(),
   },
   { name: 'inbox-filter', path: 'inbox', prepare: pressButtons('Filter') },
   { name: 'inbox-filtered', path: 'inbox?scope=mine&project=demo-checkout', isPhoneOnly: true },

@@ -6,7 +6,7 @@ export const INBOX_ROUTES = [
     detailPlaceholder: {
       icon: 'file-tray-outline',
       title: 'Nothing selected',
-      message: 'Choose something in your Inbox to open it here.',
+      message: 'Choose a row to open it here.',
     },
     getComponent: () => require('../../screens/inbox/InboxScreen.js').default,
   },
