@@ -5,7 +5,7 @@ import { useCurrentProject } from './useCurrentProject.js';
 import { combineQueryResults, useLiveQueries } from './useLiveQuery.js';
 import { useCallFunction } from './useOnlineAction.js';
 
-const MAX_LOCAL_CHUNK_COUNT = 3;
+const MAX_LOCAL_CHUNK_COUNT = 4;
 const DEBOUNCE_DELAY_MS = 350;
 const NO_MATCHES = { matchCount: 0, lineNumbers: [] };
 

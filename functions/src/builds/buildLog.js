@@ -5,8 +5,8 @@ import { sumNumbers } from '../../../domain/collections.js';
 import { truncateText } from '../../../domain/text.js';
 
 const MAX_LOG_BYTES = 20 * 1024 * 1024;
-const MAX_CHUNK_COUNT = 1000;
-const MAX_CHUNK_LINES = 1000;
+const MAX_CHUNK_COUNT = 2000;
+const MAX_CHUNK_LINES = 500;
 const MAX_CHUNK_BYTES = 150_000;
 const MAX_ERROR_TEXT_LENGTH = 200;
 

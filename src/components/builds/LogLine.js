@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/theme.js';
 import AppText from '../common/AppText.js';
 
 /** `digitCount` is that of the log's last line number, which aligns the column. */
-function LogLine({ line, digitCount, searchText, isError, isSelected, isWrapped }) {
+function LogLine({ line, digitCount, searchText, isError, isSelected }) {
   const styles = useStyles();
   const { lineNumber, text, omittedLineCount } = line;
 
@@ -30,7 +30,6 @@ function LogLine({ line, digitCount, searchText, isError, isSelected, isWrapped 
           selectable
           variant="code"
           color={isError ? 'terminalError' : 'terminalText'}
-          numberOfLines={isWrapped ? undefined : 1}
           style={styles.text}
         >
           {splitLogLine(text, searchText).map((part, index) =>

@@ -13,7 +13,7 @@ const PRECEDING_LINE_COUNT = 3;
 const CHARACTER_WIDTH = TEXT_STYLES.code.fontSize * 0.61;
 // The line number and the row's padding.
 const GUTTER_COLUMN_COUNT = 12;
-// A much wider text view exceeds the largest texture that a phone draws.
+// A much wider text view exceeds the largest texture that a phone draws, so a longer line wraps.
 const MAX_UNWRAPPED_COLUMN_COUNT = 300;
 
 function calculateUnwrappedWidth(lines, fontScale) {
@@ -60,7 +60,6 @@ export default function LogLineList({
         searchText={searchText}
         isError={errorLineNumbers.includes(line.lineNumber)}
         isSelected={line.lineNumber === selectedLineNumber}
-        isWrapped={isWrapped}
       />
     );
   }

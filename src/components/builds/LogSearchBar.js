@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../../domain/builds/logChunks.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
@@ -6,6 +6,8 @@ import { createThemedStyles } from '../../theme/theme.js';
 import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
 import SearchInput from '../common/SearchInput.js';
+
+const LONG_PLACEHOLDER_MIN_WIDTH = 380;
 
 /** `onStep(-1 | 1)` moves between matches, or between errors when there is no search text. */
 export default function LogSearchBar({
@@ -18,13 +20,16 @@ export default function LogSearchBar({
   onStep,
 }) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const label = `Search ${formatCount(lineCount, 'line')}`;
   const noun = searchText ? 'match' : 'error';
   useAnnouncement(positionText);
 
   return (
     <View style={styles.bar}>
       <SearchInput
-        placeholder={`Search ${formatCount(lineCount, 'line')}`}
+        aria-label={label}
+        placeholder={width >= LONG_PLACEHOLDER_MIN_WIDTH ? label : 'Search'}
         value={searchText}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
         onChangeText={onSearchTextChange}
@@ -71,6 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.terminalBorder,
   },
   input: { flexGrow: 1, flexBasis: 120, minWidth: 0, backgroundColor: colors.transparent },
-  position: { flexDirection: 'row', alignItems: 'center' },
+  position: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4 },
   lastElement: { paddingRight: 12 },
 }));

@@ -1,6 +1,6 @@
 import { formatRunName } from '../../../domain/builds/runs.js';
-import RunActions from '../../components/builds/RunActions.js';
 import RunDetails from '../../components/builds/RunDetails.js';
+import RunMenuButton from '../../components/builds/RunMenuButton.js';
 import CardsSkeleton from '../../components/common/CardsSkeleton.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
@@ -41,7 +41,7 @@ export default function BuildRunScreen({ navigation, route }) {
     <Screen
       title={pipeline ? formatRunName(pipeline, run) : 'Build'}
       subtitle={run?.retryOf && `Attempt ${run.attempt}`}
-      actions={pipeline && <RunActions pipeline={pipeline} run={run} />}
+      actions={pipeline && <RunMenuButton pipeline={pipeline} run={run} />}
       buttons={[reportBugButton, retryButton]}
     >
       <QueryBoundary
