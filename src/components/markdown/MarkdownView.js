@@ -29,15 +29,13 @@ export default function MarkdownView({ source, title, header, emptyState }) {
       showToast({ message: 'This link can’t be opened.', isError: true });
     }
 
-    async function scrollToAnchor(url) {
+    function scrollToAnchor(url) {
       const index = findAnchorIndex(blocks, url);
       if (index < 0) {
         showLinkError();
-        return;
+      } else {
+        listRef.current.scrollToIndex({ index });
       }
-      // The first scroll relies on estimated block heights, and the second on measured ones.
-      await listRef.current.scrollToIndex({ index });
-      await listRef.current?.scrollToIndex({ index });
     }
 
     function openLink(url) {
