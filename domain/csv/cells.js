@@ -1,5 +1,5 @@
 const TOTAL_LABEL_PATTERN =
-  /^((grand|service|sub)[- ]?)?(totals?|sum|summe|gesamt|gesamtsumme|zwischensumme)( points| amount| spend| costs?)?:?$/i;
+  /^((grand|service|sub)[-\s]?)?(totals?|sum|summe|gesamt|gesamtsumme|zwischensumme)(\s(points|amount|spend|costs?))?:?$/i;
 
 export const TOTAL_ROW_MESSAGE = 'This row is a total, so it’s left out.';
 

@@ -8,11 +8,14 @@ import { readCell } from './table.js';
 const MAX_KEY_LENGTH = 900;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-function assertWellFormed(row, columnCount) {
+function assertWellFormed(row, { columnNames, maxCellCount }) {
   if (row.hasQuoteError) {
     throw new CsvError('A quotation mark is out of place, which can also hide the rows below.');
   }
-  if (countFilledCells(row.cells.slice(columnCount)) > 0) {
+  if (
+    row.cells.length > maxCellCount ||
+    countFilledCells(row.cells.slice(columnNames.length)) > 0
+  ) {
     throw new CsvError(
       'This row has more cells than the table has columns. A cell that holds the separator needs quotation marks.',
     );
@@ -80,7 +83,7 @@ export function convertRows(table, { columns, schema, context, readFields, getRo
   function convertRow(row) {
     const addWarning = (fieldName, message) =>
       result.warnings.push(describeProblem(row, fieldName, message));
-    assertWellFormed(row, table.columnNames.length);
+    assertWellFormed(row, table);
     const cells = Object.fromEntries(
       mappedColumns.map(([fieldName, index]) => [fieldName, readCell(row, index)]),
     );

@@ -148,6 +148,14 @@ describe('layouts', () => {
     );
   });
 
+  test('rejects a row that an unquoted thousands separator shifts into an empty last column', () => {
+    const text = 'Date,Amount,Category,Note\n2026-09-18,1,250.50,Hosting,\n2026-09-19,5,Travel,';
+
+    expect(parseSpendCsv(text, OPTIONS).errors).toEqual([
+      { rowNumber: 2, message: expect.stringContaining('more cells') },
+    ]);
+  });
+
   test('warns of a total row that has a date', () => {
     const { warnings } = parseSpendCsv(
       'Date,Note,Amount\n2026-09-18,Train,5\n2026-09-30,Total,5',

@@ -12,6 +12,11 @@ const SAMPLE_LENGTH = 100_000;
 // One known column name can be a title, such as `Summary`; two make a header.
 const MIN_HEADER_FIELD_COUNT = 2;
 
+function calculateMedianWidth(rows) {
+  const widths = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
+  return widths[Math.floor((widths.length - 1) / 2)];
+}
+
 /** Splits the start of `text` at `delimiter`, and rates how much the result looks like a table. */
 function sampleDialect(text, delimiter, countFields) {
   const rows = splitRows(text.slice(0, SAMPLE_LENGTH), {
@@ -19,11 +24,10 @@ function sampleDialect(text, delimiter, countFields) {
     maxRowCount: SAMPLE_ROW_COUNT,
   });
   const headerIndex = rows.findIndex((row) => countFields(row) >= MIN_HEADER_FIELD_COUNT);
-  const widths = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
   return {
     delimiter,
     headerIndex: headerIndex >= 0 ? headerIndex : SAMPLE_ROW_COUNT,
-    medianWidth: widths[Math.floor(widths.length / 2)],
+    medianWidth: calculateMedianWidth(rows),
   };
 }
 
@@ -82,7 +86,7 @@ function readRows(text, countFields) {
 
 /**
  * Returns the first table of `text`, without title rows: `{ hasHeader, columnNames, rows,
- * nextTableRowNumber }`. Throws a CsvError for text that is no table, or is past a limit.
+ * maxCellCount, nextTableRowNumber }`. Throws a CsvError for an unreadable or oversized file.
  */
 export function readTable(text, { matchColumns, hasHeader: hasHeaderOption }) {
   const countFields = ({ cells }) =>
@@ -105,6 +109,8 @@ export function readTable(text, { matchColumns, hasHeader: hasHeaderOption }) {
     hasHeader,
     columnNames: firstCells.map((cell, index) => (hasHeader && cell) || `Column ${index + 1}`),
     rows,
+    // Some tools end every row but the header with a separator.
+    maxCellCount: Math.max(firstCells.length, calculateMedianWidth(rows)),
     nextTableRowNumber: dataRows[endIndex]?.rowNumber,
   };
 }

@@ -30,7 +30,7 @@ test.each([
   ['a separator hint', `sep=,\n${HEADER}\n${ROWS}`],
   ['empty rows', `${HEADER}\n,,\n"Cards, saved",8,Done\n\n \nRefunds,3,To do\n,,\n`],
   ['a repeated header', `${HEADER}\n"Cards, saved",8,Done\n\n${HEADER}\nRefunds,3,To do`],
-  ['trailing separators', `${HEADER}\n"Cards, saved",8,Done,\nRefunds,3,To do,,`],
+  ['trailing separators', `${HEADER}\n"Cards, saved",8,Done,\nRefunds,3,To do,`],
   ['a total row', `${HEADER}\n${ROWS}\nTotal,11,`],
   ['a second table', `${HEADER}\n${ROWS}\n\nTeam\nName,Owner\nPay,Ana`],
 ])('reads a file with %s like the clean file', (description, text) => {
@@ -81,7 +81,7 @@ test.each([
   ['binary content', 'PK\u0003\u0004\u0000', 'CSV UTF-8'],
   ['5,001 rows', generateCsv(5001), 'at most 5,000 rows'],
   ['more than 10 MB', 'a'.repeat(10 * 1024 * 1024 + 1), 'at most 10 MB'],
-  ['2,001 columns', `Title${','.repeat(2000)}\nA`, 'at most 2,000 columns'],
+  ['2,001 columns', `Title${',Points'.repeat(2000)}\nA`, 'at most 2,000 columns'],
 ])('rejects a file with %s', (description, text, expectedMessage) => {
   expect(parseBacklogCsv(text)).toMatchObject({
     items: [],

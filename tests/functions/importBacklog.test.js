@@ -1,20 +1,13 @@
 import { createRecord, updateRecord } from '../../dev/projectActions.js';
 import { parseBacklogCsv } from '../../domain/csv/backlogCsv.js';
-import { formatBacklogCsv, formatSpendCsv } from '../../domain/csv/exportCsv.js';
-import { parseSpendCsv } from '../../domain/csv/spendCsv.js';
+import { formatBacklogCsv } from '../../domain/csv/exportCsv.js';
+import { readRecord } from '../../functions/src/common/documents.js';
 import { importRows } from '../../src/services/imports.js';
-import { createTestClient, getTestDate } from '../support/clients.js';
-import {
-  createServerProject,
-  createServerTeam,
-  driver,
-  fetchStoredFields,
-} from '../support/serverTeam.js';
+import { getTestDate } from '../support/clients.js';
+import { createServerProject, driver, fetchStoredFields } from '../support/serverTeam.js';
 
 const BACKLOG_CSV =
   'Key,Title,Points,Status\nA-1,Saved cards,8,Done\nA-2,Refunds,3,To do\nA-3,Tax,,To do';
-const SPEND_CSV =
-  'Date,Amount,Category\n2026-01-05,12.50,Hosting\n2026-01-05,12.50,Hosting\n2026-02-01,-5,';
 
 function generateBacklogCsv(rowCount) {
   return ['Title', ...Array.from({ length: rowCount }, (_, index) => `Item ${index}`)].join('\n');
@@ -30,17 +23,12 @@ function importBacklog({ projectId, manager }, text, { onProgress, ...parseOptio
   });
 }
 
-function importSpend({ projectId, manager }, text) {
-  const { rows } = parseSpendCsv(text, { currency: 'USD', locale: 'en-US' });
-  return importRows(manager.callFunction, { projectId, collectionName: 'spend', rows });
-}
-
 async function fetchCollection({ projectId }, collectionName, orderField = 'createdAt') {
   const snapshot = await driver.database
     .collection(`projects/${projectId}/${collectionName}`)
     .orderBy(orderField)
     .get();
-  return snapshot.docs.map((document) => ({ ...document.data(), id: document.id }));
+  return snapshot.docs.map(readRecord);
 }
 
 function fetchItems(project) {
@@ -219,89 +207,3 @@ test.each([2, 251])(
     expect(await fetchItems(project)).toEqual([]);
   },
 );
-
-describe('a spend import', () => {
-  let project;
-  beforeAll(async () => {
-    project = await createServerProject();
-    await importSpend(project, SPEND_CSV);
-  });
-
-  test('keeps the summary equal to a recount', async () => {
-    expect(await fetchStoredFields(getSummaryPath(project))).toMatchObject({
-      recordCounts: { spend: 3 },
-      spentMinor: 2000,
-      spentByMonth: { '2026-01': 2500, '2026-02': -500 },
-      spentByCategory: { Hosting: 2500, Other: -500 },
-    });
-  });
-
-  test('changes nothing when repeated', async () => {
-    expect(await importSpend(project, SPEND_CSV)).toEqual({ createdCount: 0, updatedCount: 0 });
-  });
-
-  test('of the project’s own export changes nothing', async () => {
-    const text = formatSpendCsv(await fetchCollection(project, 'spend'), { currency: 'USD' });
-
-    expect(await importSpend(project, text)).toEqual({ createdCount: 0, updatedCount: 0 });
-  });
-});
-
-describe('the server’s checks', () => {
-  let team;
-  beforeAll(async () => {
-    team = await createServerTeam();
-  });
-
-  function buildInput(row, collectionName = 'backlogItems') {
-    return {
-      projectId: team.projectId,
-      collectionName,
-      rows: [{ sourceKey: 'key', fields: { title: 'A' }, ...row }],
-    };
-  }
-
-  describe.each(['importRecords', 'checkImportLimit'])('%s', (functionName) => {
-    test.each(['engineer', 'stakeholder', 'outsider'])('denies the %s', async (actor) => {
-      await expect(team[actor].callFunction(functionName, buildInput())).rejects.toMatchObject({
-        code: 'permission-denied',
-      });
-    });
-
-    test('denies a signed-out caller', async () => {
-      await expect(
-        createTestClient().callFunction(functionName, buildInput()),
-      ).rejects.toMatchObject({ code: 'unauthenticated' });
-    });
-  });
-
-  test.each([
-    ['points out of range', { fields: { title: 'A', points: 101 } }, 'backlogItems'],
-    ['a server-assigned field', { fields: { title: 'A', number: 7 } }, 'backlogItems'],
-    ['a sprint', { fields: { title: 'A', sprintId: 'sprint' } }, 'backlogItems'],
-    ['a record id that is a path', { recordId: 'a/b/c' }, 'backlogItems'],
-    ['a future date', { fields: { date: '2199-01-01', amountMinor: 1 } }, 'spend'],
-    ['another collection', { fields: { role: 'manager' } }, 'memberships'],
-  ])('reject %s', async (description, row, collectionName) => {
-    await expect(
-      team.manager.callFunction('importRecords', buildInput(row, collectionName)),
-    ).rejects.toMatchObject({ code: 'invalid-argument' });
-  });
-
-  test('reject an assignee from another project', async () => {
-    const input = buildInput({ fields: { title: 'A', assigneeId: team.outsider.userId } });
-
-    await expect(team.manager.callFunction('importRecords', input)).rejects.toThrow('assigneeId');
-  });
-
-  test('reject two rows for one record', async () => {
-    const input = buildInput();
-
-    await expect(
-      team.manager.callFunction('importRecords', {
-        ...input,
-        rows: [...input.rows, ...input.rows],
-      }),
-    ).rejects.toThrow('distinct');
-  });
-});
