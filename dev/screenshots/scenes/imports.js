@@ -39,13 +39,17 @@ function pressControl(role, name) {
   return (page) => page.getByRole(role, { name }).click();
 }
 
-/** Starts the import without letting it reach the server. Without `result`, it stays in progress. */
-function startInterceptedImport(result) {
+/** Starts the import without letting it reach the server. Without `totals`, it stays in progress. */
+function startInterceptedImport(totals) {
   return async (page) => {
-    await page.route(
-      '**/api-importRecords',
-      (route) => result && route.fulfill({ json: { result } }),
-    );
+    // Replaces fetch, because an unanswered page.route sends its request when the page closes.
+    await page.evaluate((result) => {
+      const sendRequest = window.fetch;
+      window.fetch = (resource, options) => {
+        if (!String(resource).endsWith('api-importRecords')) return sendRequest(resource, options);
+        return new Promise((resolve) => result && resolve(Response.json({ result })));
+      };
+    }, totals);
     await pressButtons(/^Import \d/)(page);
   };
 }

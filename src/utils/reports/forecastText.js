@@ -2,6 +2,8 @@ import { FORECAST_HORIZON_YEARS } from '../../../domain/deliveryForecast.js';
 import { formatCount } from '../../../domain/text.js';
 import { formatDate } from '../dateFormat.js';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const TEXTS_BY_STATUS = {
   needsHistory: 'Forecast needs more history',
   noPointsLeft: 'No points left',
@@ -30,7 +32,7 @@ export function describeDelivery(forecast, currentDate) {
   const hasUnestimatedItems = status !== 'needsHistory' && unestimatedItemCount > 0;
   return [
     describeFinish(forecast, currentDate),
-    `due ${formatDate(endDate, currentDate)}`,
+    `due ${formatDate(endDate, currentDate)}`.replaceAll(' ', NO_BREAK_SPACE),
     hasUnestimatedItems && `${formatCount(unestimatedItemCount, 'item')} unestimated`,
   ]
     .filter(Boolean)
