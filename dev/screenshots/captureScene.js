@@ -50,6 +50,7 @@ export async function captureScene(context, scene, { themes, getOutputFile }) {
     );
     await page.screenshot({ path: getOutputFile(theme) });
   }
+  page.removeAllListeners('pageerror').removeAllListeners('console');
   await closePage(page);
   return errorMessages;
 }

@@ -7,7 +7,7 @@ import { changesRevisionedField, deriveWrittenFields } from '../../../domain/mut
 import { getRecordCount } from '../../../domain/summary.js';
 import { validateInput } from '../../../domain/validation.js';
 import { authorizeMember } from '../common/access.js';
-import { getProjectRef, getSummaryRef, requireRecord } from '../common/documents.js';
+import { getProjectRef, getSummaryRef, readRecord, requireRecord } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
 import { fetchParentSnapshots, writeAggregates } from './aggregates.js';
@@ -89,7 +89,10 @@ async function commitMutation({ database, clock }, userId, mutation) {
   const parentSnapshot = parentSnapshots.find(
     ({ id }) => id === after?.[recordType.parent.idField],
   );
-  const parentRecord = parentSnapshot ? requireRecord(parentSnapshot) : null;
+  // A parent that the mutation does not set can be deleted concurrently. The record's precondition
+  // then fails, and the commit is retried.
+  const readParent = recordType.parent?.idField in mutation.fields ? requireRecord : readRecord;
+  const parentRecord = parentSnapshot ? readParent(parentSnapshot) : null;
 
   const batch = database.batch();
   const context = {

@@ -31,5 +31,5 @@ export const useInputStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  value: { flex: 1, paddingVertical: 8 },
+  value: { flex: 1, minWidth: 0, paddingVertical: 8 },
 }));
