@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { signInThroughForm, waitForIdleScreen } from '../../dev/browser.js';
+import { closePage, signInThroughForm, waitForIdleScreen } from '../../dev/browser.js';
 import { DEMO_PASSWORD } from '../../dev/demo/users.js';
 import { getGeneralChannelId } from '../../domain/conversations.js';
 import { buildMessageFields } from '../../domain/messages.js';
@@ -29,6 +29,8 @@ test.beforeAll(async () => {
   }
   await batch.commit();
 });
+
+test.afterEach(({ page }) => closePage(page));
 
 async function openChannel(page, { lastReadIndex }) {
   const { userId, conversationId, startTime } = channel;

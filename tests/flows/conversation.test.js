@@ -60,6 +60,14 @@ test('a link opens in the browser', async () => {
   expect(device.openUrl).toHaveBeenCalledWith('https://example.com/spec');
 });
 
+test('an author’s name opens their profile', async () => {
+  const { engineer } = await openChannel('engineer', 'Shipped');
+
+  await pressButton(/^Zoé Test/);
+
+  expect(await screen.findByText(engineer.email)).toBeOnTheScreen();
+});
+
 test('a reaction is added by a long press and removed by its chip', async () => {
   const { engineer, conversationId } = await openChannel('engineer', 'Shipped');
   const reactionsQuery = buildReactionsQuery(conversationId);
