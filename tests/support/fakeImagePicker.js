@@ -4,11 +4,7 @@ export function createFakeDataUrl(name) {
 }
 
 /** A photo library that holds one image. */
-export function createFakeImagePicker({
-  isAccessGranted = true,
-  isCancelled = false,
-  isReadable = true,
-} = {}) {
+export function createFakeImagePicker({ isAccessGranted = true, isReadable = true } = {}) {
   async function encodeImage(uri, { limitsByName }) {
     if (!isReadable) throw new Error(`cannot decode ${uri}`);
     return Object.fromEntries(
@@ -18,7 +14,7 @@ export function createFakeImagePicker({
 
   return {
     requestLibraryAccess: async () => isAccessGranted,
-    chooseImage: async () => (isCancelled ? null : 'file:///photo.heic'),
+    chooseImage: async () => 'file:///photo.heic',
     encodeImage: jest.fn(encodeImage),
   };
 }
