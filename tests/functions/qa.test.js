@@ -210,6 +210,15 @@ describe('checklists', () => {
     await expect(createItem(checklistId)).rejects.toMatchObject({ code: 'not-found' });
   });
 
+  test('a check that overlaps the deletion of its checklist is rejected', async () => {
+    const { checklistId, itemIds } = await createChecklist(1);
+    await driver.database.doc(`projects/${team.projectId}/checklists/${checklistId}`).delete();
+
+    await expect(updateItem('manager', { id: itemIds[0], checked: true })).rejects.toMatchObject({
+      code: 'not-found',
+    });
+  });
+
   test('an item cannot move to another checklist', async () => {
     const [id] = (await createChecklist(1)).itemIds;
     const { checklistId } = await createChecklist(0);

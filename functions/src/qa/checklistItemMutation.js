@@ -4,8 +4,10 @@ import { checklistItemType } from '../../../domain/records/checklistItem.js';
 import { formatUserToken } from '../../../domain/text.js';
 
 function prepareWrite({ before, after, parentRecord: checklist }) {
+  if (!after) return;
+  if (!checklist) throw new AppError('not-found', `checklist ${after.checklistId} does not exist`);
   if (!before) assertWithinLimit('checklistSize', checklist.itemCount + 1);
-  if (before && after && before.checklistId !== after.checklistId) {
+  if (before && before.checklistId !== after.checklistId) {
     throw new AppError('invalid-argument', `checklistId of item ${before.id} is immutable`);
   }
 }
