@@ -39,7 +39,9 @@ export function useRunRetry(run, currentTime) {
 
   return {
     retryRun: retryResult.data,
-    isRetryOffered: isRetrying || (canRetry && retryableRunId !== null),
+    isLoaded: retryResult.status !== 'loading',
+    isOffered: isRetrying || (canRetry && retryableRunId !== null),
+    isRestricted: !canRetry && retryableRunId !== null,
     isRetrying,
     requestRetry,
   };

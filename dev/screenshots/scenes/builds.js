@@ -10,13 +10,22 @@ async function searchLog(page) {
   await page.getByText('1 of 2', { exact: true }).waitFor();
 }
 
+function waitForRetryButton(page) {
+  return page.getByRole('button', { name: 'Retry', exact: true }).waitFor();
+}
+
+async function openFailingPipeline(page) {
+  await pressButtons(/^nightly-e2e/)(page);
+  await waitForRetryButton(page);
+}
+
 function turnWrapOff(page) {
   return page.getByRole('switch', { name: 'Wrap' }).click();
 }
 
 export const BUILD_SCENES = [
   { name: 'builds', path: 'builds' },
-  { name: 'builds-selected', path: 'builds', prepare: pressButtons(/^nightly-e2e/) },
+  { name: 'builds-selected', path: 'builds', prepare: openFailingPipeline },
   ...listStateScenes({ name: 'builds', path: 'builds', collectionName: 'pipelines' }),
   { name: 'pipeline-new', path: 'builds/new' },
   { name: 'pipeline-runs', path: 'builds', prepare: pressButtons(/^All runs of web-checkout/) },
@@ -38,7 +47,7 @@ export const BUILD_SCENES = [
     path: `${PIPELINE_PATH}/webhook`,
     prepare: pressButtons('Rotate token'),
   },
-  { name: 'build-run', path: FAILED_RUN_PATH },
+  { name: 'build-run', path: FAILED_RUN_PATH, prepare: waitForRetryButton },
   { name: 'build-run-menu', path: FAILED_RUN_PATH, prepare: pressButtons('More actions') },
   { name: 'build-run-search', path: FAILED_RUN_PATH, prepare: searchLog },
   {

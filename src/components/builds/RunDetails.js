@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { isRetryable } from '../../../domain/builds/runs.js';
-import { usePermission } from '../../hooks/useCurrentProject.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import Notice from '../common/Notice.js';
 import RowGroup from '../common/RowGroup.js';
@@ -14,9 +12,8 @@ import RunSteps from './RunSteps.js';
 import RunSummaryCard from './RunSummaryCard.js';
 
 /** `originalRun` and `retryRun` are the previous and next attempts, if they exist. */
-export default function RunDetails({ run, originalRun, retryRun, currentTime }) {
+export default function RunDetails({ run, originalRun, retryRun, isRetryRestricted, currentTime }) {
   const navigation = useNavigation();
-  const canRetry = usePermission('buildRun.retry');
   const [searchText, setSearchText] = useSearchText();
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   // The log takes the cards' space during a search, or the keyboard would cover it.
@@ -28,9 +25,7 @@ export default function RunDetails({ run, originalRun, retryRun, currentTime }) 
         <>
           <RunSummaryCard run={run} />
           <RetryNotice retryRun={retryRun ?? run} currentTime={currentTime} />
-          {!canRetry && isRetryable(run, retryRun, currentTime) && (
-            <Notice message="A manager or an engineer can run this again." />
-          )}
+          {isRetryRestricted && <Notice message="A manager or an engineer can run this again." />}
           {(originalRun || retryRun) && (
             <RowGroup>
               {originalRun && (

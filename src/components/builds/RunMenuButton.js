@@ -11,14 +11,14 @@ export default function RunMenuButton({ pipeline, run }) {
     {
       label: 'All runs',
       icon: 'list-outline',
-      onPress: () => navigation.navigate('PipelineRuns', { pipelineId: pipeline.id }),
+      onPress: () => navigation.navigate('PipelineRuns', { pipelineId: run.pipelineId }),
     },
     run.url && {
       label: 'Open in your CI',
       icon: 'open-outline',
       onPress: () => device.openUrl(run.url),
     },
-    ...usePipelineMenuItems(pipeline.id),
+    ...usePipelineMenuItems(run.pipelineId),
   ];
 
   return <MenuButton title={formatRunName(pipeline, run)} items={items} />;

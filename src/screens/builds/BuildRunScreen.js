@@ -8,7 +8,8 @@ import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useRunRetry } from '../../hooks/useRunRetry.js';
-import { buildPipelineQuery, buildRunQuery } from '../../services/queries/builds.js';
+import { buildRunQuery } from '../../services/queries/builds.js';
+import { buildSummaryQuery } from '../../services/queries/projects.js';
 import { buildBugParams } from '../../utils/buildFormat.js';
 
 export default function BuildRunScreen({ navigation, route }) {
@@ -18,9 +19,9 @@ export default function BuildRunScreen({ navigation, route }) {
 
   const runResult = useLiveQuery(buildRunQuery(projectId, route.params.runId));
   const run = runResult.data;
-  const pipeline = useLiveQuery(buildPipelineQuery(projectId, run?.pipelineId)).data;
+  const pipeline = useLiveQuery(buildSummaryQuery(projectId)).data?.pipelines[run?.pipelineId];
   const originalRun = useLiveQuery(buildRunQuery(projectId, run?.retryOf)).data;
-  const { retryRun, isRetryOffered, isRetrying, requestRetry } = useRunRetry(run, currentTime);
+  const retry = useRunRetry(run, currentTime);
 
   const reportBugButton = canReportBug &&
     pipeline &&
@@ -30,11 +31,11 @@ export default function BuildRunScreen({ navigation, route }) {
       variant: 'secondary',
       onPress: () => navigation.navigate('BugEditor', buildBugParams(pipeline, run)),
     };
-  const retryButton = isRetryOffered && {
+  const retryButton = retry.isOffered && {
     label: 'Retry',
     icon: 'refresh',
-    isLoading: isRetrying,
-    onPress: requestRetry,
+    isLoading: retry.isRetrying,
+    onPress: retry.requestRetry,
   };
 
   return (
@@ -42,7 +43,8 @@ export default function BuildRunScreen({ navigation, route }) {
       title={pipeline ? formatRunName(pipeline, run) : 'Build'}
       subtitle={run?.retryOf && `Attempt ${run.attempt}`}
       actions={pipeline && <RunMenuButton pipeline={pipeline} run={run} />}
-      buttons={[reportBugButton, retryButton]}
+      // The buttons appear together, so that neither moves under a finger.
+      buttons={retry.isLoaded ? [reportBugButton, retryButton] : []}
     >
       <QueryBoundary
         queryResult={runResult}
@@ -51,7 +53,8 @@ export default function BuildRunScreen({ navigation, route }) {
         <RunDetails
           run={run}
           originalRun={originalRun}
-          retryRun={retryRun}
+          retryRun={retry.retryRun}
+          isRetryRestricted={retry.isRestricted}
           currentTime={currentTime}
         />
       </QueryBoundary>
