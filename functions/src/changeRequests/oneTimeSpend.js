@@ -9,12 +9,9 @@ import { convertToIncrements, getSummaryRef, requireRecord } from '../common/doc
 
 const SPEND_CATEGORY = 'Change requests';
 
-/**
- * Records a request's cost as one-time spend and returns the entry's id. It reads the summary, so
- * call it before the transaction's other writes.
- */
+/** Adds a request's cost to `batch` as one-time spend, and returns the entry's id. */
 export async function writeOneTimeSpend(
-  transaction,
+  batch,
   { projectRef, project, changeRequest: { costMinor, title }, userId, time },
 ) {
   if (!(costMinor > 0)) {
@@ -24,7 +21,7 @@ export async function writeOneTimeSpend(
     );
   }
   const summaryRef = getSummaryRef(projectRef);
-  const summary = requireRecord(await transaction.get(summaryRef));
+  const summary = requireRecord(await summaryRef.get());
   assertWithinLimit('spend', getRecordCount(summary, 'spend') + 1);
 
   const fields = spendType.schema.cast({
@@ -37,7 +34,7 @@ export async function writeOneTimeSpend(
   const spend = deriveWrittenFields(spendType, { before: null, fields, userId, time });
   const summaryDeltas = calculateSummaryDeltas(spendType, { before: null, after: spend });
   const spendRef = projectRef.collection(spendType.collectionName).doc();
-  transaction.create(spendRef, { ...spend, projectId: project.id, version: 1 });
-  transaction.set(summaryRef, convertToIncrements(summaryDeltas), { merge: true });
+  batch.create(spendRef, { ...spend, projectId: project.id, version: 1 });
+  batch.set(summaryRef, convertToIncrements(summaryDeltas), { merge: true });
   return spendRef.id;
 }
