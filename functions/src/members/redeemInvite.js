@@ -8,7 +8,7 @@ import { writeEvent } from '../common/events.js';
 import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
 import {
   assertUserProjectLimit,
-  fetchMembers,
+  getMembershipRef,
   fetchProfile,
   writeMembership,
 } from './memberships.js';
@@ -50,6 +50,12 @@ function assertRedeemable(invite, time) {
   }
 }
 
+// Counts outside the transaction, which would otherwise lock every membership of the project.
+async function assertMemberLimit(projectRef) {
+  const memberships = await projectRef.collection('memberships').count().get();
+  assertWithinLimit('projectMembers', memberships.data().count + 1);
+}
+
 function joinProject(inviteRef, { userId, time }) {
   const database = inviteRef.firestore;
 
@@ -59,12 +65,11 @@ function joinProject(inviteRef, { userId, time }) {
 
     const { projectId, role } = invite;
     const projectRef = getProjectRef(database, projectId);
-    const members = await fetchMembers(transaction, projectRef);
-    if (members.some((member) => member.userId === userId)) return { projectId };
+    const membership = await transaction.get(getMembershipRef(projectRef, userId));
+    if (membership.exists) return { projectId };
 
     assertRedeemable(invite, time);
-    assertWithinLimit('projectMembers', members.length + 1);
-    await assertUserProjectLimit(database, userId);
+    await Promise.all([assertMemberLimit(projectRef), assertUserProjectLimit(database, userId)]);
     const profile = await fetchProfile(transaction, database, userId);
 
     transaction.update(inviteRef, { usedBy: [...invite.usedBy, userId] });
