@@ -11,7 +11,7 @@ export const WORKSPACE_SCENES = [
   ...listStateScenes({
     name: 'search',
     path: 'search?query=card',
-    collectionName: 'docs',
+    collectionName: 'backlogItems',
     hasEmptyState: false,
   }),
 ];

@@ -42,7 +42,7 @@ export default function ChangeRequestsScreen() {
       <StateMessage
         icon={CHANGE_REQUEST_ICON}
         title="No open requests"
-        message="A change to scope, cost or schedule is proposed here, and a manager decides on it."
+        message="Changes to scope, cost or schedule wait here for a manager’s decision."
         actionLabel="Propose a change"
         onAction={openEditor}
       />
