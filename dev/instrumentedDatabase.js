@@ -1,7 +1,10 @@
+import { applyExtremeContent } from './extremeContent.js';
+
 /**
  * Counts document reads and open listeners in `probe`. When `probe.fault` is
  * `{ collectionName, state }`, queries of that collection stay `loading` or fail with an `error`.
- * `probe.isReadOnly` keeps a visit from marking anything as read.
+ * `probe.isReadOnly` keeps a visit from marking anything as read, and `probe.hasExtremeContent`
+ * replaces names and amounts with the longest ones.
  */
 export function instrumentDatabase(database, probe) {
   Object.assign(probe, { readCount: 0, listenerCount: 0 });
@@ -20,7 +23,10 @@ export function instrumentDatabase(database, probe) {
         : result.documents.filter((document) => !countedDocuments.has(document));
       newDocuments.forEach((document) => countedDocuments.add(document));
       probe.readCount += newDocuments.length;
-      onResult(result);
+      const documents = probe.hasExtremeContent
+        ? result.documents.map(applyExtremeContent)
+        : result.documents;
+      onResult({ ...result, documents });
     }
 
     probe.listenerCount += 1;

@@ -1,5 +1,6 @@
 import { closePage, waitForIdleScreen } from '../browser.js';
 import { DEMO_USERS } from '../demo/users.js';
+import { enlargeText } from './enlargeText.js';
 
 export function getSceneUser({ user = DEMO_USERS.ana }) {
   return user;
@@ -12,13 +13,17 @@ export function getSceneUser({ user = DEMO_USERS.ana }) {
  * - `fault` is `{ collectionName, state }`: see dev/instrumentedDatabase.js.
  */
 export async function openScene(page, scene) {
-  await page.addInitScript((fault) => {
-    window.databaseProbe = { fault, isReadOnly: true };
-    // Drops the cache, drafts and project selection of earlier scenes, and keeps the sign-in.
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith('milepost/users/'))
-      .forEach((key) => localStorage.removeItem(key));
-  }, scene.fault);
+  const { fault, hasExtremeContent } = scene;
+  await page.addInitScript(
+    (probe) => {
+      window.databaseProbe = probe;
+      // Drops the cache, drafts and project selection of earlier scenes, and keeps the sign-in.
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith('milepost/users/'))
+        .forEach((key) => localStorage.removeItem(key));
+    },
+    { fault, hasExtremeContent, isReadOnly: true },
+  );
   await page.goto(`/${scene.path}`);
 
   if (scene.fault) await page.waitForFunction(() => window.databaseProbe.isFaultReached);
@@ -40,6 +45,10 @@ export async function captureScene(context, scene, { themes, getOutputFile }) {
   });
 
   await openScene(page, scene).catch((error) => errorMessages.push(error.message));
+  if (scene.hasLargeText) {
+    await page.evaluate(enlargeText);
+    await waitForIdleScreen(page, { allowsSkeleton: true });
+  }
   for (const theme of themes) {
     await page.emulateMedia({ colorScheme: theme });
     await page.evaluate(

@@ -1,8 +1,10 @@
-// Usage: npm run screenshots -- DIR [--only REGEX] [--devices a,b] [--themes a,b]
+// Usage: npm run screenshots -- DIR [--only REGEX] [--devices a,b] [--themes a,b] [--role ROLE]
+//   [--extreme-content] [--large-text]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { closePage, createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
 
+import { DEMO_USERS } from '../demo/users.js';
 import { exitWithError } from '../scripts/processes.js';
 import { captureScene, getSceneUser } from './captureScene.js';
 import { SCENES } from './scenes/index.js';
@@ -16,13 +18,22 @@ const {
     only: { type: 'string', default: '' },
     devices: { type: 'string', default: 'phone,tablet-portrait,tablet-landscape' },
     themes: { type: 'string', default: 'light,dark' },
+    role: { type: 'string', default: 'manager' },
+    'extreme-content': { type: 'boolean' },
+    'large-text': { type: 'boolean' },
   },
 });
 if (!outputDirectory) exitWithError('Name the output directory: npm run screenshots -- DIR');
 
+const sceneDefaults = {
+  user: Object.values(DEMO_USERS).find(({ role }) => role === options.role),
+  hasExtremeContent: options['extreme-content'],
+  hasLargeText: options['large-text'],
+};
+
 async function captureScenes(browser, device) {
   const isPhone = device.endsWith('phone');
-  const scenes = SCENES.filter(
+  const scenes = SCENES.map((scene) => ({ ...sceneDefaults, ...scene })).filter(
     (scene) => new RegExp(options.only).test(scene.name) && (isPhone || !scene.isPhoneOnly),
   );
 
