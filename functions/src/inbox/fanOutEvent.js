@@ -3,37 +3,51 @@ import { getProjectRef, readRecord } from '../common/documents.js';
 import { sendPush } from '../push/sendPush.js';
 import { writeInboxEntry } from './inboxEntries.js';
 
-/** Returns the event as it now stands, its project, and the members whose Inbox shows it. */
-async function readEventAudience(transaction, projectRef, eventId) {
-  const memberships = await transaction.get(
-    projectRef.collection('memberships').select('userId', 'role', 'displayName', 'joinedAt'),
+const MEMBER_FIELDS = ['userId', 'role', 'displayName', 'joinedAt'];
+
+/** Returns the members that still exist, apart from those whose account is being deleted. */
+async function readActiveMembers(transaction, membershipRefs) {
+  if (membershipRefs.length === 0) return [];
+  const deletionMarkerRefs = membershipRefs.map(({ firestore, id }) =>
+    firestore.doc(`deletedUsers/${id}`),
   );
-  const [event, project, ...deletionMarkers] = await transaction.getAll(
+  const [memberships, deletionMarkers] = await Promise.all([
+    transaction.getAll(...membershipRefs, { fieldMask: MEMBER_FIELDS }),
+    transaction.getAll(...deletionMarkerRefs),
+  ]);
+  return memberships
+    .filter((membership, index) => membership.exists && !deletionMarkers[index].exists)
+    .map(readRecord);
+}
+
+/** Returns the event as it now stands, its project, and the members whose Inbox shows it. */
+async function readEventAudience(transaction, { projectRef, eventId, membershipRefs }) {
+  const [event, project] = await transaction.getAll(
     projectRef.collection('events').doc(eventId),
     projectRef,
-    ...memberships.docs.map(({ id }) => projectRef.firestore.doc(`deletedUsers/${id}`)),
   );
   if (!event.exists || !project.exists) return { members: [] };
 
+  const members = await readActiveMembers(transaction, membershipRefs);
   return {
     // An event's own id is unique only within its project.
     event: { ...event.data(), id: `${projectRef.id}_${eventId}` },
     project: readRecord(project),
-    members: memberships.docs
-      .filter((membership, index) => !deletionMarkers[index].exists)
-      .map(readRecord)
-      .filter(({ joinedAt }) => joinedAt.toMillis() <= event.get('createdAt').toMillis()),
+    members: members.filter(
+      ({ joinedAt }) => joinedAt.toMillis() <= event.get('createdAt').toMillis(),
+    ),
   };
 }
 
-// The transaction locks the memberships, so a removal commits wholly before or after the copy.
-function copyEventToInboxes(database, { projectId, eventId }) {
+async function copyEventToInboxes(database, { projectId, eventId }) {
+  const projectRef = getProjectRef(database, projectId);
+  // Outside the transaction, where a query would also block the creation of memberships.
+  const memberships = await projectRef.collection('memberships').select().get();
+  const membershipRefs = memberships.docs.map(({ ref }) => ref);
+
+  // The transaction locks each membership, so a removal commits wholly before or after the copy.
   return database.runTransaction(async (transaction) => {
-    const audience = await readEventAudience(
-      transaction,
-      getProjectRef(database, projectId),
-      eventId,
-    );
+    const audience = await readEventAudience(transaction, { projectRef, eventId, membershipRefs });
     for (const member of audience.members) {
       const isRecipient = isEventRecipient(audience.event, member);
       writeInboxEntry(transaction, database, member.userId, { ...audience.event, isRecipient });
