@@ -72,10 +72,10 @@ export function assertCurrency(marker, fieldName, { currency, locale }) {
 }
 
 /** Returns minor units. Unlike parseMoney, it rounds the extra decimals that cloud bills have. */
-export function parseAmountCell(cell, { currency, locale, decimalSeparator = '.' }) {
+export function parseAmountCell(cell, fieldName, { currency, locale, decimalSeparator = '.' }) {
   const createError = () =>
     new CsvError(cell ? `${quoteCell(cell)} isn’t an amount.` : 'The amount is empty.', {
-      fieldName: 'amountMinor',
+      fieldName,
     });
   const amount = splitAmount(cell);
   if (!amount) throw createError();
@@ -83,7 +83,7 @@ export function parseAmountCell(cell, { currency, locale, decimalSeparator = '.'
   const { prefix, digits, exponent, suffix } = amount;
   const signedUnit = parseMoney(`${prefix}1${suffix}`, { currency, locale });
   if (signedUnit === null) {
-    assertCurrency(findCurrencyMarker(prefix + suffix), 'amountMinor', { currency, locale });
+    assertCurrency(findCurrencyMarker(prefix + suffix), fieldName, { currency, locale });
     throw createError();
   }
 

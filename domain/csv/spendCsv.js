@@ -10,9 +10,10 @@ import {
 } from './amounts.js';
 import { isTotalLabel, parseBooleanCell, TOTAL_ROW_MESSAGE } from './cells.js';
 import { convertRows } from './convertRows.js';
+import { findCreditRowNumbers, selectAmountField } from './credits.js';
 import { detectDateOrder, parseDateCell } from './dates.js';
 import { catchFileError, CsvError, quoteCell } from './problems.js';
-import { guessSpendColumns, matchSpendColumns } from './spendColumns.js';
+import { guessSpendColumns, listDateColumnWarnings, matchSpendColumns } from './spendColumns.js';
 import { listColumnValues, readTable } from './table.js';
 
 // Cloud bills have many rows of zero, which are valid in a file although they are not stored.
@@ -28,11 +29,12 @@ function assertRequiredColumns(columns) {
 }
 
 function detectFormat(table, columns, options) {
+  const amountCells = [columns.amountMinor, columns.credit].flatMap((index) =>
+    listColumnValues(table, index),
+  );
   return {
     dateOrder: options.dateOrder ?? detectDateOrder(listColumnValues(table, columns.date)),
-    decimalSeparator:
-      options.decimalSeparator ??
-      detectDecimalSeparator(listColumnValues(table, columns.amountMinor), options),
+    decimalSeparator: options.decimalSeparator ?? detectDecimalSeparator(amountCells, options),
   };
 }
 
@@ -54,11 +56,12 @@ function convertSpendRows(table, columns, options) {
     if ([cells.category, cells.note].filter(Boolean).some(isTotalLabel)) {
       addWarning(null, 'This row looks like a total. It has a date, so it counts as spend.');
     }
+    const amountField = selectAmountField(cells);
     assertCurrency(headerCurrency, 'amountMinor', options);
     assertCurrency(cells.currency, 'currency', options);
     return {
       date,
-      amountMinor: parseAmountCell(cells.amountMinor, options),
+      amountMinor: parseAmountCell(cells[amountField], amountField, options),
       category: cells.category || undefined,
       note: cells.note,
       isOneTime: parseBooleanCell(cells.isOneTime),
@@ -83,9 +86,22 @@ function detectSpendSign(rows) {
   return countRows(-1) > countRows(1) ? 'negative' : 'positive';
 }
 
-function negateAmount(row) {
+/** Returns `row` with spend as a positive amount and a refund as a negative one. */
+function normalizeAmountSign(row, { spendSign, isCredit }) {
+  const { amountMinor: writtenMinor } = row.fields;
+  const needsNegation = isCredit ? writtenMinor > 0 : spendSign === 'negative';
   // Subtracts from zero, because -0 is not a stored amount.
-  return { ...row, fields: { ...row.fields, amountMinor: 0 - row.fields.amountMinor } };
+  return needsNegation ? { ...row, fields: { ...row.fields, amountMinor: 0 - writtenMinor } } : row;
+}
+
+function listCreditWarnings(creditCount, columnName) {
+  if (creditCount === 0) return [];
+  const message = formatCount(
+    creditCount,
+    'row is money coming in, and counts as a refund.',
+    'rows are money coming in, and count as refunds.',
+  );
+  return [{ columnName, message }];
 }
 
 function convertSpendTable(table, columns, userOptions) {
@@ -96,9 +112,23 @@ function convertSpendTable(table, columns, userOptions) {
     : userOptions;
   const format = detectFormat(table, columns, options);
   const result = convertSpendRows(table, columns, { ...options, ...format });
-  const spendSign = options.spendSign ?? detectSpendSign(result.rows);
-  const rows = spendSign === 'negative' ? result.rows.map(negateAmount) : result.rows;
-  return { ...result, ...format, spendSign, rows };
+
+  const creditRowNumbers = findCreditRowNumbers(table, columns);
+  const isCreditRow = ({ rowNumber }) => creditRowNumbers.has(rowNumber);
+  const debitRows = result.rows.filter((row) => !isCreditRow(row));
+  const spendSign = options.spendSign ?? detectSpendSign(debitRows);
+  const rows = result.rows.map((row) =>
+    normalizeAmountSign(row, { spendSign, isCredit: isCreditRow(row) }),
+  );
+
+  const creditColumnName = table.columnNames[columns.credit ?? columns.direction];
+  const isDateColumnGuessed = options.columns?.date === undefined;
+  const warnings = [
+    ...(isDateColumnGuessed ? listDateColumnWarnings(table) : []),
+    ...listCreditWarnings(rows.length - debitRows.length, creditColumnName),
+    ...result.warnings,
+  ];
+  return { ...result, ...format, spendSign, rows, warnings };
 }
 
 function previewSpend(text, options) {

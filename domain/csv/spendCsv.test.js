@@ -134,6 +134,22 @@ describe('layouts', () => {
     ]);
   });
 
+  test('warns that it uses the first of two unnamed date columns', () => {
+    expect(parseSpendCsv('2026-09-18,Train,2026-09-16,8.94', OPTIONS).warnings).toEqual([
+      { columnName: 'Column 1', message: expect.stringContaining('“Column 3” also holds dates') },
+    ]);
+  });
+
+  test.each([
+    ['the user chose one', '2026-09-18,Train,2026-09-16,8.94', { date: 2 }],
+    ['the header names one', 'Date,Cleared,Amount\n2026-09-16,2026-09-18,8.94', {}],
+  ])('does not warn of two date columns when %s', (description, text, columns) => {
+    expect(parseSpendCsv(text, { ...OPTIONS, columns })).toMatchObject({
+      entries: [{ date: '2026-09-16' }],
+      warnings: [],
+    });
+  });
+
   test('reads a cloud bill with its total on top and its dates under another header', () => {
     const text = 'Service,S3($),Total costs($)\nService total,1.5,6.3435\n2026-02-10,1.5,6.3435';
 

@@ -58,6 +58,8 @@ export const SPEND_IMPORTER = {
     note: 'Note',
     currency: 'Currency',
     isOneTime: 'One-time',
+    credit: 'Credit amount',
+    direction: 'Debit or credit',
   },
   describeTotal: (rows, moneyOptions) => formatMoney(sumField(rows, 'amountMinor'), moneyOptions),
   describeRecord: ({ date, amountMinor, category, note }, { moneyOptions }) => ({
