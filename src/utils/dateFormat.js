@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, getCalendarDate } from '../../domain/calendar.js';
 import { formatCount } from '../../domain/text.js';
 
@@ -12,7 +11,8 @@ function getFormatter(locale, options) {
 
 /** Formats a `YYYY-MM-DD` or `YYYY-MM` string with Intl.DateTimeFormat options. */
 export function formatCalendarDate(calendarDate, options) {
-  return getFormatter('en-US', options).format(parseISO(calendarDate));
+  // Both steps use UTC: a cached formatter keeps its time zone when the device's changes.
+  return getFormatter('en-US', { ...options, timeZone: 'UTC' }).format(Date.parse(calendarDate));
 }
 
 /** `Jan 22` */
@@ -28,6 +28,16 @@ export function formatWeekdayDate(calendarDate) {
 /** `Jan 22, 2027` */
 export function formatFullDate(calendarDate) {
   return formatCalendarDate(calendarDate, { month: 'short', day: 'numeric', year: 'numeric' });
+}
+
+/** `Friday, January 22, 2027` */
+export function formatLongDate(calendarDate) {
+  return formatCalendarDate(calendarDate, {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    year: 'numeric',
+  });
 }
 
 /** `Jan 22`, with the year if it is not the current one. */

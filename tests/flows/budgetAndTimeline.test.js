@@ -88,7 +88,7 @@ describe('timeline', () => {
       renderApp(manager, { path: 'timeline/edit/beta', timezone });
 
       await pressButton('Due date: Feb 29, 2028');
-      await pressButton('29');
+      await pressButton(/Tuesday, February 29, 2028$/);
       await fillField('Title', 'Public beta');
       await pressButton('Save');
 

@@ -1,12 +1,7 @@
 import { formatFullDate } from '../../utils/dateFormat.js';
+import DateSheet from './DateSheet.js';
 import { useFormField } from './FieldFrame.js';
 import PickerField from './PickerField.js';
-
-// Keeps the calendar library off the start-up path.
-function LazyDateSheet(props) {
-  const DateSheet = require('./DateSheet.js').default;
-  return <DateSheet {...props} />;
-}
 
 /** Stores a `YYYY-MM-DD` string. */
 export default function DateField({ name, label, minDate, maxDate, ...pickerProps }) {
@@ -19,7 +14,7 @@ export default function DateField({ name, label, minDate, maxDate, ...pickerProp
       icon="calendar-outline"
       valueText={value ? formatFullDate(value) : undefined}
       renderSheet={(closeSheet) => (
-        <LazyDateSheet
+        <DateSheet
           title={label}
           value={value}
           minDate={minDate}

@@ -1,0 +1,26 @@
+import { addMonths } from 'date-fns/addMonths';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { addCalendarDays } from '../../domain/calendar.js';
+
+const DAYS_PER_WEEK = 7;
+// The most that a month can span. A constant count keeps the grid's height constant.
+const WEEK_COUNT = 6;
+
+/** `month` and the result are `YYYY-MM` strings. */
+export function addCalendarMonths(month, monthCount) {
+  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+/** Returns six Monday-to-Sunday weeks of `YYYY-MM-DD` dates. The first holds day 1 of `month`. */
+export function listMonthWeeks(month) {
+  const firstDate = `${month}-01`;
+  const firstMonday = addCalendarDays(firstDate, 1 - getISODay(parseISO(firstDate)));
+
+  return Array.from({ length: WEEK_COUNT }, (_, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
+      addCalendarDays(firstMonday, weekIndex * DAYS_PER_WEEK + dayIndex),
+    ),
+  );
+}
