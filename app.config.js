@@ -14,6 +14,10 @@ export default {
   },
   android: {
     package: 'app.milepost',
+    // The app's storage holds the sign-in token and cached team data.
+    allowBackup: false,
+    // Expo's template requests this permission, which the app never uses.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#2563EB' },
   },
@@ -37,7 +41,8 @@ export default {
       },
     ],
     ['expo-notifications', { icon: './assets/icon-notification.png', color: '#2563EB' }],
-    'expo-localization',
+    // The interface is in English, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
   ],
 };

@@ -47,6 +47,7 @@ if (isBrowser) {
   services.files = createFakeBrowserFileService();
   // Screenshots and benchmarks use these objects through Playwright.
   window.closeFirebase = () => deleteApp(emulatorConnection.firebaseApp);
+  window.imagePicker = services.imagePicker;
   window.pushGateway = services.pushGateway;
   services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));
 }

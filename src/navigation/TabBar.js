@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useLayoutClass } from '../hooks/useLayoutClass.js';
 import { useNewEventCount } from '../hooks/useNewEventCount.js';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount.js';
+import { TAB_BAR_HEIGHT } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { isTabBarVisible } from './paneLayout.js';
 import TabBarButton from './TabBarButton.js';
@@ -23,7 +24,13 @@ export default function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { minHeight: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom },
+      ]}
+    >
       {state.routes.map((route, index) => (
         <TabBarButton
           key={route.key}

@@ -47,7 +47,7 @@ export default function TabBarButton({ tab, badgeCount = 0, isSelected, onPress 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   badgeAnchor: { position: 'absolute', top: -4, left: 15, width: 40, alignItems: 'flex-start' },
   badge: {
     minWidth: 18,

@@ -5,12 +5,15 @@ import TwoPaneLayout from './TwoPaneLayout.js';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26, swipe back starts anywhere by default, which competes with panning a chart or an image.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Every tab can show every screen, so Back always returns to where the user came from. */
 export default function TabStack({ tab }) {
   return (
     <Stack.Navigator
       initialRouteName={tab.rootRouteName}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       layout={(props) => <TwoPaneLayout tab={tab} {...props} />}
     >
       {ROUTES.map(({ name }) => (

@@ -20,7 +20,8 @@ const SIGNED_IN_CONFIG = {
 
 /** Returns React Navigation's `linking` options. A link opened while signed out opens after sign-in. */
 export function createLinkingOptions(device) {
-  const prefixes = [device.createAppUrl('')];
+  // In Expo Go, only a non-empty path yields the `/--/` separator that every link contains.
+  const prefixes = [device.createAppUrl('/')];
   let pendingUrl = device.getInitialUrl();
 
   function takePendingUrl() {

@@ -3,6 +3,7 @@ export const RADII = { hero: 20, card: 16, control: 12, iconBox: 10, pill: 999 }
 
 export const CONTROL_HEIGHT = 48;
 export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 56;
 
 export const TABLET_MIN_WIDTH = 600;
 export const TWO_PANE_MIN_WIDTH = 900;

@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { selectIsOnline } from '../../store/slices/connection.js';
 import { selectAppearance } from '../../store/slices/preferences.js';
 import { ThemeContext, THEMES } from '../../theme/theme.js';
 import ConfirmationProvider from './ConfirmationProvider.js';
@@ -16,6 +18,8 @@ export default function AppShell({ children }) {
   const appearance = useSelector(selectAppearance);
   const systemScheme = useColorScheme();
   const theme = THEMES[appearance] ?? THEMES[systemScheme] ?? THEMES.light;
+  const isOnline = useSelector(selectIsOnline);
+  useAnnouncement(!isOnline && 'You’re offline');
 
   // Makes the keyboard and other system views follow the app's appearance.
   useEffect(() => {

@@ -49,7 +49,7 @@ export default function Avatar({ person, size = 34 }) {
           {getInitials(person.displayName)}
         </AppText>
       )}
-      {imageUrl && (
+      {Boolean(imageUrl) && (
         <Image accessibilityLabel="" source={imageUrl} style={StyleSheet.absoluteFill} />
       )}
     </View>

@@ -13,7 +13,7 @@ export default function ConnectionBanner() {
   const lastReceivedAt = useSelector(selectLastReceivedAt);
 
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="heroText" />
       <AppText variant="label" color="heroText">
         Offline

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import OptionRow from './OptionRow.js';
 import SearchableOptionList from './SearchableOptionList.js';
 import Sheet from './Sheet.js';
@@ -9,6 +10,8 @@ const SEARCHABLE_SNAP_POINTS = ['88%'];
 
 /** Picks one of `options`: `{ value, label, description?, keywords?, leading? }`. A long list has search. */
 export default function OptionSheet({ title, options, value, onSelect, onClose }) {
+  const titleRef = useRef(null);
+
   function handleSelect(selectedValue) {
     onClose();
     onSelect(selectedValue);
@@ -18,12 +21,13 @@ export default function OptionSheet({ title, options, value, onSelect, onClose }
     return (
       <SheetFrame
         title={title}
+        titleRef={titleRef}
         snapPoints={SEARCHABLE_SNAP_POINTS}
         enableDynamicSizing={false}
         keyboardBehavior="extend"
         onClose={onClose}
       >
-        <SheetHeader title={title} onClose={onClose} />
+        <SheetHeader title={title} titleRef={titleRef} onClose={onClose} />
         <SearchableOptionList options={options} value={value} onSelect={handleSelect} />
       </SheetFrame>
     );

@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/metrics.js';
@@ -9,11 +10,12 @@ import SheetHeader from './SheetHeader.js';
 /** A bottom sheet as tall as its content, open while mounted. Rows need no `isPadded`. */
 export default function Sheet({ title, isPadded, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
+  const titleRef = useRef(null);
 
   return (
-    <SheetFrame title={title} onClose={onClose}>
+    <SheetFrame title={title} titleRef={titleRef} onClose={onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetHeader title={title} onClose={onClose} />
+        <SheetHeader title={title} titleRef={titleRef} onClose={onClose} />
         <View
           style={[
             isPadded ? styles.padded : styles.rows,

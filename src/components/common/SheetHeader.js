@@ -1,18 +1,17 @@
 import { View } from 'react-native';
 import { SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
-import { focusElement } from '../../utils/accessibilityFocus.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
-export default function SheetHeader({ title, onClose }) {
+export default function SheetHeader({ title, titleRef, onClose }) {
   const styles = useStyles();
   return (
     <View>
       <View style={styles.handle} />
       <View style={styles.row}>
         <AppText
-          ref={focusElement}
+          ref={titleRef}
           role="heading"
           variant="header"
           numberOfLines={2}

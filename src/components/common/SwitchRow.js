@@ -10,7 +10,8 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
       subtitleLineCount={4}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch, unlike View, does not translate aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.onPrimary}

@@ -1,9 +1,11 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirmation } from '../../hooks/useConfirmation.js';
-import { useBottomInset, useContentInsets } from '../../hooks/useContentInsets.js';
-import { SPACING } from '../../theme/metrics.js';
+import { useContentInsets } from '../../hooks/useContentInsets.js';
+import { useScreenFrame } from '../../hooks/useScreenFrame.js';
+import { SPACING, TAB_BAR_HEIGHT } from '../../theme/metrics.js';
 import ButtonBar from '../common/ButtonBar.js';
 import IconButton from '../common/IconButton.js';
 import Screen from '../common/Screen.js';
@@ -31,7 +33,10 @@ export default function FormScreen({
   ...formProps
 }) {
   const contentInsets = useContentInsets();
-  const bottomInset = useBottomInset();
+  const { bottom } = useSafeAreaInsets();
+  const { hasTabBar } = useScreenFrame();
+  // The keyboard covers whatever is below the button bar, so the bar rises by that much less.
+  const heightBelowButtons = bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0);
   const requestConfirmation = useConfirmation();
   const isSavingRef = useRef(false);
 
@@ -78,7 +83,7 @@ export default function FormScreen({
           >
             {typeof children === 'function' ? children(formik) : children}
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <KeyboardStickyView offset={{ opened: heightBelowButtons }}>
             <ButtonBar notice={<FormError />}>
               <SubmitButton label={submitLabel} variant={submitVariant} />
             </ButtonBar>

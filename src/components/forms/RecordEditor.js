@@ -10,10 +10,12 @@ import QueryBoundary from '../common/QueryBoundary.js';
 import RoleRestrictedScreen from '../common/RoleRestrictedScreen.js';
 import Screen from '../common/Screen.js';
 import FormScreen from './FormScreen.js';
+import LiveFieldSync from './LiveFieldSync.js';
 
 /**
  * The screen that creates a team record, or edits and deletes the one with `recordId`, through the
- * queue. `noun` names the record to the user, and `children` are its fields.
+ * queue. `noun` names the record to the user, and `children` are its fields. The fields in
+ * `liveFieldNames` follow the stored record until the user edits them.
  */
 export default function RecordEditor({
   recordType,
@@ -22,6 +24,7 @@ export default function RecordEditor({
   defaultValues,
   isDeletable = true,
   canEditRecord = () => true,
+  liveFieldNames = [],
   newRecordId,
   onBeforeSave,
   onCreate,
@@ -100,7 +103,15 @@ export default function RecordEditor({
       onSubmit={handleSubmit}
       {...screenProps}
     >
-      {children}
+      {(formik) => (
+        <>
+          <LiveFieldSync
+            storedFields={pickFields(recordResult.data ?? {}, liveFieldNames)}
+            onSync={(fields) => setOpenedRecord({ ...openedRecord, ...fields })}
+          />
+          {typeof children === 'function' ? children(formik) : children}
+        </>
+      )}
     </FormScreen>
   );
 }
