@@ -31,9 +31,12 @@ export async function handleChangeRequestWrite({ database }, { params, data }) {
     const [project, summary] = await transaction.getAll(projectRef, getSummaryRef(projectRef));
     if (!project.exists || !summary.exists) return;
 
-    const openRequests = await transaction.get(
-      projectRef.collection('changeRequests').where('status', '==', 'open').select('proposerId'),
-    );
+    // The query takes no lock: the summary's lock orders recounts, and each later write causes one.
+    const openRequests = await projectRef
+      .collection('changeRequests')
+      .where('status', '==', 'open')
+      .select('proposerId')
+      .get();
     transaction.update(summary.ref, {
       openChangeRequestCounts: countByProposer(openRequests.docs),
     });
