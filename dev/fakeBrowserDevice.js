@@ -14,6 +14,7 @@ export function createFakeBrowserDevice(device) {
   return {
     ...device,
     subscribeToConnectivity,
+    lockPhoneOrientation: async () => {},
     shareText: async (message) => window.alert(`Share sheet:\n\n${message}`),
     openSettings: async () => window.alert('On a phone, this opens Settings.'),
   };

@@ -2,17 +2,23 @@ import { applyExtremeContent } from './extremeContent.js';
 
 /**
  * Counts document reads and open listeners in `probe`. When `probe.fault` is
- * `{ collectionName, state }`, queries of that collection stay `loading` or fail with an `error`.
+ * `{ collectionName, state, errorCode? }`, queries of that collection stay `loading` or fail with an
+ * `error`. `probe.fieldOverrides` maps a document id to fields that replace the stored ones.
  * `probe.isReadOnly` keeps a visit from marking anything as read, and `probe.hasExtremeContent`
  * replaces names and amounts with the longest ones.
  */
 export function instrumentDatabase(database, probe) {
   Object.assign(probe, { readCount: 0, listenerCount: 0 });
 
+  function overrideFields(document) {
+    return { ...document, ...probe.fieldOverrides[document.id] };
+  }
+
   function subscribeToQuery(descriptor, onResult, onError) {
     if (probe.fault && descriptor.collectionPath.endsWith(probe.fault.collectionName)) {
       probe.isFaultReached = true;
-      if (probe.fault.state === 'error') queueMicrotask(() => onError({ code: 'internal' }));
+      const { state, errorCode = 'internal' } = probe.fault;
+      if (state === 'error') queueMicrotask(() => onError({ code: errorCode }));
       return () => {};
     }
 
@@ -26,7 +32,10 @@ export function instrumentDatabase(database, probe) {
       const documents = probe.hasExtremeContent
         ? result.documents.map(applyExtremeContent)
         : result.documents;
-      onResult({ ...result, documents });
+      onResult({
+        ...result,
+        documents: probe.fieldOverrides ? documents.map(overrideFields) : documents,
+      });
     }
 
     probe.listenerCount += 1;

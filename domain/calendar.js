@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -79,6 +80,10 @@ export function addCalendarDays(calendarDate, dayCount) {
 /** Returns `endDate − startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function addCalendarMonths(month, monthCount) {
+  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 
 /** Returns `YYYY-MM`. */

@@ -7,13 +7,13 @@ export function getSceneUser({ user = DEMO_USERS.ana }) {
 }
 
 /**
- * A scene is `{ name, path, user?, prepare?, fault?, isOffline?, isPhoneOnly? }`.
+ * A scene is `{ name, path, user?, prepare?, fault?, fieldOverrides?, isOffline?, isPhoneOnly? }`.
  * - `user` defaults to the demo manager; null is signed out.
  * - `prepare(page)` opens a sheet or fills a form. It must save nothing, since scenes share the data.
- * - `fault` is `{ collectionName, state }`: see dev/instrumentedDatabase.js.
+ * - `fault` and `fieldOverrides` change query results: see dev/instrumentedDatabase.js.
  */
 export async function openScene(page, scene) {
-  const { fault, hasExtremeContent } = scene;
+  const { fault, fieldOverrides, hasExtremeContent } = scene;
   await page.addInitScript(
     (probe) => {
       window.databaseProbe = probe;
@@ -22,7 +22,7 @@ export async function openScene(page, scene) {
         .filter((key) => key.startsWith('milepost/users/'))
         .forEach((key) => localStorage.removeItem(key));
     },
-    { fault, hasExtremeContent, isReadOnly: true },
+    { fault, fieldOverrides, hasExtremeContent, isReadOnly: true },
   );
   await page.goto(`/${scene.path}`);
 

@@ -37,9 +37,10 @@ export async function requireFreePort(port, serviceName) {
 }
 
 /** Resolves to the exit code. Aborting `signal` ends the command. */
-export function runCommand([command, ...args], { environment, signal } = {}) {
+export function runCommand([command, ...args], { environment, workingDirectory, signal } = {}) {
   const child = spawn(command, args, {
     stdio: 'inherit',
+    cwd: workingDirectory,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
   });
   signal?.addEventListener('abort', () => child.kill());

@@ -9,7 +9,8 @@ import { createShutdownSignal, exitWithError, runCommand } from './processes.js'
 
 const signal = createShutdownSignal();
 const [exportExitCode] = await Promise.all([
-  runCommand(['expo', 'export', 'dev', '--platform', 'web'], {
+  runCommand(['expo', 'export', '--platform', 'web'], {
+    workingDirectory: 'dev',
     signal,
     environment: { EXPO_UNSTABLE_HEADLESS: '1' },
   }),

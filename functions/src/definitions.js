@@ -8,7 +8,6 @@ import { messageFunctions } from './messages/index.js';
 import { mutationFunctions } from './mutations/index.js';
 import { projectFunctions } from './projects/index.js';
 import { pushFunctions } from './push/index.js';
-import { qaFunctions } from './qa/index.js';
 import { sprintFunctions } from './sprints/index.js';
 
 export const FUNCTION_DEFINITIONS = {
@@ -22,6 +21,5 @@ export const FUNCTION_DEFINITIONS = {
   ...mutationFunctions,
   ...projectFunctions,
   ...pushFunctions,
-  ...qaFunctions,
   ...sprintFunctions,
 };

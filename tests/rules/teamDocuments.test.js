@@ -46,6 +46,7 @@ const SERVER_ONLY_PATHS = [
   'projects/alpha/pipelineSecrets',
   'deletedProjects',
   'users/manager/rateLimits',
+  'users/manager/locks',
 ];
 
 const OPERATIONS = {
