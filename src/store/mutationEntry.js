@@ -1,4 +1,5 @@
 import { getCalendarDate } from '../../domain/calendar.js';
+import { pickChangedFields } from '../../domain/collections.js';
 import { deriveWrittenFields } from '../../domain/mutations.js';
 import { getCollectionPath } from '../services/queries/descriptors.js';
 
@@ -28,7 +29,7 @@ export function buildMutationEntry(
     recordId,
     operation: getOperation(before, fields),
     fields: fields ?? {},
-    writtenFields,
+    derivedFields: fields && pickChangedFields(fields, writtenFields),
     baseRevision: before?.revision ?? null,
     before,
     record: fields && { ...before, ...writtenFields, id: recordId, projectId: project.id },

@@ -22,7 +22,7 @@ function overlayRecord(descriptor, documents, entry) {
   if (document && containsWrite(document, entry)) return documents;
 
   const record = entry.operation !== 'delete' && {
-    ...(document ? { ...document, ...(entry.writtenFields ?? entry.fields) } : entry.record),
+    ...(document ? { ...document, ...entry.fields, ...entry.derivedFields } : entry.record),
     isPending: entry.status === 'pending',
   };
   if (!record || !matchesQuery(descriptor, record)) {

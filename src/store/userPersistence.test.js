@@ -1,7 +1,9 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { docType } from '../../domain/records/doc.js';
 import { createFakeStorage } from '../../tests/support/fakeStorage.js';
 import { createQueryCache } from '../services/queryCache.js';
 import { createVersionedStorage } from '../services/versionedStorage.js';
+import { buildMutationEntry } from './mutationEntry.js';
 import { setDraft } from './slices/drafts.js';
 import { enqueueWrite, removeWrite } from './slices/queue.js';
 import { loadUserState, startUserPersistence } from './userPersistence.js';
@@ -48,4 +50,16 @@ test('a draft survives a restart', async () => {
   store.dispatch(setDraft({ draftKey: 'chat/general', value: '请重启 🚀' }));
 
   expect((await loadAfterRestart()).drafts).toEqual({ 'chat/general': '请重启 🚀' });
+});
+
+test('a queued edit of the longest doc fits a row', async () => {
+  const { store, loadAfterRestart } = startPersistedStore();
+  const [before, fields] = ['旧', '新'].map((character) => ({ body: character.repeat(200_000) }));
+  const project = { id: 'p', timezone: 'UTC' };
+
+  store.dispatch(
+    enqueueWrite(buildMutationEntry(docType, { id: 'edit', project, time: 1, before, fields })),
+  );
+
+  expect(Object.keys((await loadAfterRestart()).queue)).toEqual(['edit']);
 });
