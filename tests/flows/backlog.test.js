@@ -71,6 +71,37 @@ test('on a tablet, an edit in the detail pane updates the list', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('on a tablet, a status tapped in the list', () => {
+  async function openEditor() {
+    const project = await createProjectWithItem();
+    renderApp(project.manager, { path: 'backlog', windowSize: WINDOW_SIZES.tabletLandscape });
+    await pressButton(/^Saved cards/);
+    await screen.findByLabelText('Title');
+    return project;
+  }
+
+  test('shows in the open editor', async () => {
+    await openEditor();
+
+    await pressButton('Finish CHK-1');
+
+    expect(await screen.findByRole('radio', { name: 'Done', checked: true })).toBeOnTheScreen();
+  });
+
+  test('is saved together with an unsaved edit', async () => {
+    const { projectId, manager } = await openEditor();
+    await fillField('Title', 'Stored cards');
+
+    await pressButton('Finish CHK-1');
+    await pressButton('Save');
+
+    const hasBothEdits = ([item]) => item?.version === 3;
+    expect(
+      await waitForDocuments(manager, buildBacklogQuery(projectId, 'done'), hasBothEdits),
+    ).toMatchObject([{ title: 'Stored cards', status: 'done' }]);
+  });
+});
+
 test('an item that is prefilled from a bug takes the bug’s id', async () => {
   const { projectId, manager } = await createTestProject();
   await createRecord(manager, projectId, 'bugs', { id: 'bug', title: 'Tax is off' });
