@@ -9,7 +9,7 @@ export default {
   ios: {
     bundleIdentifier: 'app.milepost',
     supportsTablet: true,
-    // Locks iPhones only. Android has no such key, so src/services/device.js locks phones at runtime.
+    // Locks iPhones only. Android has no such key, so src/services/device.js also locks phones at runtime.
     infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
   },
   android: {

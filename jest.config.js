@@ -2,7 +2,10 @@
 process.env.TZ = 'Pacific/Auckland';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const CLIENT_SETUP_FILE = '<rootDir>/tests/support/setupClients.js';
+const CLIENT_SETUP_FILES = [
+  '<rootDir>/tests/support/setupFetch.js',
+  '<rootDir>/tests/support/setupClients.js',
+];
 const UNCOMPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -38,7 +41,7 @@ function defineAppProject(displayName, platform, directories) {
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeModules.js', CLIENT_SETUP_FILE],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeModules.js', ...CLIENT_SETUP_FILES],
   };
 }
 
@@ -51,7 +54,7 @@ export default {
     defineAppProject('components', 'ios', ['src']),
     {
       ...defineNodeProject('backend', ['tests/rules', 'tests/functions']),
-      setupFilesAfterEnv: [CLIENT_SETUP_FILE],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setupIndexes.js', ...CLIENT_SETUP_FILES],
     },
     defineAppProject('ios', 'ios', ['tests/acceptance', 'tests/flows']),
     defineAppProject('android', 'android', ['tests/acceptance']),

@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { addEventListener, createURL, getInitialURL, openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { AppState, Dimensions, Platform, Share } from 'react-native';
+import { AppState, Dimensions, Share } from 'react-native';
 import { isTimezone } from '../../domain/calendar.js';
 import { TABLET_MIN_WIDTH } from '../theme/metrics.js';
 
@@ -30,7 +30,7 @@ function subscribeToUrls(onUrl) {
 
 async function lockPhoneOrientation() {
   const { width, height } = Dimensions.get('screen');
-  if (Platform.OS === 'android' && Math.min(width, height) < TABLET_MIN_WIDTH) {
+  if (Math.min(width, height) < TABLET_MIN_WIDTH) {
     await lockAsync(OrientationLock.PORTRAIT_UP);
   }
 }

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { ToastContext } from '../../hooks/useToast.js';
-import { RADII, SPACING } from '../../theme/metrics.js';
+import { CONTROL_HEIGHT, RADII, SPACING, TAB_BAR_HEIGHT } from '../../theme/metrics.js';
 import { createThemedStyles, ThemeContext, useTheme } from '../../theme/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -12,8 +12,9 @@ import TextButton from './TextButton.js';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears a tab bar, a button bar or a composer.
-const BOTTOM_OFFSET = 80;
+const BUTTON_BAR_HEIGHT = CONTROL_HEIGHT + 2 * SPACING.gap;
+// Clears a tab bar with a button bar or a composer above it.
+const BOTTOM_OFFSET = TAB_BAR_HEIGHT + BUTTON_BAR_HEIGHT + SPACING.gap;
 
 export default function ToastProvider({ children }) {
   const styles = useStyles();

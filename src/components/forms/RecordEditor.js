@@ -23,6 +23,7 @@ export default function RecordEditor({
   noun,
   defaultValues,
   isDeletable = true,
+  deletionMessage = 'It will be removed for everyone in the project.',
   canEditRecord = () => true,
   liveFieldNames = [],
   newRecordId,
@@ -89,7 +90,7 @@ export default function RecordEditor({
   const deletion = {
     label: `Delete ${noun}`,
     title: `Delete this ${noun}?`,
-    message: 'It will be removed for everyone in the project.',
+    message: deletionMessage,
     onConfirm: handleDelete,
   };
 

@@ -1,0 +1,3 @@
+import { enforceIndexes } from '../../dev/server/enforceIndexes.js';
+
+enforceIndexes('firestore.indexes.json');
