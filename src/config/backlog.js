@@ -32,3 +32,5 @@ export const BACKLOG_FILTER_DETAILS = {
   blocked: { label: 'Blocked' },
   unplanned: { label: 'No sprint' },
 };
+
+export const COMMON_ESTIMATES = [1, 2, 3, 5, 8, 13];

@@ -106,6 +106,17 @@ test('planning compares the selection with the recent velocity', async () => {
   expect(await screen.findByText('4 over velocity')).toBeOnTheScreen();
 });
 
+test('an estimate made in planning changes the planned total', async () => {
+  const project = await createTestProject();
+  await createPlannedSprint(project);
+  renderApp(project.manager, { path: 'sprints/plan/sprint' });
+
+  await pressButton('Estimate Sales tax');
+  await pressControl('radio', '3 points');
+
+  expect(await screen.findByText('11 points')).toBeOnTheScreen();
+});
+
 test('the list of sprints opens a closed sprint’s chart', async () => {
   const { projectId, manager } = await createProjectWithSprints();
   await manager.callFunction('closeSprint', { projectId, sprintId: 'sprint' });

@@ -22,6 +22,13 @@ const SPEND_FILE = {
 11/03/2026;Workshop in Berlin;Travel;-940,00 €`,
 };
 
+const DEBIT_CREDIT_FILE = {
+  name: 'account.csv',
+  text: `Booked,Cleared,Description,Debit,Credit
+2026-03-02,2026-03-03,Staging cluster,3120.40,
+2026-03-09,2026-03-10,Device testing refund,,180.00`,
+};
+
 const WORKBOOK_FILE = { name: 'backlog.xlsx', text: 'PK\u0003\u0004\u0000' };
 
 function chooseFile({ name, text }, ...nextSteps) {
@@ -85,6 +92,12 @@ export const IMPORT_SCENES = [
   },
   { name: 'import-spend', path: 'import/spend' },
   { name: 'import-spend-question', path: 'import/spend', prepare: chooseFile(SPEND_FILE) },
+  {
+    name: 'import-spend-credits',
+    path: 'import/spend',
+    prepare: chooseFile(DEBIT_CREDIT_FILE, pressControl('tab', 'Problems')),
+    isPhoneOnly: true,
+  },
   {
     name: 'import-spend-rows',
     path: 'import/spend',

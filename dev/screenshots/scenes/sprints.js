@@ -5,6 +5,13 @@ import { touchChart } from '../touchChart.js';
 
 const ITEM_PATH = 'backlog/item/demo-item';
 
+function openFirstEstimate(page) {
+  return page
+    .getByRole('button', { name: /^Estimate / })
+    .first()
+    .click();
+}
+
 const BACKLOG_SCENES = [
   { name: 'backlog', path: 'backlog' },
   { name: 'backlog-menu', path: 'backlog', prepare: pressButtons('More actions') },
@@ -14,7 +21,7 @@ const BACKLOG_SCENES = [
     isPhoneOnly: true,
   },
   ...listStateScenes({ name: 'backlog', path: 'backlog', collectionName: 'backlogItems' }),
-  { name: 'backlog-item', path: 'backlog?filter=doing', prepare: pressButtons(/^Saved cards/) },
+  { name: 'backlog-item', path: 'backlog?filter=doing', prepare: pressButtons(/, CHK-37, /) },
   { name: 'backlog-item-assignee', path: ITEM_PATH, prepare: pressButtons(/^Assignee/) },
   { name: 'backlog-item-sprint', path: ITEM_PATH, prepare: pressButtons(/^Sprint:/) },
   { name: 'backlog-item-delete', path: ITEM_PATH, prepare: pressButtons('Delete item') },
@@ -43,8 +50,14 @@ export const SPRINT_SCENES = [
   { name: 'sprint-stakeholder', path: 'sprint', user: DEMO_USERS.sara, isPhoneOnly: true },
   ...listStateScenes({ name: 'sprint', path: 'sprint', collectionName: 'sprints' }),
   { name: 'sprint-planning', path: 'sprints/plan/demo-sprint-8' },
+  { name: 'sprint-estimate', path: 'sprints/plan/demo-sprint-8', prepare: openFirstEstimate },
   { name: 'sprint-new', path: 'sprints/edit' },
   { name: 'sprint-editor', path: 'sprints/edit/demo-sprint-7' },
+  {
+    name: 'sprint-delete',
+    path: 'sprints/edit/demo-sprint-8',
+    prepare: pressButtons('Delete sprint'),
+  },
   { name: 'sprints', path: 'sprints' },
   ...listStateScenes({ name: 'sprints', path: 'sprints', collectionName: 'sprints' }),
   ...BACKLOG_SCENES,

@@ -9,7 +9,13 @@ import Badge from '../common/Badge.js';
 import ListRow from '../common/ListRow.js';
 
 /** An item's title, key, points and assignee. Other props go to the ListRow. */
-export default function ItemSummary({ item, getMember, sprintName, ...rowProps }) {
+export default function ItemSummary({
+  item,
+  getMember,
+  sprintName,
+  hasPointsBadge = true,
+  ...rowProps
+}) {
   const itemKey = formatItemKey(useCurrentProject(), item);
   const assignee = item.assigneeId && getMember(item.assigneeId);
   const isBlocked = item.isBlocked && item.status !== 'done';
@@ -41,7 +47,7 @@ export default function ItemSummary({ item, getMember, sprintName, ...rowProps }
       }
       trailing={
         <View style={styles.trailing}>
-          <Badge label={item.points || '–'} style={styles.points} />
+          {hasPointsBadge && <Badge label={item.points || '–'} style={styles.points} />}
           {assignee && <Avatar person={assignee} size={28} />}
         </View>
       }

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { COMMON_ESTIMATES } from '../../config/backlog.js';
 import { SPACING } from '../../theme/metrics.js';
 import FilterChips from '../common/FilterChips.js';
 import { useFormField } from '../forms/FieldFrame.js';
 import NumericField from '../forms/NumericField.js';
 
-const ESTIMATE_OPTIONS = [1, 2, 3, 5, 8, 13].map((value) => ({ value, label: String(value) }));
+const ESTIMATE_OPTIONS = COMMON_ESTIMATES.map((value) => ({ value, label: String(value) }));
 
 export default function PointsField() {
   const { value, setValue } = useFormField('points');

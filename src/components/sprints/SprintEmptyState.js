@@ -22,8 +22,9 @@ export default function SprintEmptyState({ sprint }) {
       icon="list-outline"
       title="No items in this sprint"
       message="Items that are planned from the backlog show here."
-      actionLabel="Choose items"
-      onAction={canEditSprints ? openPlanning : undefined}
+      actionLabel="Plan items"
+      // A planned sprint has the same action in its button bar.
+      onAction={canEditSprints && sprint.status === 'active' ? openPlanning : undefined}
     />
   );
 }

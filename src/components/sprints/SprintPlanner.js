@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
@@ -8,6 +9,7 @@ import QuickAddInput from '../backlog/QuickAddInput.js';
 import CardList from '../common/CardList.js';
 import StateMessage from '../common/StateMessage.js';
 import CapacityCard from './CapacityCard.js';
+import EstimateSheet from './EstimateSheet.js';
 import PlanningItemRow from './PlanningItemRow.js';
 
 /** The open items as checkboxes, below a total that stays in view. */
@@ -17,6 +19,8 @@ export default function SprintPlanner({ sprint, openSprints, closedSprints }) {
   const { getMember } = useMembers(project.id);
   const itemsResult = usePagedQuery(buildBacklogQuery(project.id, 'open'));
   const otherSprints = openSprints.filter(({ id }) => id !== sprint.id);
+  const [selectedItemId, setSelectedItemId] = useState(null);
+  const selectedItem = itemsResult.data?.find(({ id }) => id === selectedItemId);
 
   if (sprint.status === 'closed') {
     return (
@@ -42,6 +46,7 @@ export default function SprintPlanner({ sprint, openSprints, closedSprints }) {
             sprintId={sprint.id}
             otherSprint={otherSprints.find(({ id }) => id === item.sprintId)}
             getMember={getMember}
+            onEstimate={setSelectedItemId}
           />
         )}
         emptyState={
@@ -52,6 +57,9 @@ export default function SprintPlanner({ sprint, openSprints, closedSprints }) {
           />
         }
       />
+      {selectedItem && (
+        <EstimateSheet item={selectedItem} onClose={() => setSelectedItemId(null)} />
+      )}
     </>
   );
 }

@@ -39,6 +39,7 @@ export default function SprintEditorScreen({ route, navigation }) {
       noun="sprint"
       defaultValues={suggestNextSprint(openSprints.at(-1) ?? closedSprints[0], currentDate)}
       isDeletable={status === 'planned'}
+      deletionMessage="It will be removed for everyone. Its items go back to the backlog."
       onCreate={openPlanning}
       onDelete={openCurrentSprint}
     >
