@@ -1,23 +1,22 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { buildMessagesQuery } from '../services/queries/messages.js';
 import { selectUnsentMessageEntries } from '../store/messageEntries.js';
-import { usePagedQuery } from './usePagedQuery.js';
+import { useMessageRange } from './useMessageRange.js';
 
 /** Unsent messages go last, in queue order, whatever the device's clock gave them as `createdAt`. */
-function appendUnsentMessages(newestFirstMessages, unsentEntries) {
+function appendUnsentMessages(messages, unsentEntries) {
   const unsentMessages = unsentEntries
     .filter(({ operation }) => operation === 'create')
     .map(({ record }) => record);
-  const sentMessages = newestFirstMessages.filter(
+  const sentMessages = messages.filter(
     (message) => !unsentMessages.some(({ id }) => id === message.id),
   );
-  return [...sentMessages.reverse(), ...unsentMessages];
+  return [...sentMessages, ...unsentMessages];
 }
 
-/** Returns a stream's paged `queryResult`, and its `messages` oldest first, unsent ones included. */
+/** Like useMessageRange, with the stream's unsent messages at the end of `messages`. */
 export function useMessages({ conversationId, threadMessageId }) {
-  const queryResult = usePagedQuery(buildMessagesQuery(conversationId, threadMessageId));
+  const range = useMessageRange({ conversationId, threadMessageId });
   const unsentEntries = useSelector(selectUnsentMessageEntries);
 
   const messages = useMemo(() => {
@@ -25,8 +24,8 @@ export function useMessages({ conversationId, threadMessageId }) {
       ({ record }) =>
         record.conversationId === conversationId && record.replyToId === threadMessageId,
     );
-    return appendUnsentMessages(queryResult.data ?? [], streamEntries);
-  }, [conversationId, queryResult.data, threadMessageId, unsentEntries]);
+    return appendUnsentMessages(range.messages, streamEntries);
+  }, [conversationId, range.messages, threadMessageId, unsentEntries]);
 
-  return { queryResult, messages };
+  return { ...range, messages };
 }

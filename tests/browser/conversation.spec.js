@@ -64,8 +64,19 @@ test('a conversation opens at a first unread message beyond its first page', asy
   await expect(getMessage(page, 15)).toBeInViewport();
 });
 
-test('Jump to latest scrolls to the last message', async ({ page }) => {
-  await openChannel(page, { lastReadIndex: 14 });
+test('a newer page loads below the messages on screen without moving them', async ({ page }) => {
+  // The page after the read mark ends at "Message 42".
+  await openChannel(page, { lastReadIndex: 2 });
+
+  await page.getByTestId('message-list').evaluate((list) => list.scrollToEnd({ animated: false }));
+
+  await expect(getMessage(page, 43)).toBeAttached();
+  await waitForIdleScreen(page);
+  await expect(getMessage(page, 40)).toBeInViewport();
+});
+
+test('Jump to latest scrolls to a last message that was not yet listed', async ({ page }) => {
+  await openChannel(page, { lastReadIndex: 2 });
 
   await page.getByRole('button', { name: 'Jump to latest' }).click();
 

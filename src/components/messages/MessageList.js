@@ -12,30 +12,29 @@ import MessagesSkeleton from './MessagesSkeleton.js';
 // Within this fraction of the list's height from the end, the list follows new messages.
 const END_THRESHOLD = 0.25;
 
-const SCROLL_ANCHORING = {
-  chat: { startRenderingFromBottom: true, autoscrollToBottomThreshold: END_THRESHOLD },
-  thread: { autoscrollToBottomThreshold: END_THRESHOLD },
-  comments: {},
-};
-
 /**
  * A virtualized list of message rows, oldest first. A `chat` opens at its end and loads older pages
  * on scroll. A `thread` or `comments` layout opens at `header`, and loads them on request.
+ * `olderResult` and `newerResult` are those of useMessages.
  */
 export default function MessageList({
   listRef,
   layout,
-  queryResult,
+  olderResult,
+  newerResult,
   rows,
   initialRowIndex,
   renderRow,
   header,
   emptyState,
+  onJumpToLatest,
 }) {
   const styles = useStyles();
   const { paddingHorizontal, paddingTop } = useContentInsets();
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
-  const { hasMore, loadMore } = queryResult;
+  const { hasMore, loadMore } = olderResult;
+  // Following the end while newer pages load would scroll past each of them.
+  const followsNewMessages = layout !== 'comments' && !newerResult?.hasMore;
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
@@ -56,9 +55,13 @@ export default function MessageList({
         renderItem={renderItem}
         keyExtractor={({ message }) => message.id}
         initialScrollIndex={initialRowIndex}
-        maintainVisibleContentPosition={SCROLL_ANCHORING[layout]}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: layout === 'chat',
+          autoscrollToBottomThreshold: followsNewMessages ? END_THRESHOLD : undefined,
+        }}
         onStartReached={layout === 'chat' ? loadMore : undefined}
         onStartReachedThreshold={0.5}
+        onEndReached={newerResult?.loadMore}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -72,7 +75,7 @@ export default function MessageList({
           )
         }
         ListEmptyComponent={
-          <QueryBoundary queryResult={queryResult} skeleton={<MessagesSkeleton />}>
+          <QueryBoundary queryResult={olderResult} skeleton={<MessagesSkeleton />}>
             {emptyState}
           </QueryBoundary>
         }
@@ -82,7 +85,7 @@ export default function MessageList({
           icon="arrow-down"
           label="Jump to latest"
           size={20}
-          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+          onPress={onJumpToLatest}
           style={[styles.jumpButton, { right: paddingHorizontal }]}
         />
       )}

@@ -1,6 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
 import { useConversation } from '../../hooks/useConversation.js';
-import { useFirstUnreadId } from '../../hooks/useFirstUnreadId.js';
 import { useMessages } from '../../hooks/useMessages.js';
 import { useReactions } from '../../hooks/useReactions.js';
 import { useReadMarking } from '../../hooks/useReadMarking.js';
@@ -28,15 +27,15 @@ export default function MessageStream({
 }) {
   const stream = { conversationId, threadMessageId: parentMessage?.id ?? null };
   const { conversation, getMember } = useConversation(conversationId);
-  const { queryResult, messages } = useMessages(stream);
-  const { firstUnreadId, isReadMarkLoaded } = useFirstUnreadId(stream, { queryResult, messages });
+  const range = useMessages(stream);
+  const { messages, firstUnreadId, isReadMarkLoaded } = range;
   const reactionsByMessageId = useReactions(stream, messages[0]?.createdAt);
   const unreadCounts = useUnreadCounts();
   const timeOptions = useTimeOptions();
   const listRef = useRef(null);
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [editedMessage, setEditedMessage] = useState(null);
-  useReadMarking(stream, messages);
+  useReadMarking(stream, range.latestMessages);
 
   const opensAtHeader = layout === 'comments';
   const headerTime = opensAtHeader ? timeOptions.currentTime : parentMessage?.createdAt;
@@ -65,7 +64,8 @@ export default function MessageStream({
     );
   }
 
-  function scrollToSentMessage() {
+  function scrollToLatest() {
+    range.showLatest();
     requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
   }
 
@@ -76,7 +76,8 @@ export default function MessageStream({
         key={opensAtHeader ? 'header' : `${rows.length > 0}/${firstUnreadId}`}
         listRef={listRef}
         layout={layout}
-        queryResult={isReadMarkLoaded ? queryResult : LOADING_RESULT}
+        olderResult={isReadMarkLoaded ? range.olderResult : LOADING_RESULT}
+        newerResult={range.newerResult}
         rows={rows}
         initialRowIndex={firstUnreadIndex >= 0 ? firstUnreadIndex : undefined}
         renderRow={renderRow}
@@ -89,13 +90,14 @@ export default function MessageStream({
           )
         }
         emptyState={emptyState}
+        onJumpToLatest={scrollToLatest}
       />
       <ConversationFooter
         {...footerProps}
         stream={stream}
         editedMessage={editedMessage}
         onEditClose={() => setEditedMessage(null)}
-        onSent={scrollToSentMessage}
+        onSent={scrollToLatest}
       />
       {selectedMessage && (
         <MessageActionsSheet

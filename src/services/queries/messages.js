@@ -48,6 +48,22 @@ export function buildMessagesQuery(conversationId, threadMessageId = null) {
   };
 }
 
+/** The messages of buildMessagesQuery that were created at or before `time`; newest first. */
+export function buildMessagesUntilQuery(conversationId, threadMessageId, time) {
+  const query = buildMessagesQuery(conversationId, threadMessageId);
+  return { ...query, filters: [...query.filters, ['createdAt', '<=', time]] };
+}
+
+/** The messages of buildMessagesQuery that were created after `time`; oldest first. */
+export function buildMessagesAfterQuery(conversationId, threadMessageId, time) {
+  const query = buildMessagesQuery(conversationId, threadMessageId);
+  return {
+    ...query,
+    filters: [...query.filters, ['createdAt', '>', time]],
+    order: [['createdAt', 'asc']],
+  };
+}
+
 /** The reactions to the messages of buildMessagesQuery, in the same order. */
 export function buildReactionsQuery(conversationId, threadMessageId = null) {
   return {
