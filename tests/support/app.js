@@ -16,6 +16,7 @@ import { createFakeDevice } from './fakeDevice.js';
 import { createFakeFileService } from './fakeFileService.js';
 import { createFakeImagePicker } from './fakeImagePicker.js';
 import { createFakeStorage } from './fakeStorage.js';
+import { addListenerRenewal } from './renewListeners.js';
 
 export const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
@@ -38,6 +39,7 @@ export function renderApp(
 ) {
   const coreServices = {
     ...client,
+    database: addListenerRenewal(client.database),
     storage: createFakeStorage(),
     clock: { getCurrentTime: () => new Date() },
     locale: 'en-US',
