@@ -1,17 +1,10 @@
-import { addMonths } from 'date-fns/addMonths';
 import { getISODay } from 'date-fns/getISODay';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays } from '../../domain/calendar.js';
 
 const DAYS_PER_WEEK = 7;
 // The most that a month can span. A constant count keeps the grid's height constant.
 const WEEK_COUNT = 6;
-
-/** `month` and the result are `YYYY-MM` strings. */
-export function addCalendarMonths(month, monthCount) {
-  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
-}
 
 /** Returns six Monday-to-Sunday weeks of `YYYY-MM-DD` dates. The first holds day 1 of `month`. */
 export function listMonthWeeks(month) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { getCalendarMonth } from '../../../domain/calendar.js';
+import { addCalendarMonths, getCalendarMonth } from '../../../domain/calendar.js';
 import { formatCalendarDate } from '../../utils/dateFormat.js';
-import { addCalendarMonths, listMonthWeeks } from '../../utils/monthGrid.js';
+import { listMonthWeeks } from '../../utils/monthGrid.js';
 import AppText from '../common/AppText.js';
 import CalendarDay from './CalendarDay.js';
 import CalendarStepper from './CalendarStepper.js';
