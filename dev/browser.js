@@ -81,7 +81,11 @@ export function pressButtons(...names) {
 }
 
 /** The emulator keeps serving the listeners of a page that just disappears, and slows down. */
+export function closeFirebase(page) {
+  return page.evaluate(() => window.closeFirebase?.());
+}
+
 export async function closePage(page) {
-  await page.evaluate(() => window.closeFirebase?.());
+  await closeFirebase(page);
   await page.close();
 }
