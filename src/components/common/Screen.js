@@ -16,7 +16,8 @@ import ScreenHeader from './ScreenHeader.js';
 /**
  * The frame of every screen: safe area, header, banners and keyboard avoidance.
  * `actions` are header elements. `buttons` are Button props (falsy entries are skipped), shown in a
- * bottom bar, or in the header of a tablet's detail pane.
+ * bottom bar, or in the header of a tablet's detail pane. That header aligns with the content's
+ * edges, so a screen whose content is `isWide` passes the same prop here.
  */
 export default function Screen({
   actions,

@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
+import { useContentInsets } from '../../hooks/useContentInsets.js';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
-export default function ScreenHeader({ title, subtitle, titleElement, actions }) {
+export default function ScreenHeader({ title, subtitle, titleElement, actions, isWide }) {
   const { pane, goBack } = useScreenFrame();
   const [actionsWidth, handleActionsLayout] = useMeasuredWidth();
   const isCentered = Boolean(goBack);
   const leadingVariant = pane === 'detail' ? 'detailTitle' : 'tabTitle';
+  const { paddingHorizontal: contentPadding } = useContentInsets({ isWide });
+  const marginHorizontal = pane === 'detail' ? contentPadding - SPACING.gutter : 0;
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { marginHorizontal }]}>
       {goBack && (
         // Matches the width of the actions, which keeps the title centered.
         <View style={{ minWidth: Math.min(actionsWidth, 2 * MIN_TOUCH_SIZE) }}>
