@@ -55,16 +55,6 @@ export function mergeJobs(steps, jobs) {
     .slice(0, MAX_STEP_COUNT);
 }
 
-/**
- * Returns the attempt that a run delivery describes, given the stored `attempts` in ascending order.
- * GitLab numbers no attempts: there, a job id above those of a finished attempt starts the next one.
- */
-export function resolveAttempt(delivery, attempts) {
-  if (delivery.attempt) return delivery.attempt;
-  const run = attempts.find((stored) => !isFinished(stored) || delivery.jobId <= stored.jobId);
-  return run ? run.attempt : (attempts.at(-1)?.attempt ?? 0) + 1;
-}
-
 /** Returns `run` after a delivery received at `time`. An outdated one only fills empty fields. */
 export function mergeRunDelivery(run, delivery, time) {
   // A delivery without a status attaches a log, which shows that the run has started.

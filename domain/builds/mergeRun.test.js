@@ -1,5 +1,5 @@
 import { assert, property, shuffledSubarray } from 'fast-check';
-import { createRun, mergeJobs, mergeRunDelivery, resolveAttempt } from './mergeRun.js';
+import { createRun, mergeJobs, mergeRunDelivery } from './mergeRun.js';
 
 const TIME = new Date('2027-01-04T12:00:00Z');
 
@@ -67,24 +67,4 @@ test('an unfinished run has no finish time', () => {
   expect(
     mergeDeliveries([{ status: 'running', fields: { finishedAt: TIME } }]).finishedAt,
   ).toBeNull();
-});
-
-describe('with no attempt number', () => {
-  const failedAttempt = { attempt: 1, status: 'failed', jobId: 10 };
-  const queuedRetry = { attempt: 2, status: 'queued', jobId: 0 };
-
-  test.each([
-    ['the first delivery starts attempt 1', [], 10, 1],
-    [
-      'a new job of an unfinished attempt stays in it',
-      [{ ...failedAttempt, status: 'running' }],
-      11,
-      1,
-    ],
-    ['a new job after a result starts the next attempt', [failedAttempt], 11, 2],
-    ['a new job fills a queued retry', [failedAttempt, queuedRetry], 11, 2],
-    ['a repeated delivery leaves a queued retry alone', [failedAttempt, queuedRetry], 10, 1],
-  ])('%s', (description, attempts, jobId, expectedAttempt) => {
-    expect(resolveAttempt({ attempt: null, jobId }, attempts)).toBe(expectedAttempt);
-  });
 });

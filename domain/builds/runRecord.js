@@ -59,7 +59,7 @@ export function parseRunRecord(body) {
     kind: 'run',
     status: record.status ?? null,
     number: record.number,
-    attempt: record.attempt ?? (record.jobId ? null : 1),
+    attempt: record.attempt ?? null,
     jobId: record.jobId ?? 0,
     logText: record.log ?? '',
     fields: {

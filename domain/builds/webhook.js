@@ -11,7 +11,7 @@ const IGNORED_DELIVERY = { kind: 'ignored', status: null };
  * - `{ kind: 'job', status, externalId, attempt, job }`
  * - `{ kind: 'ignored', status: null }`
  *
- * `attempt` is null when the sender numbers none; `jobId` is then the highest job id that it names.
+ * `attempt` is null when the sender numbers none; `jobId` is then its highest job id, or 0.
  * Throws an `invalid-argument` AppError that names each malformed field.
  */
 export function parseBuildWebhook({ headers, body }) {

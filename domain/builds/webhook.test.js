@@ -18,7 +18,6 @@ describe('a run record', () => {
       kind: 'run',
       status: 'failed',
       number: 42,
-      attempt: 1,
     });
   });
 

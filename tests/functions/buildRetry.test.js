@@ -73,6 +73,35 @@ test('a retry that has started is not queued again', async () => {
   expect(await fetchLatestRun()).toMatchObject({ attempt: 2, status: 'running' });
 });
 
+describe('from a CI that numbers no attempts', () => {
+  beforeEach(() => retryRun());
+
+  test('running and then passed fill the queued retry', async () => {
+    await postRunRecord(pipeline, { number: 42, status: 'running' });
+    await postRunRecord(pipeline, { number: 42, status: 'passed', log: 'ok' });
+
+    expect(await fetchRuns(manager, pipeline)).toMatchObject([
+      { attempt: 2, status: 'passed', retryOf: runId, log: { lineCount: 1 } },
+      { attempt: 1, status: 'failed', log: null },
+    ]);
+  });
+
+  test('a duplicate of the first failure leaves the retry queued', async () => {
+    await postRunRecord(pipeline, { number: 42, status: 'failed' });
+
+    expect(await fetchLatestRun()).toMatchObject({ attempt: 2, status: 'queued' });
+  });
+
+  test.each([
+    ['2001-01-01T00:00:00Z', 'queued'],
+    ['2999-01-01T00:00:00Z', 'failed'],
+  ])('a failure that finished at %s leaves the retry %s', async (finishedAt, expectedStatus) => {
+    await postRunRecord(pipeline, { number: 42, status: 'failed', finishedAt });
+
+    expect(await fetchLatestRun()).toMatchObject({ attempt: 2, status: expectedStatus });
+  });
+});
+
 describe('with a retry address', () => {
   beforeEach(() => updatePipeline(manager, pipeline, RETRY_SETTINGS));
 

@@ -1,9 +1,5 @@
-import {
-  createRun,
-  mergeJobs,
-  mergeRunDelivery,
-  resolveAttempt,
-} from '../../../domain/builds/mergeRun.js';
+import { resolveAttempt } from '../../../domain/builds/attempts.js';
+import { createRun, mergeJobs, mergeRunDelivery } from '../../../domain/builds/mergeRun.js';
 import { readRecord } from '../common/documents.js';
 import { getPendingJobsRef } from './ingestJob.js';
 import {
@@ -15,12 +11,16 @@ import {
 } from './pipelineState.js';
 import { writeRunEvent } from './runEvents.js';
 
+function readRun(snapshot) {
+  return { ...readRecord(snapshot), finishedAt: snapshot.get('finishedAt')?.toDate() ?? null };
+}
+
 /** Returns the stored run that `delivery` describes, or a new one. */
 export async function fetchTargetRun({ projectRef, pipelineId, time }, delivery) {
   const { docs } = await buildPipelineRunsQuery(projectRef, pipelineId)
     .where('number', '==', delivery.number)
     .get();
-  const attempts = docs.map(readRecord).sort((first, second) => first.attempt - second.attempt);
+  const attempts = docs.map(readRun).sort((first, second) => first.attempt - second.attempt);
   const attempt = resolveAttempt(delivery, attempts);
   return (
     attempts.find((run) => run.attempt === attempt) ??
