@@ -11,12 +11,16 @@ import { Dimensions } from 'react-native';
 import { createFakeIdentityProvider } from '../../dev/fakeIdentityProvider.js';
 import { createFakePushGateway } from '../../dev/fakePushGateway.js';
 import App from '../../src/App.js';
+import { ROUTES } from '../../src/navigation/routes/index.js';
 import { TEST_TIMEZONE } from './clients.js';
 import { createFakeDevice } from './fakeDevice.js';
 import { createFakeFileService } from './fakeFileService.js';
 import { createFakeImagePicker } from './fakeImagePicker.js';
 import { createFakeStorage } from './fakeStorage.js';
 import { addListenerRenewal } from './renewListeners.js';
+
+// Compiling a screen during a test can block for long enough that Firestore goes offline.
+ROUTES.forEach((route) => route.getComponent());
 
 export const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
