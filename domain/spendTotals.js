@@ -1,15 +1,8 @@
-import { addMonths } from 'date-fns/addMonths';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { calculateProjectForecast } from './budget.js';
-import { countDaysBetween, getCalendarMonth } from './calendar.js';
+import { addCalendarMonths, countDaysBetween, getCalendarMonth } from './calendar.js';
 import { clampNumber } from './numbers.js';
 
 const MAX_MONTH_DISTANCE = 18;
-
-function addCalendarMonths(month, monthCount) {
-  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
-}
 
 function listMonths({ project, summary, currentDate }) {
   const spendMonths = Object.keys(summary.spentByMonth).filter(

@@ -1,14 +1,18 @@
 import { Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/theme.js';
 import ChartLabel from './ChartLabel.js';
+import { estimateLabelWidth } from './scales.js';
 
 export const BACKGROUND_BAR_OPACITY = 0.3;
 const CORNER_RADIUS = 5;
+const VALUE_LABEL_HEIGHT = 12;
 
 /** One bar of a BarChart, centered on `x`. A negative value has no height. */
 export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel }) {
   const { colors } = useTheme();
   const baselineY = getY(0);
+  const valueLabelY = getY(Math.max(bar.value, bar.backgroundValue, 0)) - 6;
+  const valueLabelWidth = estimateLabelWidth([bar.valueLabel]);
 
   function getShape(value) {
     const y = getY(Math.max(value, 0));
@@ -30,11 +34,17 @@ export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel 
       />
       <Rect {...getShape(bar.value)} fill={colors.primary} />
       {hasValueLabel && (
-        <ChartLabel
-          x={x}
-          y={getY(Math.max(bar.value, bar.backgroundValue, 0)) - 6}
-          text={bar.valueLabel}
-        />
+        <>
+          {/* Hides a gridline that would cross the label. */}
+          <Rect
+            x={x - valueLabelWidth / 2}
+            y={valueLabelY + 2 - VALUE_LABEL_HEIGHT}
+            width={valueLabelWidth}
+            height={VALUE_LABEL_HEIGHT}
+            fill={colors.surface}
+          />
+          <ChartLabel x={x} y={valueLabelY} text={bar.valueLabel} />
+        </>
       )}
       {hasLabel && <ChartLabel x={x} y={baselineY + 17} text={bar.label} />}
       {bar.isCurrent && <ChartLabel x={x} y={baselineY + 30} color="text" isBold text="Today" />}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { calculateBurndown } from '../../../domain/burndown.js';
+import { truncateText } from '../../../domain/text.js';
 import { describeDaysLeft, describeIdealGap } from '../../utils/sprintFormat.js';
 import BurndownChart from '../charts/BurndownChart.js';
 import BurndownSparkline from '../charts/BurndownSparkline.js';
@@ -11,6 +12,9 @@ import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 import RowGroup from '../common/RowGroup.js';
 import ChartCard from './ChartCard.js';
+
+// A longer name would push the days left out of the label.
+const MAX_NAME_LENGTH = 24;
 
 /** Shows the full burndown if `chartHeight` is given, and otherwise a sparkline. */
 export default function SprintCard({ sprint, currentDate, chartHeight }) {
@@ -39,8 +43,9 @@ export default function SprintCard({ sprint, currentDate, chartHeight }) {
       style={styles.summary}
     >
       <View style={styles.text}>
-        <AppText variant="sectionLabel" numberOfLines={3}>
-          {sprint.name} · {describeDaysLeft(sprint.endDate, currentDate)}
+        <AppText variant="sectionLabel">
+          {truncateText(sprint.name, MAX_NAME_LENGTH)} ·{' '}
+          {describeDaysLeft(sprint.endDate, currentDate)}
         </AppText>
         <Figure
           value={burndown.remainingPoints}

@@ -59,8 +59,8 @@ export default function DeliveryForecastSheet({ forecast, currentDate, onClose }
           />
           <ProgressBar ratio={onTimeProbability} tone={getProbabilityTone(onTimeProbability)} />
           <Columns>
-            {renderFinishDate('50% likely by', likelyDate)}
-            {renderFinishDate('85% likely by', safeDate)}
+            {renderFinishDate('At least 50% by', likelyDate)}
+            {renderFinishDate('At least 85% by', safeDate)}
           </Columns>
         </>
       )}
