@@ -1,5 +1,6 @@
+import { APPLE_PROVIDER_ID } from '../../../domain/identityProviders.js';
 import { pressButtons } from '../../browser.js';
-import { EMPTY_PROJECT_USER } from '../../demo/users.js';
+import { DEMO_USERS, EMPTY_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
 // The scene is offline, so the risk stays in the queue, which the next scene drops.
@@ -8,6 +9,29 @@ async function signOutWithUnsentChange(page) {
   await pressButtons('Save')(page);
   await page.getByRole('tab', { name: 'Account' }).click();
   await pressButtons('Sign out')(page);
+}
+
+// The image is not square, so the picker has to crop it.
+async function choosePhoto(page) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButtons('Add photo')(page),
+  ]);
+  await fileChooser.setFiles('dev/demo/mockups/cart.webp');
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+}
+
+// Auth looks the account up at each start. Only that response changes, not the stored account.
+async function reloadAsAppleAccount(page) {
+  await page.route(/accounts:lookup/, async (route) => {
+    const response = await route.fetch();
+    const [user] = (await response.json()).users;
+    const providerUserInfo = [{ providerId: APPLE_PROVIDER_ID }];
+    await route.fulfill({ response, json: { users: [{ ...user, providerUserInfo }] } });
+  });
+  await page.evaluate(() => window.closeFirebase());
+  await page.reload();
+  await page.getByText('Apple will ask you to sign in').waitFor();
 }
 
 export const ACCOUNT_SCENES = [
@@ -27,6 +51,12 @@ export const ACCOUNT_SCENES = [
   },
   { name: 'account-delete', path: 'account', prepare: pressButtons('Delete account') },
   { name: 'profile-editor', path: 'account/profile' },
+  {
+    name: 'profile-editor-photo',
+    path: 'account/profile',
+    prepare: choosePhoto,
+    isPhoneOnly: true,
+  },
   { name: 'change-password', path: 'account/password' },
   { name: 'delete-account', path: 'account/delete', user: EMPTY_PROJECT_USER },
   {
@@ -34,5 +64,25 @@ export const ACCOUNT_SCENES = [
     path: 'account/delete',
     user: EMPTY_PROJECT_USER,
     prepare: pressButtons(/^Loyalty pilot/),
+  },
+  {
+    name: 'delete-account-transfer',
+    path: 'account/delete',
+    fieldOverrides: { [DEMO_USERS.theo.id]: { role: 'engineer' } },
+    prepare: pressButtons(/^Checkout v2/),
+  },
+  {
+    name: 'delete-account-provider',
+    path: 'account/delete',
+    // A copy gets its own browser context, so Auth persists the provider for no other scene.
+    user: { ...EMPTY_PROJECT_USER },
+    prepare: reloadAsAppleAccount,
+    isPhoneOnly: true,
+  },
+  {
+    name: 'account-being-deleted',
+    path: 'account',
+    fault: { collectionName: 'users', state: 'error', errorCode: 'permission-denied' },
+    isPhoneOnly: true,
   },
 ];

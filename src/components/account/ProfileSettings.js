@@ -3,7 +3,6 @@ import QueryBoundary from '../common/QueryBoundary.js';
 import SectionHeader from '../common/SectionHeader.js';
 import Skeleton from '../common/Skeleton.js';
 import SkeletonBlock from '../common/SkeletonBlock.js';
-import StateMessage from '../common/StateMessage.js';
 import FocusSettings from '../push/FocusSettings.js';
 import NotificationSettings from '../push/NotificationSettings.js';
 import ProfileCard from './ProfileCard.js';
@@ -22,17 +21,6 @@ export default function ProfileSettings() {
 
   // A new account has no profile until the session has created it.
   if (profileResult.status === 'missing') return SKELETON;
-  // The rules deny users their own profile only once their account's deletion has begun.
-  if (profileResult.errorCode === 'permission-denied') {
-    return (
-      <StateMessage
-        icon="trash-outline"
-        tone="neutral"
-        title="This account is being deleted"
-        message="Signing out removes what’s left on this device."
-      />
-    );
-  }
   return (
     <QueryBoundary queryResult={profileResult} skeleton={SKELETON}>
       {(profile) => (

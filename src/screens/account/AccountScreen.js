@@ -12,28 +12,43 @@ import RowGroup from '../../components/common/RowGroup.js';
 import Screen from '../../components/common/Screen.js';
 import ScrollContent from '../../components/common/ScrollContent.js';
 import SectionHeader from '../../components/common/SectionHeader.js';
+import StateMessage from '../../components/common/StateMessage.js';
+import { useProfile } from '../../hooks/useProfile.js';
 import { useProviderIds } from '../../hooks/useProviderIds.js';
 import { SPACING } from '../../theme/metrics.js';
 
 export default function AccountScreen({ navigation }) {
   const hasPassword = useProviderIds().includes(PASSWORD_PROVIDER_ID);
+  // The rules deny users their own profile only once their account's deletion has begun.
+  const isBeingDeleted = useProfile().errorCode === 'permission-denied';
 
   return (
     <Screen title="Account">
       <ScrollContent>
-        <ProfileSettings />
-        <SectionHeader title="Settings" />
-        <RowGroup>
-          <AppearanceRow />
-          {hasPassword && (
-            <ListRow
-              title="Change password"
-              leading={<IconBox icon="key-outline" tone="neutral" />}
-              hasChevron
-              onPress={() => navigation.navigate('ChangePassword')}
-            />
-          )}
-        </RowGroup>
+        {isBeingDeleted ? (
+          <StateMessage
+            icon="trash-outline"
+            tone="neutral"
+            title="This account is being deleted"
+            message="Signing out removes what’s left on this device."
+          />
+        ) : (
+          <>
+            <ProfileSettings />
+            <SectionHeader title="Settings" />
+            <RowGroup>
+              <AppearanceRow />
+              {hasPassword && (
+                <ListRow
+                  title="Change password"
+                  leading={<IconBox icon="key-outline" tone="neutral" />}
+                  hasChevron
+                  onPress={() => navigation.navigate('ChangePassword')}
+                />
+              )}
+            </RowGroup>
+          </>
+        )}
         <View style={styles.footer}>
           <SignOutButton />
           <DeleteAccountButton />

@@ -37,7 +37,7 @@ export default function ProjectSettingsScreen({ navigation }) {
   return (
     <FormScreen
       title="Project settings"
-      actions={isDeleting && <ActivityIndicator aria-label="Deleting project" />}
+      actions={isDeleting && <ActivityIndicator accessible accessibilityLabel="Deleting project" />}
       schema={projectSchema}
       initialValues={initialValues}
       deletion={{
