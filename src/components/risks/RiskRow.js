@@ -10,7 +10,7 @@ export default function RiskRow({ risk, timeOptions, onSelect }) {
   return (
     <ListRow
       title={risk.title}
-      titleLineCount={6}
+      titleLineCount={0}
       subtitle={`${risk.open ? 'Open' : 'Closed'} · ${formatRelativeTime(risk.updatedAt, timeOptions)}`}
       leading={
         risk.open ? (
