@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useMemo, useState } from 'react';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -21,7 +21,7 @@ export default function MarkdownView({ source, title, header, emptyState }) {
   const { device } = useServices();
   const showToast = useToast();
   const contentInsets = useContentInsets();
-  const listRef = useRef(null);
+  const [scrollRequest, setScrollRequest] = useState({ id: 0, index: null });
   const { blocks, references } = useMemo(() => parseDocument(source, title), [source, title]);
 
   const context = useMemo(() => {
@@ -34,7 +34,7 @@ export default function MarkdownView({ source, title, header, emptyState }) {
       if (index < 0) {
         showLinkError();
       } else {
-        listRef.current.scrollToIndex({ index });
+        setScrollRequest(({ id }) => ({ id: id + 1, index }));
       }
     }
 
@@ -48,7 +48,9 @@ export default function MarkdownView({ source, title, header, emptyState }) {
   return (
     <MarkdownContext value={context}>
       <FlashList
-        ref={listRef}
+        // scrollToIndex uses stale offsets for distant blocks, so a link reopens the list instead.
+        key={scrollRequest.id}
+        initialScrollIndex={scrollRequest.index}
         data={blocks}
         renderItem={({ item }) => <MarkdownBlock block={item} />}
         keyExtractor={(block) => block.key}

@@ -26,6 +26,14 @@ test('omits a top-level heading that repeats the title', () => {
   expect(screen.root).toHaveTextContent('Text');
 });
 
+test('a link to a distant heading shows that heading', async () => {
+  renderMarkdown(`[Undo](#roll-back)\n\n${'Step\n\n'.repeat(1000)}## Roll back`);
+
+  fireEvent.press(screen.getByRole('link', { name: 'Undo' }));
+
+  expect(await screen.findByRole('heading', { name: 'Roll back' })).toBeOnTheScreen();
+});
+
 test('shows each cell of a table', () => {
   renderMarkdown('| Level | Call |\n|-|-|\n| Major | **Lead** |');
 
