@@ -62,3 +62,11 @@ export const selectUnsentMessageEntries = createSelector(selectQueueEntries, (en
     ({ collectionName, status }) => collectionName === 'messages' && status !== 'committed',
   ),
 );
+
+/** Selects the top-level messages that are waiting to be sent, in queue order. */
+export const selectPendingMessages = createSelector(selectUnsentMessageEntries, (entries) =>
+  entries
+    .filter(({ operation, status }) => operation === 'create' && status === 'pending')
+    .map(({ record }) => record)
+    .filter(({ replyToId }) => replyToId === null),
+);

@@ -1,5 +1,6 @@
 import { getRecipientId } from '../../domain/conversations.js';
 import { decodeMentions } from '../../domain/mentions.js';
+import { createMessagePreview } from '../../domain/messageBody.js';
 import { DELETED_USER, UNLOADED_USER } from '../config/users.js';
 
 /** Returns the stored profile of a direct conversation's other participant. */
@@ -13,12 +14,17 @@ export function getConversationTitle(conversation, userId) {
     : conversation.title;
 }
 
+export function formatMessagePreview(body, getMember) {
+  return decodeMentions(createMessagePreview(body), getMember);
+}
+
 function getShortName({ displayName, isDeleted }) {
   return isDeleted ? displayName : displayName.split(' ')[0];
 }
 
 /** `Jonas: @Ana Ruiz can you look?`. The author is left out where only one is expected. */
-export function formatLastMessage({ kind, lastMessage }, { userId, getMember }) {
+export function formatLastMessage({ kind, lastMessage }, { userId, getMember, pendingMessage }) {
+  if (pendingMessage) return `Pending: ${formatMessagePreview(pendingMessage.body, getMember)}`;
   if (!lastMessage) return kind === 'announcement' ? 'No announcements yet' : 'No messages yet';
   const text = decodeMentions(lastMessage.preview, getMember);
   if (lastMessage.authorId === userId) return `You: ${text}`;

@@ -68,18 +68,31 @@ test('an author’s name opens their profile', async () => {
   expect(await screen.findByText(engineer.email)).toBeOnTheScreen();
 });
 
-test('a reaction is added by a long press and removed by its chip', async () => {
-  const { engineer, conversationId } = await openChannel('engineer', 'Shipped');
-  const reactionsQuery = buildReactionsQuery(conversationId);
+describe('a reaction', () => {
+  async function addReaction() {
+    const { engineer, conversationId } = await openChannel('engineer', 'Shipped');
+    await openMessageActions('Shipped');
+    await pressControl('checkbox', 'Celebrate');
+    return {
+      waitForReactions: (isExpected) =>
+        waitForDocuments(engineer, buildReactionsQuery(conversationId), isExpected),
+    };
+  }
 
-  await openMessageActions('Shipped');
-  await pressControl('checkbox', 'Celebrate');
-  expect(await waitForDocuments(engineer, reactionsQuery)).toMatchObject([{ emoji: '🎉' }]);
+  test('is added by a long press', async () => {
+    const { waitForReactions } = await addReaction();
 
-  await pressControl('checkbox', 'Celebrate, 1');
-  expect(await waitForDocuments(engineer, reactionsQuery, ({ length }) => length !== 1)).toEqual(
-    [],
-  );
+    expect(await waitForReactions()).toMatchObject([{ emoji: '🎉' }]);
+  });
+
+  test('is removed by its chip', async () => {
+    const { waitForReactions } = await addReaction();
+    await waitForReactions();
+
+    await pressControl('checkbox', 'Celebrate, 1');
+
+    expect(await waitForReactions(({ length }) => length !== 1)).toEqual([]);
+  });
 });
 
 test('a reply stays in its thread, which shows its reply count', async () => {
@@ -94,15 +107,22 @@ test('a reply stays in its thread, which shows its reply count', async () => {
   expect(screen.queryByText('Well done')).toBeNull();
 });
 
-test('a teammate’s message can be copied, but not edited or deleted', async () => {
+test('Copy text copies the message', async () => {
   const { device } = await openChannel('engineer', 'Shipped');
 
   await openMessageActions('Shipped');
-  await screen.findByRole('button', { name: 'Copy text' });
-  expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
-
   await pressButton('Copy text');
+
   expect(device.copyText).toHaveBeenCalledWith('Shipped');
+});
+
+test('a teammate’s message cannot be edited or deleted', async () => {
+  await openChannel('engineer', 'Shipped');
+
+  await openMessageActions('Shipped');
+  await screen.findByRole('button', { name: 'Copy text' });
+
+  expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
 });
 
 test('an edit reaches teammates', async () => {

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { addMember } from '../../dev/projectActions.js';
 import { getGeneralChannelId, getProjectThreadId } from '../../domain/conversations.js';
 import {
@@ -62,6 +61,16 @@ test('an unread reply is found from the list, under a New line', async () => {
   expect(screen.getByRole('heading', { name: 'New' })).toBeOnTheScreen();
 });
 
+test('a thread that was opened directly leads to its conversation', async () => {
+  const { manager, conversationId } = await createTestChannel();
+  const messageId = await postMessage(manager, conversationId, 'Question');
+  renderApp(manager, { path: `conversation/${conversationId}/thread/${messageId}` });
+
+  await pressButton('Open conversation');
+
+  expect(await screen.findByLabelText('Message general')).toBeOnTheScreen();
+});
+
 test('Mark as read clears an unread project thread on the server', async () => {
   const { projectId, manager, engineer } = await createTestChannel();
   await postMessage(engineer, getProjectThreadId(projectId), 'Is the scope final?');
@@ -88,23 +97,29 @@ test('a muted channel shows its count in the list, but not on the tab', async ()
   expect(await findMessagesTab(0)).toBeOnTheScreen();
 });
 
-test('a channel is created, renamed and archived', async () => {
-  renderApp((await createTestProject()).manager, { path: 'messages/new' });
-  await pressButton('New channel');
-  await fillField('Name', 'design');
-  await pressButton('Create channel');
+describe('a new channel', () => {
+  beforeEach(async () => {
+    renderApp((await createTestProject()).manager, { path: 'messages/new' });
+    await pressButton('New channel');
+    await fillField('Name', 'design');
+    await pressButton('Create channel');
+    await pressButton('Conversation menu');
+  });
 
-  await pressButton('Conversation menu');
-  await pressButton('Rename channel');
-  await fillField('Name', 'mockups');
-  await pressButton('Save');
+  test('can be renamed', async () => {
+    await pressButton('Rename channel');
+    await fillField('Name', 'mockups');
+    await pressButton('Save');
 
-  await pressButton('Conversation menu');
-  await pressButton('Archive channel');
-  await pressDialogButton('Archive');
+    expect(await screen.findByRole('heading', { name: 'mockups' })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('This channel is archived.')).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: 'mockups' })).toBeOnTheScreen();
+  test('can be archived', async () => {
+    await pressButton('Archive channel');
+    await pressDialogButton('Archive');
+
+    expect(await screen.findByText('This channel is archived.')).toBeOnTheScreen();
+  });
 });
 
 test('a stakeholder is told why the project thread has no composer', async () => {

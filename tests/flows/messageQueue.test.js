@@ -101,16 +101,34 @@ describe('a rejected message', () => {
   });
 });
 
-test('a direct conversation can be started offline', async () => {
-  const { manager, engineer } = await createTestChannel();
-  const { device } = renderApp(manager, { path: 'messages' });
-  await pressButton('New message');
-  await pressButton('Zoé Test');
-  device.setIsOnline(false);
+describe('a direct conversation that is started offline', () => {
+  async function sendFirstMessageOffline() {
+    const channel = await createTestChannel();
+    const { device } = renderApp(channel.manager, { path: 'messages' });
+    await screen.findByRole('button', { name: /^general/ });
+    await pressButton('New message');
+    await pressButton('Zoé Test');
+    device.setIsOnline(false);
+    await sendThroughComposer('Got a minute?', 'Message Zoé Test');
+    return { ...channel, device };
+  }
 
-  await sendThroughComposer('Got a minute?', 'Message Zoé Test');
-  device.setIsOnline(true);
+  test('is listed with its pending message', async () => {
+    await sendFirstMessageOffline();
 
-  const conversationId = getDirectConversationId(manager.userId, engineer.userId);
-  expect(await waitForMessageBodies(engineer, conversationId, 1)).toEqual(['Got a minute?']);
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: 'Zoé Test, Pending: Got a minute?' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is delivered on reconnection', async () => {
+    const { manager, engineer, device } = await sendFirstMessageOffline();
+
+    device.setIsOnline(true);
+
+    const conversationId = getDirectConversationId(manager.userId, engineer.userId);
+    expect(await waitForMessageBodies(engineer, conversationId, 1)).toEqual(['Got a minute?']);
+  });
 });

@@ -13,6 +13,13 @@ import MessagesSkeleton from './MessagesSkeleton.js';
 import MessageStream from './MessageStream.js';
 
 const PLACEHOLDERS_BY_KIND = { announcement: 'Write an announcement', thread: 'Message the team' };
+// A longer title would wrap, and enlarge the empty composer.
+const MAX_PLACEHOLDER_TITLE_LENGTH = 16;
+
+function getPlaceholder(kind, title = '') {
+  if (kind in PLACEHOLDERS_BY_KIND) return PLACEHOLDERS_BY_KIND[kind];
+  return title.length > MAX_PLACEHOLDER_TITLE_LENGTH ? 'Write a message' : `Message ${title}`;
+}
 
 /** A whole screen for a conversation of any kind. */
 export default function ConversationDetail({ conversationId }) {
@@ -52,7 +59,7 @@ export default function ConversationDetail({ conversationId }) {
           <MessageStream
             layout="chat"
             conversationId={conversationId}
-            placeholder={PLACEHOLDERS_BY_KIND[kind] ?? `Message ${title}`}
+            placeholder={getPlaceholder(kind, title)}
             emptyState={<EmptyConversation kind={kind} />}
           />
         )}

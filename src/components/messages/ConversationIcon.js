@@ -1,5 +1,3 @@
-import { useSession } from '../../hooks/useSession.js';
-import { getRecipient } from '../../utils/conversationLabels.js';
 import Avatar from '../common/Avatar.js';
 import IconBox from '../common/IconBox.js';
 
@@ -9,9 +7,9 @@ function getIconName({ isArchived, parentType }, isMuted) {
   return parentType === 'change_request' ? 'git-pull-request-outline' : 'chatbubbles-outline';
 }
 
-export default function ConversationIcon({ conversation, isUnread, isMuted }) {
-  const { userId } = useSession();
-  if (conversation.kind === 'direct') return <Avatar person={getRecipient(conversation, userId)} />;
+/** `recipient` is set only for a direct conversation. */
+export default function ConversationIcon({ conversation, recipient, isUnread, isMuted }) {
+  if (recipient) return <Avatar person={recipient} />;
   if (conversation.kind === 'announcement')
     return <IconBox icon="megaphone-outline" tone="warning" />;
   return (

@@ -1,10 +1,12 @@
+import { useSelector } from 'react-redux';
 import { createMessagePreview } from '../../../domain/messageBody.js';
 import { useConversationPeople } from '../../hooks/useConversationPeople.js';
 import { useIsMuted } from '../../hooks/useIsMuted.js';
 import { useMessageDraft } from '../../hooks/useMessageDraft.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useSession } from '../../hooks/useSession.js';
-import { formatLastMessage, getConversationTitle } from '../../utils/conversationLabels.js';
+import { selectPendingMessages } from '../../store/messageEntries.js';
+import { formatLastMessage } from '../../utils/conversationLabels.js';
 import ConversationIcon from './ConversationIcon.js';
 import StreamRow from './StreamRow.js';
 
@@ -18,7 +20,11 @@ export default function ConversationRow({
   const { userId } = useSession();
   const { openDetail, selectedParams } = useScreenFrame();
   const { id: conversationId, kind, lastMessage, participantIds } = conversation;
-  const { getMember } = useConversationPeople(conversation);
+  const { members, getMember } = useConversationPeople(conversation);
+  const recipient = kind === 'direct' ? members[0] : null;
+  const pendingMessage = useSelector((state) =>
+    selectPendingMessages(state).findLast((message) => message.conversationId === conversationId),
+  );
   const [draft] = useMessageDraft({ conversationId });
   const isMuted = useIsMuted(conversationId);
   const isAnnouncement = kind === 'announcement';
@@ -26,16 +32,19 @@ export default function ConversationRow({
 
   return (
     <StreamRow
-      title={isAnnouncement ? projectName : getConversationTitle(conversation, userId)}
+      title={isAnnouncement ? projectName : (recipient?.displayName ?? conversation.title)}
       caption={showsProject && !isAnnouncement && projectName}
       leading={
         <ConversationIcon
           conversation={conversation}
+          recipient={recipient}
           isUnread={Boolean(unreadCount)}
           isMuted={isMuted}
         />
       }
-      preview={draftPreview || formatLastMessage(conversation, { userId, getMember })}
+      preview={
+        draftPreview || formatLastMessage(conversation, { userId, getMember, pendingMessage })
+      }
       isDraft={draftPreview !== ''}
       isMuted={isMuted}
       time={lastMessage && conversation.lastActivityAt}

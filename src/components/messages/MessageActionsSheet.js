@@ -9,6 +9,8 @@ import { useEnqueueMessageWrite } from '../../hooks/useEnqueueMessageWrite.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSetReaction } from '../../hooks/useSetReaction.js';
 import { buildMessageUpdateEntry } from '../../store/messageEntries.js';
+import { SPACING } from '../../theme/metrics.js';
+import { formatMessagePreview } from '../../utils/conversationLabels.js';
 import AppText from '../common/AppText.js';
 import Divider from '../common/Divider.js';
 import MenuSheet from '../common/MenuSheet.js';
@@ -74,11 +76,14 @@ export default function MessageActionsSheet({
       items={items}
       onClose={onClose}
     >
+      <AppText color="textSecondary" numberOfLines={2} style={styles.line}>
+        “{formatMessagePreview(message.body, getMember)}”
+      </AppText>
       {!conversation.isArchived && (
         <ReactionPicker selectedEmojis={selectedEmojis} onChange={handleReactionChange} />
       )}
       {reactionGroups.map(({ emoji, userIds }) => (
-        <AppText key={emoji} variant="secondary" style={styles.names}>
+        <AppText key={emoji} variant="secondary" style={styles.line}>
           {emoji} {userIds.map((id) => getMember(id).displayName).join(', ')}
         </AppText>
       ))}
@@ -87,4 +92,6 @@ export default function MessageActionsSheet({
   );
 }
 
-const styles = StyleSheet.create({ names: { paddingHorizontal: 14, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
+});

@@ -19,7 +19,9 @@ export default function MessageAuthor({ message, author, timeLabel }) {
         <AppText variant="label" numberOfLines={1} style={styles.name}>
           {author.displayName}
         </AppText>
-        <AppText variant="secondary">{timeLabel}</AppText>
+        <AppText variant="secondary" style={styles.time}>
+          {timeLabel}
+        </AppText>
       </View>
     </>
   );
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
   },
   caption: { flexShrink: 1, flexDirection: 'row', gap: 6, paddingBottom: BUBBLE_OVERLAP + 3 },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -1,12 +1,10 @@
-import { decodeMentions } from '../../../domain/mentions.js';
-import { createMessagePreview } from '../../../domain/messageBody.js';
 import { getLatestUnreadTime } from '../../../domain/unreadCounts.js';
 import { useConversationPeople } from '../../hooks/useConversationPeople.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useSession } from '../../hooks/useSession.js';
 import { buildMessageQuery } from '../../services/queries/messages.js';
-import { getConversationTitle } from '../../utils/conversationLabels.js';
+import { formatMessagePreview, getConversationTitle } from '../../utils/conversationLabels.js';
 import IconBox from '../common/IconBox.js';
 import StreamRow from './StreamRow.js';
 
@@ -30,9 +28,7 @@ export default function ReplyThreadRow({
       title={`Thread ${preposition} ${getConversationTitle(conversation, userId)}`}
       caption={showsProject && projectName}
       leading={<IconBox icon="return-down-forward-outline" />}
-      preview={
-        parentBody ? decodeMentions(createMessagePreview(parentBody), getMember) : 'New replies'
-      }
+      preview={parentBody ? formatMessagePreview(parentBody, getMember) : 'New replies'}
       time={getLatestUnreadTime(unreadCount)}
       timeOptions={timeOptions}
       unreadCount={unreadCount}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../domain/text.js';
 import Divider from '../../components/common/Divider.js';
+import IconButton from '../../components/common/IconButton.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
 import ScrollContent from '../../components/common/ScrollContent.js';
@@ -13,14 +14,26 @@ import { combineQueryResults, useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { buildMessageQuery } from '../../services/queries/messages.js';
 import { SPACING } from '../../theme/metrics.js';
 
-export default function MessageThreadScreen({ route }) {
+export default function MessageThreadScreen({ route, navigation }) {
   const { conversationId, messageId } = route.params;
   const { queryResult: conversationResult, title } = useConversation(conversationId);
   const parentResult = useLiveQuery(buildMessageQuery(conversationId, messageId));
   const replyCount = parentResult.data?.replyCount;
 
   return (
-    <Screen title="Thread" subtitle={title}>
+    <Screen
+      title="Thread"
+      subtitle={title}
+      actions={
+        conversationResult.status === 'ready' && (
+          <IconButton
+            icon="chatbubbles-outline"
+            label="Open conversation"
+            onPress={() => navigation.popTo('Conversation', { conversationId })}
+          />
+        )
+      }
+    >
       <QueryBoundary
         queryResult={combineQueryResults([conversationResult, parentResult])}
         skeleton={
