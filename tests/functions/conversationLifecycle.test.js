@@ -17,7 +17,9 @@ let directId;
 beforeEach(async () => {
   team = await server.seedTeam();
   directId = getDirectConversationId(team.authorId, team.readerId);
-  await server.callFunctionAs(team.authorId, 'ensureConversation', { conversationId: directId });
+  await server
+    .createClient(team.authorId)
+    .callFunction('ensureConversation', { conversationId: directId });
   await server.deliverMessage(team);
   await server.deliverMessage({ ...team, conversationId: directId });
 });

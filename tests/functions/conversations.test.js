@@ -7,6 +7,7 @@ import {
   getGeneralChannelId,
 } from '../../domain/conversations.js';
 import { ROLES } from '../../domain/permissions.js';
+import { createTestClient } from '../support/clients.js';
 import { createIsolatedMessageServer } from '../support/isolatedMessageServer.js';
 
 const server = createIsolatedMessageServer();
@@ -22,20 +23,24 @@ beforeAll(async () => {
   await server.seedChannel([outsider]);
 });
 
+function getClient(actor) {
+  return actor === 'signedOut' ? createTestClient() : server.createClient(userIds[actor]);
+}
+
 function createChannel(actor, fields) {
   const input = { projectId, channelKey: randomUUID(), title: randomUUID(), ...fields };
-  return server.callFunctionAs(userIds[actor], 'createChannel', input);
+  return getClient(actor).callFunction('createChannel', input);
 }
 
 /** Calls `functionName` on a new channel, and returns the channel afterwards. */
 async function updateNewChannel(actor, functionName, fields) {
   const { conversationId } = await createChannel('manager');
-  await server.callFunctionAs(userIds[actor], functionName, { conversationId, ...fields });
+  await getClient(actor).callFunction(functionName, { conversationId, ...fields });
   return server.fetchConversation(conversationId);
 }
 
 async function ensureConversation(actor, conversationId) {
-  await server.callFunctionAs(userIds[actor], 'ensureConversation', { conversationId });
+  await getClient(actor).callFunction('ensureConversation', { conversationId });
   return server.fetchConversation(conversationId);
 }
 
@@ -109,7 +114,7 @@ describe('channels', () => {
     const input = { conversationId: getConversationId(projectId), isArchived: true };
 
     await expect(
-      server.callFunctionAs(userIds.manager, 'setChannelArchived', input),
+      getClient('manager').callFunction('setChannelArchived', input),
     ).rejects.toMatchObject({ code });
   });
 
@@ -125,7 +130,7 @@ describe('channels', () => {
     }
     await batch.commit();
 
-    const result = server.callFunctionAs(team.authorId, 'createChannel', {
+    const result = server.createClient(team.authorId).callFunction('createChannel', {
       projectId: team.projectId,
       channelKey: 'extra',
       title: 'extra',

@@ -21,7 +21,7 @@ function deliverMention(team, userId = team.readerId) {
 async function seedDirectConversation() {
   const team = await server.seedTeam();
   const conversationId = getDirectConversationId(team.authorId, team.readerId);
-  await server.callFunctionAs(team.authorId, 'ensureConversation', { conversationId });
+  await server.createClient(team.authorId).callFunction('ensureConversation', { conversationId });
   return { ...team, conversationId };
 }
 

@@ -19,9 +19,14 @@ function fetchFields(collectionName, id) {
 }
 
 async function fetchEventKinds(targetId) {
-  const events = driver.database.collection(`projects/${team.projectId}/events`);
-  const { docs } = await events.where('targetId', '==', targetId).orderBy('createdAt').get();
-  return docs.map((event) => event.get('kind'));
+  const { docs } = await driver.database
+    .collection(`projects/${team.projectId}/events`)
+    .where('targetId', '==', targetId)
+    .get();
+  return docs
+    .map((snapshot) => snapshot.data())
+    .sort((first, second) => first.createdAt.toMillis() - second.createdAt.toMillis())
+    .map(({ kind }) => kind);
 }
 
 describe('bugs', () => {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { getGeneralChannelId, getStreamId } from '../../domain/conversations.js';
 import { buildMessageFields } from '../../domain/messages.js';
 import { getProjectRef, readRecord } from '../../functions/src/common/documents.js';
-import { runCallable } from '../../functions/src/createFunctions.js';
 import {
   getConversationRef,
   getReadMarkRef,
@@ -10,7 +9,6 @@ import {
 import { writeDefaultConversations } from '../../functions/src/messages/defaultConversations.js';
 import { handleMessageWrite } from '../../functions/src/messages/handleMessageWrite.js';
 import { handleReadMarkWrite } from '../../functions/src/messages/handleReadMarkWrite.js';
-import { messageFunctions } from '../../functions/src/messages/index.js';
 import { createIsolatedInboxServer } from './isolatedInboxServer.js';
 
 /** Adds messages to createIsolatedInboxServer. A trigger runs only when the caller runs it. */
@@ -97,7 +95,5 @@ export function createIsolatedMessageServer() {
     fetchConversation: (id) => getConversationRef(database, id).get().then(readRecord),
     listNotifications: (userId) =>
       server.listDeliveries(userId).flatMap(({ notification }) => notification ?? []),
-    callFunctionAs: (uid, name, data) =>
-      runCallable(messageFunctions[name], dependencies, { auth: uid && { uid }, data }),
   };
 }
