@@ -1,6 +1,7 @@
 import { pressButtons } from '../../browser.js';
 import { listStateScenes } from '../stateScenes.js';
 
+const MOCKUP_FILE = 'dev/demo/mockups/currency.webp';
 const UNREADABLE_FILE = { name: 'a.png', mimeType: 'image/png', buffer: Buffer.from('text') };
 
 async function chooseFile(page, file) {
@@ -10,13 +11,28 @@ async function chooseFile(page, file) {
 }
 
 async function chooseMockup(page) {
-  await chooseFile(page, 'dev/demo/mockups/currency.webp');
+  await chooseFile(page, MOCKUP_FILE);
   await page.getByRole('button', { name: 'Replace image' }).waitFor();
 }
 
 async function chooseUnreadableFile(page) {
   await chooseFile(page, UNREADABLE_FILE);
   await page.getByRole('alert').waitFor();
+}
+
+async function startPendingEncoding(page) {
+  await page.evaluate(() => {
+    window.imagePicker.encodeImage = () => new Promise(() => {});
+  });
+  await chooseFile(page, MOCKUP_FILE);
+  await page.getByRole('progressbar', { name: 'Preparing image…' }).waitFor();
+}
+
+async function denyLibraryAccess(page) {
+  await page.evaluate(() => {
+    window.imagePicker.requestLibraryAccess = async () => false;
+  });
+  await pressButtons('Choose from library')(page);
 }
 
 export const DESIGN_SCENES = [
@@ -35,6 +51,8 @@ export const DESIGN_SCENES = [
   { name: 'design-missing', path: 'designs/unknown', isPhoneOnly: true },
   { name: 'design-editor', path: 'designs/edit/demo-design' },
   { name: 'design-editor-new', path: 'designs/edit', prepare: chooseMockup },
+  { name: 'design-editor-progress', path: 'designs/edit', prepare: startPendingEncoding },
+  { name: 'design-editor-denied', path: 'designs/edit', prepare: denyLibraryAccess },
   {
     name: 'design-editor-invalid',
     path: 'designs/edit',

@@ -25,7 +25,7 @@ export default function BugHeader({ bug }) {
       <AppText selectable role="heading" variant="detailTitle">
         {bug.title}
       </AppText>
-      <View>
+      <View style={styles.history}>
         <AppText variant="secondary">
           {formatChange('Reported', bug.reporterId, bug.createdAt)}
         </AppText>
@@ -39,4 +39,7 @@ export default function BugHeader({ bug }) {
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  history: { gap: 4 },
+});

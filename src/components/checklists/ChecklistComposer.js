@@ -72,7 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,
-    fieldSizing: 'content',
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 12,
     borderRadius: MIN_TOUCH_SIZE / 2,

@@ -26,7 +26,11 @@ export default function ImagePreview({ imageId, label, onExpand }) {
     <ZoomableImage key={imageId} dataUrl={dataUrl ?? thumbnail?.dataUrl} label={label}>
       <View style={styles.status}>
         {status === 'loading' && (
-          <ActivityIndicator aria-label="Loading" color={colors.terminalTextSecondary} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Loading"
+            color={colors.terminalTextSecondary}
+          />
         )}
         <AppText
           aria-live="polite"

@@ -15,7 +15,7 @@ export default function DesignScreen({ route }) {
   const designItem = designItemResult.data;
 
   return (
-    <Screen title="Preview" actions={designItem && <DesignMenu designItem={designItem} />}>
+    <Screen isWide title="Preview" actions={designItem && <DesignMenu designItem={designItem} />}>
       <QueryBoundary
         queryResult={designItemResult}
         skeleton={<CardsSkeleton isWide heights={[460, 160]} />}
