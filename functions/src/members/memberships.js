@@ -1,6 +1,5 @@
 import { pickFields } from '../../../domain/collections.js';
 import { AppError } from '../../../domain/errors.js';
-import { assertWithinLimit } from '../../../domain/limits.js';
 import { isSoleManager } from '../../../domain/members.js';
 import { requireRecord } from '../common/documents.js';
 
@@ -24,11 +23,6 @@ export function pickPublicProfile(profile) {
 
 export function buildUserMembershipsQuery(database, userId) {
   return database.collectionGroup('memberships').where('userId', '==', userId);
-}
-
-export async function assertUserProjectLimit(database, userId) {
-  const memberships = await buildUserMembershipsQuery(database, userId).count().get();
-  assertWithinLimit('userProjects', memberships.data().count + 1);
 }
 
 export function getMembershipRef(projectRef, userId) {

@@ -1,17 +1,12 @@
 import { AppError } from '../../../domain/errors.js';
 import { countRemainingUses } from '../../../domain/invites.js';
-import { assertWithinLimit } from '../../../domain/limits.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { authorizeUser } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
-import {
-  assertUserProjectLimit,
-  getMembershipRef,
-  fetchProfile,
-  writeMembership,
-} from './memberships.js';
+import { reserveMembership } from './membershipLimits.js';
+import { getMembershipRef, fetchProfile, writeMembership } from './memberships.js';
 
 const MAX_FAILED_ATTEMPTS = 10;
 const ATTEMPT_WINDOW_MS = 60 * 60 * 1000;
@@ -50,12 +45,6 @@ function assertRedeemable(invite, time) {
   }
 }
 
-// Counts outside the transaction, which would otherwise lock every membership of the project.
-async function assertMemberLimit(projectRef) {
-  const memberships = await projectRef.collection('memberships').count().get();
-  assertWithinLimit('projectMembers', memberships.data().count + 1);
-}
-
 function joinProject(inviteRef, { userId, time }) {
   const database = inviteRef.firestore;
 
@@ -69,8 +58,8 @@ function joinProject(inviteRef, { userId, time }) {
     if (membership.exists) return { projectId };
 
     assertRedeemable(invite, time);
-    await Promise.all([assertMemberLimit(projectRef), assertUserProjectLimit(database, userId)]);
     const profile = await fetchProfile(transaction, database, userId);
+    await reserveMembership(transaction, projectRef, { userId, time });
 
     transaction.update(inviteRef, { usedBy: [...invite.usedBy, userId] });
     writeMembership(transaction, projectRef, { profile, role, joinedAt: time });

@@ -3,7 +3,8 @@ import { resolveKeyPrefix } from '../../../domain/project.js';
 import { createEmptySummary } from '../../../domain/summary.js';
 import { authorizeUser } from '../common/access.js';
 import { getProjectRef, getSummaryRef } from '../common/documents.js';
-import { assertUserProjectLimit, fetchProfile, writeMembership } from '../members/memberships.js';
+import { reserveMembership } from '../members/membershipLimits.js';
+import { fetchProfile, writeMembership } from '../members/memberships.js';
 import { writeDefaultConversations } from '../messages/defaultConversations.js';
 import { getProjectDeletionMarkerRef } from './deleteProject.js';
 
@@ -23,10 +24,10 @@ export async function createProject({ database, clock }, { userId, input }) {
     if (existingProject.exists || deletionMarker.exists) {
       throw new AppError('already-exists', `projectId ${projectId} is in use`);
     }
-    await assertUserProjectLimit(database, userId);
     const profile = await fetchProfile(transaction, database, userId);
-
     const createdAt = clock.getCurrentTime();
+    await reserveMembership(transaction, projectRef, { userId, time: createdAt });
+
     transaction.create(projectRef, {
       ...fields,
       keyPrefix: resolveKeyPrefix(fields),
