@@ -1,4 +1,4 @@
-import { formatEventText, isEventRecipient, isNewEntry } from './inbox.js';
+import { calculateEntryTime, formatEventText, isEventRecipient, isNewEntry } from './inbox.js';
 
 describe('isEventRecipient', () => {
   const event = { actorId: 'ana', recipientIds: ['jonas'], recipientRoles: ['manager'] };
@@ -32,5 +32,19 @@ describe('isNewEntry', () => {
     ['the user’s own action is not new', { createdAt: 101, isOwnAction: true }, false],
   ])('%s', (description, entry, expected) => {
     expect(isNewEntry(entry, 100)).toBe(expected);
+  });
+});
+
+describe('calculateEntryTime', () => {
+  test('an event after the last visit keeps its time', () => {
+    expect(calculateEntryTime(5000, 2000)).toBe(5000);
+  });
+
+  test('an event shortly before the last visit is dated after it', () => {
+    expect(calculateEntryTime(5000, 7000)).toBe(7001);
+  });
+
+  test('an event 10 minutes before the last visit keeps its time', () => {
+    expect(calculateEntryTime(5000, 605_000)).toBe(5000);
   });
 });

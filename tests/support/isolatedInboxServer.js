@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createIsolatedDatabase } from '../../dev/server/isolatedDatabase.js';
 import { getProjectRef, readRecord } from '../../functions/src/common/documents.js';
 import { writeEvent } from '../../functions/src/common/events.js';
 import { writeMembership } from '../../functions/src/members/memberships.js';
-import { claimPushToken } from '../../functions/src/push/pushTokens.js';
+import { createIsolatedDriver } from './isolatedDriver.js';
+import { registerPushDevice } from './push.js';
 
 const JOINED_AT = new Date('2027-01-01T00:00Z');
 
-/** Returns dependencies and seed functions for a Firebase project of its own, where no trigger runs. */
+/** Returns an isolated driver that records its pushes, with seed functions. */
 export function createIsolatedInboxServer() {
-  const { database } = createIsolatedDatabase();
-  const clock = { getCurrentTime: () => new Date() };
+  const driver = createIsolatedDriver({ pushGateway: { deliverPush } });
+  const { database } = driver;
   const deliveries = [];
 
   async function deliverPush({ userId, token }, push) {
@@ -18,14 +18,14 @@ export function createIsolatedInboxServer() {
     return 'delivered';
   }
 
-  function seedDevice(userId, token = randomUUID()) {
-    return claimPushToken({ database, clock }, { userId, input: { token, platform: 'ios' } });
+  function seedDevice(userId, token) {
+    return registerPushDevice(driver.createClient(userId), token);
   }
 
   /** Creates a profile with one device, and returns the profile. */
   async function seedUser(fields) {
     const profile = { displayName: 'Zoé Test', timezone: 'UTC', lastSeenAt: JOINED_AT, ...fields };
-    const { id } = await database.collection('users').add(profile);
+    const id = await driver.createUser(profile);
     await seedDevice(id);
     return { ...profile, id };
   }
@@ -62,8 +62,7 @@ export function createIsolatedInboxServer() {
   }
 
   return {
-    database,
-    dependencies: { database, clock, pushGateway: { deliverPush } },
+    ...driver,
     seedUser,
     seedDevice,
     seedProject,

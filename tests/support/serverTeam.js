@@ -2,6 +2,7 @@
 import { addMember } from '../../dev/projectActions.js';
 import { createServerDriver } from '../../dev/server/serverDriver.js';
 import { createTestProject } from './clients.js';
+import { pollUntil } from './polling.js';
 
 export const driver = createServerDriver();
 
@@ -43,11 +44,5 @@ export async function fetchStoredRoles(projectId) {
 
 /** Resolves once the fields at `path`, undefined for a missing document, satisfy `isExpected`. */
 export function waitForStoredFields(path, isExpected) {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = driver.database.doc(path).onSnapshot((snapshot) => {
-      if (!isExpected(snapshot.data())) return;
-      unsubscribe();
-      resolve(snapshot.data());
-    }, reject);
-  });
+  return pollUntil(() => fetchStoredFields(path), isExpected, { path });
 }

@@ -1,6 +1,7 @@
 import { formatEventText, isEventRecipient } from '../../../domain/inbox.js';
 import { getProjectRef, readRecord } from '../common/documents.js';
 import { sendPush } from '../push/sendPush.js';
+import { readEntryTimes } from './entryTimes.js';
 import { writeInboxEntry } from './inboxEntries.js';
 
 const MEMBER_FIELDS = ['userId', 'role', 'displayName', 'joinedAt'];
@@ -48,10 +49,18 @@ async function copyEventToInboxes(database, { projectId, eventId }) {
   // The transaction locks each membership, so a removal commits wholly before or after the copy.
   return database.runTransaction(async (transaction) => {
     const audience = await readEventAudience(transaction, { projectRef, eventId, membershipRefs });
-    for (const member of audience.members) {
-      const isRecipient = isEventRecipient(audience.event, member);
-      writeInboxEntry(transaction, database, member.userId, { ...audience.event, isRecipient });
-    }
+    const { event, members } = audience;
+    if (members.length === 0) return audience;
+
+    const userIds = members.map(({ userId }) => userId);
+    const entryTimes = await readEntryTimes(transaction, database, { event, userIds });
+    members.forEach((member, index) =>
+      writeInboxEntry(transaction, database, member.userId, {
+        ...event,
+        isRecipient: isEventRecipient(event, member),
+        createdAt: entryTimes[index],
+      }),
+    );
     return audience;
   });
 }
