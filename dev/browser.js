@@ -80,7 +80,7 @@ export function pressButtons(...names) {
   };
 }
 
-/** The emulator keeps serving the listeners of a page that just disappears, and slows down. */
+/** Call it before a page closes or reloads: see dev/index.js. */
 export function closeFirebase(page) {
   return page.evaluate(() => window.closeFirebase?.());
 }

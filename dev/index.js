@@ -37,6 +37,14 @@ const services = {
   pushGateway: createFakePushGateway(coreServices, { permission: 'granted' }),
 };
 
+// The emulator keeps evaluating a closed connection's listeners on every write, and slows down.
+async function closeFirebase() {
+  services.database.unsubscribeListeners();
+  // Any reply on the same stream shows that the removals have arrived.
+  await Promise.allSettled([services.database.fetchDocuments({ collectionPath: 'demo' })]);
+  await deleteApp(emulatorConnection.firebaseApp);
+}
+
 if (isBrowser) {
   // A phone's multiline input grows with its text.
   document.head.insertAdjacentHTML(
@@ -46,7 +54,7 @@ if (isBrowser) {
   services.device = createFakeBrowserDevice(services.device);
   services.files = createFakeBrowserFileService();
   // Screenshots and benchmarks use these objects through Playwright.
-  window.closeFirebase = () => deleteApp(emulatorConnection.firebaseApp);
+  window.closeFirebase = closeFirebase;
   window.imagePicker = services.imagePicker;
   window.pushGateway = services.pushGateway;
   services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));

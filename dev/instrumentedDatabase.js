@@ -9,6 +9,7 @@ import { applyExtremeContent } from './extremeContent.js';
  */
 export function instrumentDatabase(database, probe) {
   Object.assign(probe, { readCount: 0, listenerCount: 0 });
+  const unsubscribeFunctions = new Set();
 
   function overrideFields(document) {
     return { ...document, ...probe.fieldOverrides[document.id] };
@@ -40,8 +41,10 @@ export function instrumentDatabase(database, probe) {
 
     probe.listenerCount += 1;
     const unsubscribe = database.subscribeToQuery(descriptor, handleResult, onError);
+    unsubscribeFunctions.add(unsubscribe);
     return () => {
       probe.listenerCount -= 1;
+      unsubscribeFunctions.delete(unsubscribe);
       unsubscribe();
     };
   }
@@ -52,11 +55,15 @@ export function instrumentDatabase(database, probe) {
     return documents;
   }
 
+  function unsubscribeListeners() {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
+
   const skipWrite = async () => {};
   const writeOverrides = probe.isReadOnly && {
     setDocument: skipWrite,
     updateDocument: skipWrite,
     runInTransaction: skipWrite,
   };
-  return { ...database, ...writeOverrides, subscribeToQuery, fetchDocuments };
+  return { ...database, ...writeOverrides, subscribeToQuery, fetchDocuments, unsubscribeListeners };
 }
