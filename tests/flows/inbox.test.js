@@ -1,7 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMember, createRecord } from '../../dev/projectActions.js';
 import { formatUserToken } from '../../domain/text.js';
-import { proposeChangeRequest } from '../../src/services/changeRequests.js';
 import { buildInboxQuery } from '../../src/services/queries/inbox.js';
 import { buildProfileQuery } from '../../src/services/queries/projects.js';
 import {
@@ -12,12 +11,21 @@ import {
   setWindowSize,
   WINDOW_SIZES,
 } from '../support/app.js';
+import { createTestChangeRequest } from '../support/changeRequests.js';
 import { createTestProject } from '../support/clients.js';
+import { runAsEmulatorOwner } from '../support/emulatorOwner.js';
 import { createTestChannel, postMessage } from '../support/messages.js';
 import { waitForDocuments } from '../support/queries.js';
 
 // The one event of a project from createTestChannel, as its manager sees it.
 const JOIN_TEXT = 'Zoé joined the project';
+
+// In tests, a section header and each row measure 60 points.
+const FIRST_PAGE_END_POSITION = {
+  contentOffset: { x: 0, y: 1616 },
+  contentSize: { width: 390, height: 2460 },
+  layoutMeasurement: { width: 390, height: 844 },
+};
 
 /** Returns the section titles and the rows that match `rowText`, in screen order. */
 function listSectionsAndRows(rowText) {
@@ -36,21 +44,29 @@ async function waitForInboxSeen(user) {
   );
 }
 
+/** Writes the entries `Risk 1`, the oldest, to `Risk <entryCount>` without running a trigger for each. */
+function seedInboxEntries({ userId }, { projectId, entryCount }) {
+  const entries = Array.from({ length: entryCount }, (_, index) => ({
+    projectId,
+    kind: 'risk.opened',
+    targetType: 'risk',
+    summary: `Risk ${index + 1}`,
+    detail: '',
+    createdAt: new Date(Date.UTC(2025, 0, 1, index)),
+  }));
+  return runAsEmulatorOwner(({ database }) =>
+    Promise.all(
+      entries.map((entry, index) => database.setDocument(`users/${userId}/inbox/${index}`, entry)),
+    ),
+  );
+}
+
 function addRisk(client, projectId, title) {
   return createRecord(client, projectId, 'risks', { title, severity: 'low' });
 }
 
 function assignItem({ manager, projectId }, assignee, title) {
   return createRecord(manager, projectId, 'backlogItems', { title, assigneeId: assignee.userId });
-}
-
-function proposeChange({ database, userId }, projectId, title) {
-  const fields = { title, description: '', costMinor: null, scheduleDays: null };
-  return proposeChangeRequest(
-    database,
-    { id: database.generateId(), projectId, proposerId: userId },
-    fields,
-  );
 }
 
 async function addSecondProject({ manager, engineer }) {
@@ -146,6 +162,16 @@ describe('Activity', () => {
     expect(screen.queryByText('Checkout outage')).toBeNull();
   });
 
+  test('scrolling to the end of the first 40 entries loads older ones', async () => {
+    const { projectId, manager } = await createTestProject();
+    await seedInboxEntries(manager, { projectId, entryCount: 41 });
+    renderApp(manager, { path: 'inbox' });
+
+    fireEvent.scroll(await screen.findByText('Risk 41'), { nativeEvent: FIRST_PAGE_END_POSITION });
+
+    expect(await screen.findByText('Risk 1')).toBeOnTheScreen();
+  });
+
   test('removal from a project takes its events off the badge', async () => {
     const { projectId, manager, engineer } = await createTestChannel();
     await addRisk(manager, projectId, 'Checkout outage');
@@ -161,8 +187,8 @@ describe('Activity', () => {
 describe('My work', () => {
   test('lists the open requests of others for a manager', async () => {
     const { projectId, manager, engineer } = await createTestChannel();
-    await proposeChange(manager, projectId, 'My own request');
-    await proposeChange(engineer, projectId, 'Second provider');
+    await createTestChangeRequest(manager, projectId, { title: 'My own request' });
+    await createTestChangeRequest(engineer, projectId, { title: 'Second provider' });
     renderApp(manager, { path: 'inbox?view=work' });
 
     expect(await screen.findByRole('button', { name: /Second provider/ })).toBeOnTheScreen();

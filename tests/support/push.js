@@ -1,27 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
 import { PUSH_DELIVERIES_COLLECTION } from '../../dev/server/fakeServerPushGateway.js';
-import { createDatabaseService } from '../../src/services/database.js';
+import { runAsEmulatorOwner } from './emulatorOwner.js';
 import { waitForDocuments } from './queries.js';
 
-/** Waits on a collection that the rules close to clients, as the emulator's `owner` user. */
-async function waitForUserDocuments(collectionPath, userId, isExpected) {
-  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, randomUUID());
-  const firestore = getFirestore(app);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
-    mockUserToken: 'owner',
-  });
-  try {
-    return await waitForDocuments(
-      { database: createDatabaseService(firestore) },
-      { collectionPath, filters: [['userId', '==', userId]] },
-      isExpected,
-    );
-  } finally {
-    await deleteApp(app);
-  }
+/** Waits on a collection that the rules close to clients. */
+function waitForUserDocuments(collectionPath, userId, isExpected) {
+  const descriptor = { collectionPath, filters: [['userId', '==', userId]] };
+  return runAsEmulatorOwner((owner) => waitForDocuments(owner, descriptor, isExpected));
 }
 
 /** Registers a device for `client`'s user, who gets no push without one. Returns its token. */
