@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { getRetryFailure, getRetryRunId, isRetryable } from '../../domain/builds/runs.js';
-import { buildRunQuery } from '../services/queries/builds.js';
+import { getRetryFailure, isRetryable } from '../../domain/builds/runs.js';
+import { buildRetryRunsQuery } from '../services/queries/builds.js';
 import { playDecisionHaptic } from '../utils/haptics.js';
 import { useCurrentProject, usePermission } from './useCurrentProject.js';
 import { useLiveQuery } from './useLiveQuery.js';
@@ -9,9 +9,8 @@ import { useOnlineAction } from './useOnlineAction.js';
 import { useServices } from './useServices.js';
 
 /** Returns the id of the failed run that Retry repeats: this one, or the original of an unstarted retry. */
-function findRetryableRunId(run, retryResult, currentTime) {
-  if (!run || retryResult.status === 'loading') return null;
-  if (isRetryable(run, retryResult.data, currentTime)) return run.id;
+function findRetryableRunId(run, retryRun, currentTime) {
+  if (isRetryable(run, retryRun, currentTime)) return run.id;
   return getRetryFailure(run, currentTime) ? run.retryOf : null;
 }
 
@@ -22,24 +21,27 @@ export function useRunRetry(run, currentTime) {
   const canRetry = usePermission('buildRun.retry');
   const { callFunction } = useServices();
   const [queuedRunId, setQueuedRunId] = useState(null);
-  const retryResult = useLiveQuery(buildRunQuery(projectId, run && getRetryRunId(run)));
-  const retryableRunId = findRetryableRunId(run, retryResult, currentTime);
+  const retryResult = useLiveQuery(run && buildRetryRunsQuery(projectId, run.id));
+  const retryRun = retryResult.data?.[0] ?? null;
+  const isLoaded = Boolean(run) && retryResult.status !== 'loading';
+  const retryableRunId = isLoaded ? findRetryableRunId(run, retryRun, currentTime) : null;
 
-  const [requestRetry, isRetrying] = useOnlineAction(async () => {
+  const [requestRetry, isRequestPending] = useOnlineAction(async () => {
     const { runId } = await callFunction('retryBuildRun', { projectId, runId: retryableRunId });
     playDecisionHaptic();
     setQueuedRunId(runId);
   });
 
   // The reply can arrive before the snapshot that holds the queued run.
-  const isQueuedRunLoaded = retryResult.data?.id === queuedRunId;
+  const isRetrying = isRequestPending || (queuedRunId !== null && queuedRunId !== run?.id);
+  const isQueuedRunLoaded = retryRun?.id === queuedRunId;
   useEffect(() => {
     if (isQueuedRunLoaded) navigation.setParams({ runId: queuedRunId, query: '' });
   }, [isQueuedRunLoaded, navigation, queuedRunId]);
 
   return {
-    retryRun: retryResult.data,
-    isLoaded: retryResult.status !== 'loading',
+    retryRun,
+    isLoaded,
     isOffered: isRetrying || (canRetry && retryableRunId !== null),
     isRestricted: !canRetry && retryableRunId !== null,
     isRetrying,

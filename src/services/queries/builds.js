@@ -27,6 +27,17 @@ export function buildRunQuery(projectId, runId) {
   return buildRecordQuery(projectId, 'buildRuns', runId);
 }
 
+/**
+ * Lists the next attempt of a run, if it has one. On the emulator, a listener on the id of a missing
+ * document can miss its creation.
+ */
+export function buildRetryRunsQuery(projectId, runId) {
+  return {
+    collectionPath: getCollectionPath(projectId, 'buildRuns'),
+    filters: [['retryOf', '==', runId]],
+  };
+}
+
 /** Returns one query per chunk, so that extending the range reads only the added chunk. */
 export function listLogChunkQueries(projectId, run, { firstIndex, lastIndex }) {
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => ({
