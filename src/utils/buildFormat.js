@@ -12,11 +12,18 @@ export function formatDuration(seconds) {
   return `${Math.floor(minuteCount / 60)}h ${minuteCount % 60}m`;
 }
 
-/** `12m ago · 4m 12s` */
+/** `12m ago · 4m 12s`. A running run’s age equals its duration, so only the duration is given. */
 export function formatRunTiming(run, timeOptions) {
   const age = formatRelativeTime(run.finishedAt ?? run.startedAt ?? run.queuedAt, timeOptions);
   const seconds = calculateRunSeconds(run, timeOptions.currentTime);
-  return seconds === null ? age : `${age} · ${formatDuration(seconds)}`;
+  if (seconds === null) return age;
+  const duration = formatDuration(seconds);
+  return run.status === 'running' ? duration : `${age} · ${duration}`;
+}
+
+/** `Attempt 2`, or null for a first attempt. */
+export function formatAttemptLabel({ attempt }) {
+  return attempt > 1 ? `Attempt ${attempt}` : null;
 }
 
 export function formatShortCommit(commit) {

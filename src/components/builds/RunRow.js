@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getDisplayStatus, RUN_STATUS_DETAILS } from '../../config/builds.js';
 import { SPACING } from '../../theme/metrics.js';
-import { formatRunTiming } from '../../utils/buildFormat.js';
+import { formatAttemptLabel, formatRunTiming } from '../../utils/buildFormat.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
 import Touchable from '../common/Touchable.js';
@@ -12,11 +12,12 @@ export default function RunRow({ run, timeOptions, onSelect }) {
   const statusLabel = RUN_STATUS_DETAILS[status].label;
   const title = `#${run.number} ${run.title}`.trim();
   const details = [statusLabel, formatRunTiming(run, timeOptions), run.branch].filter(Boolean);
+  const attemptLabel = formatAttemptLabel(run);
   const errorText = status === 'failed' && run.log?.errorText;
 
   return (
     <Touchable
-      aria-label={[title, run.retryOf && 'Retry', ...details, errorText].filter(Boolean).join(', ')}
+      aria-label={[title, attemptLabel, ...details, errorText].filter(Boolean).join(', ')}
       onPress={() => onSelect(run.id)}
       style={styles.row}
     >
@@ -34,7 +35,7 @@ export default function RunRow({ run, timeOptions, onSelect }) {
           </AppText>
         )}
       </View>
-      {run.retryOf && <Badge label="Retry" />}
+      {attemptLabel && <Badge label={attemptLabel} />}
     </Touchable>
   );
 }

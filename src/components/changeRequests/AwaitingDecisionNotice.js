@@ -22,7 +22,7 @@ export default function AwaitingDecisionNotice({ changeRequest: { projectId, pro
   if (!isManager) return <Notice icon="time-outline" message="Waiting for a manager’s decision." />;
   if (proposerId !== userId || !isLoaded) return null;
   if (managers.length > 1) {
-    return <Notice icon="time-outline" message="Another manager decides on your own request." />;
+    return <Notice icon="time-outline" message="Waiting for another manager’s decision." />;
   }
   return (
     <RowGroup>

@@ -9,7 +9,7 @@ function describeBuilds(summary) {
   const pipelineCount = Object.keys(summary.pipelines).length;
   const failingCount = countFailingPipelines(summary);
   if (pipelineCount === 0) return { figure: 'No pipelines', tone: 'neutral' };
-  if (failingCount === 0) return { figure: `0 of ${pipelineCount} failing`, tone: 'primary' };
+  if (failingCount === 0) return { figure: 'None failing', tone: 'primary' };
   return {
     figure: `${failingCount} of ${pipelineCount} failing`,
     figureColor: 'dangerText',

@@ -10,7 +10,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useRunRetry } from '../../hooks/useRunRetry.js';
 import { buildRunQuery } from '../../services/queries/builds.js';
 import { buildSummaryQuery } from '../../services/queries/projects.js';
-import { buildBugParams } from '../../utils/buildFormat.js';
+import { buildBugParams, formatAttemptLabel } from '../../utils/buildFormat.js';
 
 export default function BuildRunScreen({ navigation, route }) {
   const projectId = useCurrentProject().id;
@@ -40,8 +40,9 @@ export default function BuildRunScreen({ navigation, route }) {
 
   return (
     <Screen
+      isWide
       title={pipeline ? formatRunName(pipeline, run) : 'Build'}
-      subtitle={run?.retryOf && `Attempt ${run.attempt}`}
+      subtitle={run && formatAttemptLabel(run)}
       actions={pipeline && <RunMenuButton pipeline={pipeline} run={run} />}
       // The buttons appear together, so that neither moves under a finger.
       buttons={retry.isLoaded ? [reportBugButton, retryButton] : []}

@@ -49,6 +49,7 @@ export default function DocsScreen() {
   const listingsResult = usePagedQuery(buildDocListingsQuery(project.id, type));
   const searchResult = useRecordSearch(SEARCHED_COLLECTIONS, searchText);
   const isSearching = searchResult.query !== '';
+  const hasNoDocs = !type && searchText === '' && listingsResult.data?.length === 0;
 
   const openNewDoc = canEditDocs ? () => openDetail('DocEditor', { type }) : undefined;
 
@@ -73,14 +74,16 @@ export default function DocsScreen() {
       title="Docs"
       actions={canEditDocs && <IconButton icon="add" label="New doc" onPress={openNewDoc} />}
     >
-      <SearchHeader placeholder="Search docs" value={searchText} onChangeText={setSearchText}>
-        <FilterChips
-          label="Type"
-          options={listFilterOptions(isSearching ? null : summary)}
-          value={type ?? 'all'}
-          onChange={setFilter}
-        />
-      </SearchHeader>
+      {!hasNoDocs && (
+        <SearchHeader placeholder="Search docs" value={searchText} onChangeText={setSearchText}>
+          <FilterChips
+            label="Type"
+            options={listFilterOptions(isSearching ? null : summary)}
+            value={type ?? 'all'}
+            onChange={setFilter}
+          />
+        </SearchHeader>
+      )}
       {isSearching ? (
         <SearchResults
           searchResult={searchResult}
