@@ -1,3 +1,4 @@
+import { escapePattern } from './patterns.js';
 import { splitSearchTerms } from './search.js';
 import { normalizeText } from './text.js';
 
@@ -18,10 +19,6 @@ function findSourceIndex(text, normalizedIndex) {
   return (
     head.length + findSourceIndex(text.slice(head.length), normalizedIndex - normalizedHeadLength)
   );
-}
-
-function escapePattern(term) {
-  return term.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
 /** Splits `text` into segments of `{ text, isMatch }` around the words of a non-empty `query`. */

@@ -1,5 +1,6 @@
 // A log is stored as chunks of `{ firstLineNumber, omittedLineCount, text }`, and is
 // described by its run's `log` field. `omittedLineCount` counts the lines cut just before a chunk.
+import { escapePattern } from '../patterns.js';
 
 export const MAX_SEARCH_TEXT_LENGTH = 200;
 const MAX_LISTED_MATCHES = 5000;
@@ -54,9 +55,8 @@ export function searchLogChunks(chunks, searchText) {
 /** Returns `text` as `{ text, isMatch }` parts, for highlighting `searchText` in any letter case. */
 export function splitLogLine(text, searchText) {
   if (!searchText) return [{ text, isMatch: false }];
-  const escapedText = searchText.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
   // A captured separator stays in the result, at the odd indexes.
   return text
-    .split(new RegExp(`(${escapedText})`, 'i'))
+    .split(new RegExp(`(${escapePattern(searchText)})`, 'i'))
     .map((part, index) => ({ text: part, isMatch: index % 2 === 1 }));
 }

@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { truncateText } from '../text.js';
 import { defineOptionalText, defineRequiredText } from '../validation.js';
 
 export const DOC_TYPES = ['spec', 'runbook', 'note'];
@@ -7,7 +8,7 @@ const MAX_TITLE_LENGTH = 200;
 const COPY_SUFFIX = ' (copy)';
 
 export function formatCopyTitle(title) {
-  return title.trim().slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+  return truncateText(title.trim(), MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
 }
 
 export const docType = {

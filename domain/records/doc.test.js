@@ -5,5 +5,5 @@ test('accepts a body of 200,000 characters', () => {
 });
 
 test('shortens the longest title to make room for the copy suffix', () => {
-  expect(formatCopyTitle('a'.repeat(200))).toBe(`${'a'.repeat(193)} (copy)`);
+  expect(formatCopyTitle('a'.repeat(200))).toBe(`${'a'.repeat(192)}… (copy)`);
 });

@@ -1,0 +1,4 @@
+/** Returns RegExp source that matches `text` literally. */
+export function escapePattern(text) {
+  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+}
