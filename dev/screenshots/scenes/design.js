@@ -5,9 +5,11 @@ const MOCKUP_FILE = 'dev/demo/mockups/currency.webp';
 const UNREADABLE_FILE = { name: 'a.png', mimeType: 'image/png', buffer: Buffer.from('text') };
 
 async function chooseFile(page, file) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await pressButtons('Choose from library')(page);
-  await (await fileChooserPromise).setFiles(file);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButtons('Choose from library')(page),
+  ]);
+  await fileChooser.setFiles(file);
 }
 
 async function chooseMockup(page) {
