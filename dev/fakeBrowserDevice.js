@@ -5,7 +5,8 @@ function subscribeToConnectivity(onChange) {
       signal: controller.signal,
     });
   }
-  onChange(navigator.onLine);
+  // The emulators are on this machine, so they are reachable even if navigator.onLine is false.
+  onChange(true);
   return () => controller.abort();
 }
 
