@@ -3,7 +3,8 @@ import { DEMO_USERS } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
 const INVITE_ROW_NAME = /uses? left/;
-const MEMBER_ROW_NAME = /Jonas Lind/;
+// The job title, because --extreme-content replaces every name.
+const MEMBER_ROW_NAME = /Backend engineer/;
 
 // Answers the request in the browser, since a scene must save nothing.
 async function createUnsavedInvite(page) {
