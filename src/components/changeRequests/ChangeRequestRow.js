@@ -16,10 +16,10 @@ export default function ChangeRequestRow({ changeRequest, proposer, timeOptions 
       title={changeRequest.title}
       subtitle={
         <>
-          {proposer.displayName} · {formatRelativeTime(changeRequest.updatedAt, timeOptions)}
           {impact !== '' && (
-            <AppText variant="label" color="textSecondary">{`\n${impact}`}</AppText>
+            <AppText variant="label" color="textSecondary">{`${impact}\n`}</AppText>
           )}
+          {proposer.displayName} · {formatRelativeTime(changeRequest.updatedAt, timeOptions)}
         </>
       }
       subtitleLineCount={4}
