@@ -21,9 +21,15 @@ export function createVersionedStorage(storage) {
     return result;
   }
 
+  // An unreadable row stays stored and counts as absent, so that the app still starts.
   async function loadValue(key) {
-    const row = await storage.getItem(key);
-    return row === null ? null : JSON.parse(row).value;
+    try {
+      const row = await storage.getItem(key);
+      return row === null ? null : JSON.parse(row).value;
+    } catch (error) {
+      console.warn(`Reading row ${key} failed: ${error.message}`);
+      return null;
+    }
   }
 
   async function listKeys(isMatch) {
@@ -35,7 +41,7 @@ export function createVersionedStorage(storage) {
     return enqueueOperation(async () => {
       const keys = await listKeys((key) => key.startsWith(prefix));
       const entries = keys.map(async (key) => [key.slice(prefix.length), await loadValue(key)]);
-      return Object.fromEntries(await Promise.all(entries));
+      return Object.fromEntries((await Promise.all(entries)).filter(([, value]) => value !== null));
     });
   }
 

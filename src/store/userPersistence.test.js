@@ -63,3 +63,14 @@ test('a queued edit of the longest doc fits a row', async () => {
 
   expect(Object.keys((await loadAfterRestart()).queue)).toEqual(['edit']);
 });
+
+test('a corrupt row does not keep the other rows from loading', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { store, loadAfterRestart } = startPersistedStore({
+    initialRows: { 'milepost/users/ana/queue/corrupt': '{' },
+  });
+
+  store.dispatch(enqueueWrite(ENTRY));
+
+  expect(Object.keys((await loadAfterRestart()).queue)).toEqual(['message']);
+});
