@@ -8,6 +8,8 @@ import IconButton from '../common/IconButton.js';
 import SearchInput from '../common/SearchInput.js';
 
 const LONG_PLACEHOLDER_MIN_WIDTH = 380;
+// With less space than this, the position wraps below the input.
+const MIN_INPUT_WIDTH = 120;
 
 /** `onStep(-1 | 1)` moves between matches, or between errors when there is no search text. */
 export default function LogSearchBar({
@@ -20,7 +22,7 @@ export default function LogSearchBar({
   onStep,
 }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const label = `Search ${formatCount(lineCount, 'line')}`;
   const noun = searchText ? 'match' : 'error';
   useAnnouncement(positionText);
@@ -35,7 +37,7 @@ export default function LogSearchBar({
         onChangeText={onSearchTextChange}
         onFocus={() => onSearchFocusChange?.(true)}
         onBlur={() => onSearchFocusChange?.(false)}
-        style={styles.input}
+        style={[styles.input, { flexBasis: MIN_INPUT_WIDTH * fontScale }]}
       />
       <View style={styles.position}>
         <AppText
@@ -75,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.terminalBorder,
   },
-  input: { flexGrow: 1, flexBasis: 120, minWidth: 0, backgroundColor: colors.transparent },
+  input: { flexGrow: 1, minWidth: 0, backgroundColor: colors.transparent },
   position: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4 },
   lastElement: { paddingRight: 12 },
 }));
