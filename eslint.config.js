@@ -31,6 +31,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

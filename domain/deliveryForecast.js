@@ -60,8 +60,9 @@ export function calculateDeliveryForecast({
 }) {
   const velocities = closedSprints.map(({ completedPoints }) => completedPoints);
   const inputs = { remainingPoints, velocities, endDate };
-  if (closedSprints.length < MIN_FORECAST_SPRINT_COUNT)
+  if (closedSprints.length < MIN_FORECAST_SPRINT_COUNT) {
     return { ...inputs, status: 'needsHistory' };
+  }
   if (remainingPoints === 0) return { ...inputs, status: 'noPointsLeft' };
   if (sumNumbers(velocities) === 0) return { ...inputs, status: 'noVelocity' };
 

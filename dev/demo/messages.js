@@ -19,8 +19,9 @@ async function seedChannels({ actAs }) {
       channelKey: title,
       title,
     });
-    if (isArchived)
+    if (isArchived) {
       await manager.callFunction('setChannelArchived', { conversationId, isArchived });
+    }
   }
 }
 
@@ -29,8 +30,9 @@ function writeReadMarks(batch, database, { conversationId, replyToId, createdAt 
   const readerIds = projectId ? Object.values(DEMO_USERS).map(({ id }) => id) : participantIds;
   const streamId = getStreamId({ conversationId, threadMessageId: replyToId });
   const fields = { projectId, conversationId, lastReadAt: createdAt, updatedAt: createdAt };
-  for (const userId of readerIds)
+  for (const userId of readerIds) {
     batch.set(database.doc(`users/${userId}/readMarks/${streamId}`), fields);
+  }
 }
 
 /** Writes the documents that clients would. The emulator's triggers then derive the rest. */
@@ -53,18 +55,20 @@ async function seedMessage(context, definition) {
     }
   }
   await batch.commit();
-  for (const reply of replies)
+  for (const reply of replies) {
     await seedMessage(context, { ...reply, conversationId, replyToId: id });
+  }
 }
 
 export async function seedMessages(context) {
   await seedChannels(context);
   for (const [conversationId, messages] of Object.entries(DEMO_MESSAGES)) {
     const [{ author, offsets }] = messages;
-    if (isCreatedOnDemand(parseConversationId(conversationId)))
+    if (isCreatedOnDemand(parseConversationId(conversationId))) {
       await context
         .actAs(author, ...offsets)
         .callFunction('ensureConversation', { conversationId });
+    }
     for (const message of messages) await seedMessage(context, { ...message, conversationId });
   }
 }

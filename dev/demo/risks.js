@@ -55,7 +55,8 @@ const RISKS = [
 export async function seedRisks({ actAs }) {
   for (const { project, author, day, closedDay, ...fields } of RISKS) {
     const id = await createRecord(actAs(author, day), project.id, 'risks', fields);
-    if (closedDay)
+    if (closedDay) {
       await updateRecord(actAs(author, closedDay), project.id, 'risks', { id, open: false });
+    }
   }
 }

@@ -19,8 +19,9 @@ const {
 });
 
 const parseCsv = { backlog: parseBacklogCsv, spend: parseSpendCsv }[importKind];
-if (!parseCsv)
+if (!parseCsv) {
   throw new Error(`the first argument must be backlog or spend, received ${importKind}`);
+}
 
 function listFiles(inputPath) {
   if (!statSync(inputPath).isDirectory()) return [inputPath];

@@ -18,8 +18,9 @@ const {
   allowPositionals: true,
   options: { half: { type: 'string' }, misses: { type: 'boolean' } },
 });
-if (!directory)
+if (!directory) {
   exitWithError('Name the log directory: node dev/evaluation/firstError.js DIRECTORY');
+}
 
 function getProjectName(logPath) {
   return logPath.slice(0, logPath.lastIndexOf('__'));

@@ -16,8 +16,9 @@ const {
   values: options,
   positionals: [directory],
 } = parseArgs({ allowPositionals: true, options: { orders: { type: 'string', default: '5' } } });
-if (!directory)
+if (!directory) {
   exitWithError('Name the payload directory: node dev/evaluation/webhooks.js DIRECTORY');
+}
 
 const { projectId, manager } = await createTestProject();
 

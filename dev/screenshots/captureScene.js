@@ -40,8 +40,9 @@ export async function captureScene(context, scene, { themes, getOutputFile }) {
   const errorMessages = [];
   page.on('pageerror', (error) => errorMessages.push(error.stack));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
       errorMessages.push(message.text());
+    }
   });
 
   await openScene(page, scene).catch((error) => errorMessages.push(error.message));

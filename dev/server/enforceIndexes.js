@@ -4,8 +4,9 @@ import { loadIndexCoverage } from './indexCoverage.js';
 const descriptorsByQuery = new WeakMap();
 
 function getDescriptor(query) {
-  if (query instanceof CollectionReference)
+  if (query instanceof CollectionReference) {
     return { collectionPath: query.path, filters: [], order: [] };
+  }
   return descriptorsByQuery.get(query);
 }
 

@@ -6,12 +6,14 @@ const DUE_SOON_DAYS = 14;
 
 /** Returns the `{ label, icon, tone }` of a milestone's state on `currentDate`. */
 export function describeMilestoneState(milestone, currentDate) {
-  if (milestone.status === 'done')
+  if (milestone.status === 'done') {
     return { label: 'Done', icon: 'checkmark-circle', tone: 'success' };
+  }
 
   const label = formatDueDistance(milestone.dueDate, currentDate);
-  if (isMilestoneOverdue(milestone, currentDate))
+  if (isMilestoneOverdue(milestone, currentDate)) {
     return { label, icon: 'alert-circle', tone: 'danger' };
+  }
 
   const isDueSoon = countDaysBetween(currentDate, milestone.dueDate) <= DUE_SOON_DAYS;
   return { label, icon: 'ellipse-outline', tone: isDueSoon ? 'primary' : 'neutral' };

@@ -39,7 +39,8 @@ export function useLiveQuery(descriptor) {
 /** Returns the first result that is not ready, or else one whose `data` lists each result's data. */
 export function combineQueryResults(results) {
   const unreadyResults = results.filter(({ status }) => status !== 'ready');
-  if (unreadyResults.length === 0)
+  if (unreadyResults.length === 0) {
     return { status: 'ready', data: results.map(({ data }) => data) };
+  }
   return { ...unreadyResults[0], retry: () => unreadyResults.forEach((result) => result.retry()) };
 }

@@ -16,8 +16,9 @@ export function useLogLines(run, lineNumber) {
     useLiveQueries(listLogChunkQueries(project.id, run, requestedRange)),
   );
   const shownResults = useLiveQueries(listLogChunkQueries(project.id, run, shownRange));
-  if (queryResult.status === 'ready' && shownRange !== requestedRange)
+  if (queryResult.status === 'ready' && shownRange !== requestedRange) {
     setShownRange(requestedRange);
+  }
 
   const lines = useMemo(
     () => combineQueryResults(shownResults).data?.flatMap(listChunkLines) ?? null,

@@ -10,8 +10,9 @@ import { useToast } from './useToast.js';
 export function useAssertOnline() {
   const store = useStore();
   return useCallback(() => {
-    if (!selectIsOnline(store.getState()))
+    if (!selectIsOnline(store.getState())) {
       throw new AppError('offline', 'operation requires a connection');
+    }
   }, [store]);
 }
 

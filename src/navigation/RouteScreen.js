@@ -32,8 +32,9 @@ export default function RouteScreen({ route, navigation, isListPane = false }) {
   const { getComponent, detailPlaceholder, isOutsideProject } = getRouteDefinition(route.name);
   const [routeIndex] = useState(() => routes.findIndex(({ key }) => key === route.key));
   const listRouteIndex = findListRouteIndex(routes, routeIndex, layoutClass);
-  if (listRouteIndex === routeIndex && !isListPane)
+  if (listRouteIndex === routeIndex && !isListPane) {
     return <StateMessage tone="neutral" {...detailPlaceholder} />;
+  }
 
   const stackPane = listRouteIndex >= 0 ? 'detail' : 'single';
   const isFirstInPane = routeIndex === 0 || routeIndex === listRouteIndex + 1;

@@ -26,8 +26,9 @@ export function getTargetRoute({ targetType, targetId, projectId, threadMessageI
     ...(projectId && { projectId }),
     ...(idParameter && { [idParameter]: targetId }),
   };
-  if (threadMessageId)
+  if (threadMessageId) {
     return { name: 'MessageThread', params: { ...params, messageId: threadMessageId } };
+  }
   return { name, params };
 }
 

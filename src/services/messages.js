@@ -22,8 +22,9 @@ async function isAlreadyWritten(database, { conversationId, recordId, operation,
 
 async function assertNotArchived(database, conversationId) {
   const [conversation] = await database.fetchDocuments(buildConversationQuery(conversationId));
-  if (conversation?.kind === 'channel' && conversation.isArchived)
+  if (conversation?.kind === 'channel' && conversation.isArchived) {
     throw new AppError('conversation-archived', `conversation ${conversationId} is archived`);
+  }
 }
 
 async function sendMessageEntry({ database, callFunction }, entry) {

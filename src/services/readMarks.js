@@ -21,8 +21,9 @@ export async function markStreamRead({ database }, { messageTime, ...stream }) {
     await mergeReadMark(database, stream, { lastReadAt: new Date(Math.ceil(messageTime)) });
   } catch (error) {
     // The rules deny a mark that is older than another device's, which needs no handling.
-    if (error.code !== 'permission-denied')
+    if (error.code !== 'permission-denied') {
       console.warn(`Read mark write failed: ${error.message}`);
+    }
   }
 }
 

@@ -27,8 +27,9 @@ export function createQueryManager({ services, store, cache }) {
     store.dispatch(
       updateQuery({ queryKey, documents: undefined, isLive: false, errorCode: error.code }),
     );
-    if (error.code === 'permission-denied')
+    if (error.code === 'permission-denied') {
       cache.removeResults((key) => key === subscription.cacheKey);
+    }
   }
 
   /** Starts the listener, replacing any previous one: a listener error is terminal. */

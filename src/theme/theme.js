@@ -22,8 +22,9 @@ export function createThemedStyles(buildStyles) {
   const stylesByColors = new Map();
   return function useStyles() {
     const { colors } = useTheme();
-    if (!stylesByColors.has(colors))
+    if (!stylesByColors.has(colors)) {
       stylesByColors.set(colors, StyleSheet.create(buildStyles(colors)));
+    }
     return stylesByColors.get(colors);
   };
 }

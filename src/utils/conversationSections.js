@@ -24,8 +24,9 @@ export function groupConversations(conversations, unreadCounts, filter = 'all') 
     const item = { id: conversation.id, conversation, unreadCount };
     if (conversation.kind !== 'thread' || unreadCount) sections[getSectionKey(item)].push(item);
 
-    for (const replyCount of streamCounts.filter(({ threadMessageId }) => threadMessageId))
+    for (const replyCount of streamCounts.filter(({ threadMessageId }) => threadMessageId)) {
       sections.thread.push({ id: replyCount.id, conversation, unreadCount: replyCount });
+    }
   }
   return Object.fromEntries(
     Object.entries(sections).map(([key, items]) => [

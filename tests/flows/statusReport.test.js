@@ -35,8 +35,9 @@ test('the forecast of a new project says that it needs more history', async () =
 
 test('a forecast that misses the end date leaves the project on track', async () => {
   const project = await createTestProject();
-  for (const startDay of [-30, -20, -10])
+  for (const startDay of [-30, -20, -10]) {
     await createClosedSprint(project, { name: 'Sprint', startDay });
+  }
   await createRecord(project.manager, project.projectId, 'backlogItems', {
     title: 'A',
     points: 100,

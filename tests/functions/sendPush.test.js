@@ -95,8 +95,9 @@ describe('badge', () => {
     const seenEvent = { createdAt: new Date('2027-01-04') };
     const newEvent = { createdAt: new Date('2027-01-06') };
     const ownEvent = { ...newEvent, actorId: user.id };
-    for (const event of [seenEvent, newEvent, ownEvent])
+    for (const event of [seenEvent, newEvent, ownEvent]) {
       await fanOutEvent(dependencies, await seedEvent(projectId, event));
+    }
     await database.doc(`users/${user.id}/unreadCounts/general`).set({ count: 4 });
 
     await pushToUser(user);

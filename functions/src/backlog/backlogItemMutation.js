@@ -28,8 +28,9 @@ async function prepareWrite({ batch, projectRef, before, after, parentRecord: sp
   if (sprint && sprint.id !== before?.sprintId) assertCanJoinSprint({ before, after }, sprint);
   if (hasNewAssignee({ before, after })) {
     const membership = await projectRef.collection('memberships').doc(after.assigneeId).get();
-    if (!membership.exists)
+    if (!membership.exists) {
       throw createFieldError('assigneeId', 'That person is no longer in this project.');
+    }
   }
   return before ? {} : { number: await reserveItemNumbers(batch, projectRef, 1) };
 }

@@ -10,8 +10,9 @@ function describeAmount({ amountMinor }, currency) {
 function describeChange(before, after) {
   if (!before) return { kind: 'spend.created', action: 'recorded' };
   if (!after) return { kind: 'spend.deleted', action: 'removed' };
-  if (before.amountMinor !== after.amountMinor)
+  if (before.amountMinor !== after.amountMinor) {
     return { kind: 'spend.changed', action: 'changed an entry to' };
+  }
   return null;
 }
 

@@ -8,8 +8,9 @@ function getDeletionMarkerRef(database, userId) {
 
 // An ID token outlives its account by up to an hour.
 function assertNotDeleted(deletionMarker) {
-  if (deletionMarker.exists)
+  if (deletionMarker.exists) {
     throw new AppError('permission-denied', `user ${deletionMarker.id} is deleted`);
+  }
 }
 
 /** Returns the caller's profile, for operations outside a project. */

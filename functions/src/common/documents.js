@@ -16,8 +16,9 @@ export function readRecord(snapshot) {
 }
 
 export function requireRecord(snapshot) {
-  if (!snapshot.exists)
+  if (!snapshot.exists) {
     throw new AppError('not-found', `document ${snapshot.ref.path} does not exist`);
+  }
   return readRecord(snapshot);
 }
 

@@ -49,8 +49,9 @@ export async function writeImageChange(context, fieldName) {
   const imageId = after?.[fieldName];
   if (imageId === previousImageId) return;
 
-  if (previousImageId)
+  if (previousImageId) {
     getImageRefs(projectRef, previousImageId).forEach((ref) => batch.delete(ref));
+  }
   if (imageId) {
     await attachImage(context, fieldName, imageId);
     await deleteExpiredUploads(context, imageId);

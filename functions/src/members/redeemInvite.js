@@ -25,12 +25,14 @@ async function assertInviteExists(inviteRef, { userId, time }) {
         `user ${userId} sent ${failureTimes.length} unknown codes within an hour`,
       );
     }
-    if (!invite.exists)
+    if (!invite.exists) {
       transaction.set(attemptsRef, { failureTimes: [...failureTimes, time.getTime()] });
+    }
     return invite.exists;
   });
-  if (!inviteExists)
+  if (!inviteExists) {
     throw new AppError('invite-not-found', `invite ${inviteRef.id} does not exist`);
+  }
 }
 
 function assertRedeemable(invite, time) {

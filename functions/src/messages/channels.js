@@ -25,8 +25,9 @@ async function readWritableChannels(transaction, database, { projectId, userId }
 }
 
 function assertUniqueTitle(otherChannels, title) {
-  if (otherChannels.some((channel) => normalizeText(channel.title) === normalizeText(title)))
+  if (otherChannels.some((channel) => normalizeText(channel.title) === normalizeText(title))) {
     throw createFieldError('title', 'This project already has a channel with this name.');
+  }
 }
 
 /** The client chooses `channelKey`, so a repeat after a lost reply creates no second channel. */
@@ -51,14 +52,16 @@ export function createChannel({ database, clock }, { userId, input }) {
 
 async function updateChannel(database, { userId, conversationId, fields }) {
   const { kind, projectId } = parseConversationId(conversationId);
-  if (kind !== 'channel')
+  if (kind !== 'channel') {
     throw new AppError('invalid-argument', `conversation ${conversationId} is not a channel`);
+  }
 
   await database.runTransaction(async (transaction) => {
     const channels = await readWritableChannels(transaction, database, { projectId, userId });
     const otherChannels = channels.filter(({ id }) => id !== conversationId);
-    if (otherChannels.length === channels.length)
+    if (otherChannels.length === channels.length) {
       throw new AppError('not-found', `channel ${conversationId} does not exist`);
+    }
     if (fields.title) assertUniqueTitle(otherChannels, fields.title);
     transaction.update(getConversationRef(database, conversationId), fields);
   });
@@ -70,7 +73,8 @@ export function renameChannel({ database }, { userId, input: { conversationId, t
 
 export function setChannelArchived({ database }, { userId, input }) {
   const { conversationId, isArchived } = input;
-  if (conversationId === getGeneralChannelId(parseConversationId(conversationId).projectId))
+  if (conversationId === getGeneralChannelId(parseConversationId(conversationId).projectId)) {
     throw new AppError('invalid-argument', `default channel ${conversationId} cannot be archived`);
+  }
   return updateChannel(database, { userId, conversationId, fields: { isArchived } });
 }

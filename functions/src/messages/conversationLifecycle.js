@@ -115,6 +115,7 @@ function copyParticipantProfiles(database, conversationRef) {
  */
 export async function copyProfileToDirectConversations(database, userId) {
   const conversationRefs = await listDocumentRefs(buildDirectConversationsQuery(database, userId));
-  for (const conversationRef of conversationRefs)
+  for (const conversationRef of conversationRefs) {
     await copyParticipantProfiles(database, conversationRef);
+  }
 }

@@ -24,11 +24,12 @@ async function ensureDirectConversation({ database, clock }, { userId, conversat
 
   await database.runTransaction(async (transaction) => {
     if ((await transaction.get(conversationRef)).exists) return;
-    if (!(await haveSharedProject(transaction, database, [userId, recipientId])))
+    if (!(await haveSharedProject(transaction, database, [userId, recipientId]))) {
       throw new AppError(
         'permission-denied',
         `users ${userId} and ${recipientId} share no project`,
       );
+    }
 
     const recipientProfile = await authorizeUser(database, recipientId);
     writeConversation(transaction, conversationRef, {
@@ -61,7 +62,8 @@ async function ensureThread(database, { userId, projectId, changeRequestId }) {
 export function ensureConversation(dependencies, { userId, input: { conversationId } }) {
   const { kind, projectId, parentType, parentId } = parseConversationId(conversationId);
   if (kind === 'direct') return ensureDirectConversation(dependencies, { userId, conversationId });
-  if (parentType === 'change_request')
+  if (parentType === 'change_request') {
     return ensureThread(dependencies.database, { userId, projectId, changeRequestId: parentId });
+  }
   throw new AppError('invalid-argument', `conversation ${conversationId} is not created on demand`);
 }

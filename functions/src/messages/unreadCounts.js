@@ -69,24 +69,27 @@ export function recordMessageForReader(database, { conversation, messageId, repl
       database,
       { conversation, messageId, streamId, userId },
     );
-    if (!reader || !message || message.createdAt < reader.joinedAt)
+    if (!reader || !message || message.createdAt < reader.joinedAt) {
       return { level: 'none', hasCountChanged: false };
+    }
 
     const { kind: conversationKind, followerIds, projectId } = conversation;
     const level = getDeliveryLevel(message, { conversationKind, userId, isMuted, followerIds });
     const isMention = message.mentions.includes(userId);
     const storedEntries = unreadCount?.unreadMessages ?? [];
     const entries = storedEntries.filter(({ id }) => id !== messageId);
-    if (level !== 'none')
+    if (level !== 'none') {
       entries.push({ id: messageId, time: message.createdAt.toMillis(), isMention });
+    }
 
     const unreadMessages = writeUnreadCount(
       transaction,
       getUnreadCountRef(database, userId, streamId),
       { fields: { ...stream, projectId }, entries, readMark },
     );
-    if (isMention && projectId)
+    if (isMention && projectId) {
       writeMentionEntry(transaction, database, { conversation, message, userId });
+    }
     return {
       level: unreadMessages.some(({ id }) => id === messageId) ? level : 'none',
       hasCountChanged: unreadMessages.length !== storedEntries.length,

@@ -29,7 +29,8 @@ export function getMutationDefinition(collectionName) {
   const definition = MUTATION_DEFINITIONS.find(
     ({ recordType }) => recordType.collectionName === collectionName,
   );
-  if (!definition)
+  if (!definition) {
     throw new AppError('invalid-argument', `collectionName ${collectionName} is not a record type`);
+  }
   return definition;
 }

@@ -5,10 +5,12 @@ function describeChange(before, after) {
   if (!after) return null;
   if (!before) return { kind: 'risk.opened', action: `added a ${after.severity} risk` };
   if (before.open && !after.open) return { kind: 'risk.closed', action: 'closed a risk' };
-  if (!before.open && after.open)
+  if (!before.open && after.open) {
     return { kind: 'risk.opened', action: `reopened a ${after.severity} risk` };
-  if (before.severity !== after.severity)
+  }
+  if (before.severity !== after.severity) {
     return { kind: 'risk.changed', action: `changed a risk to ${after.severity}` };
+  }
   return null;
 }
 

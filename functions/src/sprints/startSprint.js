@@ -23,8 +23,9 @@ async function commitSprintStart({ database, clock }, userId, { projectId, sprin
   const [sprintSnapshot, lockSnapshot] = extraSnapshots;
   const sprint = requireRecord(sprintSnapshot);
   if (sprint.status === 'active') return { committedPoints: sprint.committedPoints };
-  if (sprint.status === 'closed')
+  if (sprint.status === 'closed') {
     throw new AppError('sprint-closed', `sprint ${sprintId} is closed`);
+  }
   if (lockSnapshot.exists) {
     throw new AppError('sprint-already-active', `sprint ${lockSnapshot.get('sprintId')} is active`);
   }

@@ -10,8 +10,9 @@ import TextField from '../forms/TextField.js';
 import PipelineFields from './PipelineFields.js';
 
 function describeAuthorization(pipeline, retryUrl) {
-  if (!pipeline.hasRetryAuthorization)
+  if (!pipeline.hasRetryAuthorization) {
     return 'Sent as the Authorization header, and stored encrypted.';
+  }
   return retryUrl.trim() === pipeline.retryUrl
     ? 'A value is saved. Leave this empty to keep it.'
     : 'Changing the address clears the saved value. Enter it again.';

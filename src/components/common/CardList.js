@@ -46,8 +46,9 @@ export default function CardList({
   );
 
   function renderRow({ item: row }) {
-    if (row.type === 'header')
+    if (row.type === 'header') {
       return <SectionHeader {...row.headerProps} style={styles.sectionHeader} />;
+    }
     return (
       <View style={[styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow]}>
         {!row.isFirst && <Divider isInset />}

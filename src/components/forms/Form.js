@@ -37,8 +37,9 @@ export default function Form({
         ? { [fieldName]: getErrorMessage(error) }
         : pickFields(error.details?.fieldErrors ?? {}, Object.keys(values));
       helpers.setErrors(fieldErrors);
-      if (Object.keys(fieldErrors).length === 0)
+      if (Object.keys(fieldErrors).length === 0) {
         helpers.setStatus({ errorMessage: getErrorMessage(error) });
+      }
     }
   }
 

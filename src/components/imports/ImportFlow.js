@@ -16,8 +16,9 @@ export default function ImportFlow({ importer }) {
   }
 
   if (!canImport) return <RoleRestrictedScreen title={importer.title} />;
-  if (source)
+  if (source) {
     return <ImportReview importer={importer} source={source} onCancel={() => setSource(null)} />;
+  }
   return (
     <ImportSourceForm
       importer={importer}

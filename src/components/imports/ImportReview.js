@@ -45,10 +45,11 @@ export default function ImportReview({ importer, source, onCancel }) {
   useDiscardGuard(isPreviewing);
 
   function renderContent() {
-    if (totals)
+    if (totals) {
       return <ImportResult destination={importer.destination} preview={preview} totals={totals} />;
+    }
     if (isImporting) return <ImportProgress sentRowCount={sentRowCount} rowCount={rows.length} />;
-    if (table)
+    if (table) {
       return (
         <PreviewList
           importer={importer}
@@ -57,6 +58,7 @@ export default function ImportReview({ importer, source, onCancel }) {
           onChangeSetting={changeSetting}
         />
       );
+    }
     return (
       <StateMessage
         icon="alert-circle-outline"

@@ -63,8 +63,9 @@ export default function PreviewList({ importer, preview, sentRowCount, onChangeS
     .find(({ id }) => id === firstError?.optionName);
 
   function renderItem(item, sectionKey) {
-    if (view === 'mapping')
+    if (view === 'mapping') {
       return <MappingRow setting={item} onPress={() => setOpenSetting(item)} />;
+    }
     if (view === 'problems') return <ProblemRow problem={item} isError={sectionKey === 'errors'} />;
     return (
       <PreviewRecordRow {...importer.describeRecord(item.fields, { getMember, moneyOptions })} />

@@ -10,8 +10,9 @@ function getIconName({ isArchived, parentType }, isMuted) {
 /** `recipient` is set only for a direct conversation. */
 export default function ConversationIcon({ conversation, recipient, isUnread, isMuted }) {
   if (recipient) return <Avatar person={recipient} />;
-  if (conversation.kind === 'announcement')
+  if (conversation.kind === 'announcement') {
     return <IconBox icon="megaphone-outline" tone="warning" />;
+  }
   return (
     <IconBox
       icon={getIconName(conversation, isMuted)}

@@ -31,11 +31,12 @@ function useChannelItems({ id: conversationId, projectId, title, isArchived }, r
         message: 'Everyone can still read it, but nobody can post until it’s restored.',
         confirmLabel: 'Archive',
       }));
-    if (isConfirmed)
+    if (isConfirmed) {
       await services.callFunction('setChannelArchived', {
         conversationId,
         isArchived: !isArchived,
       });
+    }
   });
 
   return [

@@ -49,12 +49,13 @@ export default function MessageActionsSheet({
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       enqueueMessageWrite(buildMessageUpdateEntry, {
         message,
         fields: DELETED_MESSAGE_FIELDS,
         typedText,
       });
+    }
   }
 
   const items = [

@@ -24,12 +24,13 @@ export default function MessageEditor({ message, members, getMember, onClose }) 
   }
 
   function handleSubmit({ body, typedText }) {
-    if (body !== message.body)
+    if (body !== message.body) {
       enqueueMessageWrite(buildMessageUpdateEntry, {
         message,
         fields: buildBodyFields(body),
         typedText,
       });
+    }
     closeEditor();
   }
 

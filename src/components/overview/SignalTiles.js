@@ -11,8 +11,9 @@ function getRiskTone({ high, medium }) {
 
 function getBuildAppearance(summary) {
   if (countFailingPipelines(summary) > 0) return { icon: 'close-circle', tone: 'danger' };
-  if (Object.keys(summary.pipelines).length > 0)
+  if (Object.keys(summary.pipelines).length > 0) {
     return { icon: 'checkmark-circle', tone: 'success' };
+  }
   return { icon: 'hammer-outline', tone: 'neutral' };
 }
 

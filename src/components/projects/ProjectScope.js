@@ -23,8 +23,9 @@ export default function ProjectScope({ projectId, tabTitle, children }) {
   const selectedMembership = findMembership(useSelector(selectSelectedProjectId)) ?? memberships[0];
 
   const [openedProjectId, setOpenedProjectId] = useState(projectId);
-  if (!tabTitle && !openedProjectId && selectedMembership)
+  if (!tabTitle && !openedProjectId && selectedMembership) {
     setOpenedProjectId(selectedMembership.projectId);
+  }
   const membership = openedProjectId ? findMembership(openedProjectId) : selectedMembership;
 
   const projectResult = useLiveQuery(membership ? buildProjectQuery(membership.projectId) : null);
@@ -34,12 +35,13 @@ export default function ProjectScope({ projectId, tabTitle, children }) {
     [projectResult.data, role],
   );
 
-  if (project)
+  if (project) {
     return (
       <ProjectContext key={project.id} value={project}>
         {children}
       </ProjectContext>
     );
+  }
 
   const hasNoMembership = membershipsResult.status === 'ready' && !membership;
   return (

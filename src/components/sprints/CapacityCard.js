@@ -20,10 +20,12 @@ function calculatePlannedWork(sprint) {
 }
 
 function describeLoad(points, velocity) {
-  if (points > velocity)
+  if (points > velocity) {
     return { label: `${points - velocity} over velocity`, icon: 'alert-circle', tone: 'warning' };
-  if (points === velocity)
+  }
+  if (points === velocity) {
     return { label: 'Matches velocity', icon: 'checkmark-circle', tone: 'success' };
+  }
   return { label: `Room for ${velocity - points} more`, tone: 'primary' };
 }
 

@@ -23,8 +23,9 @@ export default function MilestoneMarker({ milestone, icon, tone }) {
     }
   }
 
-  if (!canEditMilestones)
+  if (!canEditMilestones) {
     return <Icon name={icon} size={ICON_SIZE} color={color} style={styles.icon} />;
+  }
   return (
     <IconButton
       role="checkbox"

@@ -52,8 +52,9 @@ export default function MembersScreen() {
   };
 
   function renderItem(item, sectionKey) {
-    if (sectionKey === 'invites')
+    if (sectionKey === 'invites') {
       return <InviteRow invite={item} onPress={() => setSelectedInviteId(item.id)} />;
+    }
     return (
       <MemberRow
         member={item}

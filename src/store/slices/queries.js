@@ -13,8 +13,9 @@ export const queriesSlice = createSlice({
     },
     restoreCachedResult(state, { payload: { queryKey, ...fields } }) {
       const query = state[queryKey];
-      if (query && !query.documents && !query.errorCode)
+      if (query && !query.documents && !query.errorCode) {
         Object.assign(query, fields, { isCacheRead: true });
+      }
     },
     closeQuery(state, { payload: queryKey }) {
       delete state[queryKey];
