@@ -138,6 +138,18 @@ test('a manager who is about to decide is told of another manager’s decision',
   ).toBeOnTheScreen();
 });
 
+test('a typed reason outlasts closing the decision sheet', async () => {
+  const project = await createProjectWithRequest();
+  renderApp(project.manager, { path: project.path });
+  await pressButton('Reject');
+  await fillField('Reason (optional)', 'Too late for the beta');
+
+  await pressButton('Close');
+  await pressButton('Reject');
+
+  expect(await screen.findByDisplayValue('Too late for the beta')).toBeOnTheScreen();
+});
+
 test('a stakeholder’s comment reaches the request’s thread', async () => {
   const project = await createProjectWithRequest();
   renderApp(await createTestMember(project, 'stakeholder'), { path: project.path });

@@ -32,7 +32,3 @@ export async function waitForPushDeliveries(userId, isExpected) {
   const deliveries = await waitForUserDocuments(PUSH_DELIVERIES_COLLECTION, userId, isExpected);
   return deliveries.toSorted((first, second) => first.deliveredAt - second.deliveredAt);
 }
-
-export function fetchPushDeliveries(userId) {
-  return waitForPushDeliveries(userId, () => true);
-}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { decisionSchema } from '../../../domain/changeRequests.js';
 import { formatImpact } from '../../config/changeRequests.js';
+import { useDraft } from '../../hooks/useDraft.js';
 import { useMoneyOptions } from '../../hooks/useMoneyOptions.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -24,6 +25,9 @@ export default function DecisionSheet({ changeRequest, status, onClose }) {
   const showToast = useToast();
   const [openedRequest] = useState(changeRequest);
   const [reviewedRequest, setReviewedRequest] = useState(changeRequest);
+  const [draftReason, saveDraftReason] = useDraft(
+    `decision/${changeRequest.projectId}/${changeRequest.id}/${status}`,
+  );
   const impact = formatImpact(reviewedRequest, useMoneyOptions());
   const { title, ...buttonProps } = DECISION_DETAILS[status];
   const canRecordSpend = status === 'approved' && reviewedRequest.costMinor > 0;
@@ -37,6 +41,7 @@ export default function DecisionSheet({ changeRequest, status, onClose }) {
       reason,
       recordsSpend: canRecordSpend && recordsSpend,
     });
+    saveDraftReason(null);
     playDecisionHaptic();
     showToast({ message: `Change request ${status}` });
     onClose();
@@ -53,7 +58,7 @@ export default function DecisionSheet({ changeRequest, status, onClose }) {
       </Card>
       <Form
         schema={decisionSchema}
-        initialValues={{ status, reason: '', recordsSpend: false }}
+        initialValues={{ status, reason: draftReason ?? '', recordsSpend: false }}
         onSubmit={handleSubmit}
       >
         {canRecordSpend && (
@@ -68,6 +73,7 @@ export default function DecisionSheet({ changeRequest, status, onClose }) {
           label="Reason (optional)"
           hint="A decision is final, and the whole project can see it."
           multiline
+          onValueChange={saveDraftReason}
         />
         <DecisionSubmit
           changeRequest={changeRequest}

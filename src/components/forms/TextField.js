@@ -21,6 +21,7 @@ export default function TextField({
   nextFieldName,
   submitsForm,
   multiline,
+  onValueChange,
   style,
   ...inputProps
 }) {
@@ -31,6 +32,11 @@ export default function TextField({
   const InputComponent = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const inputsByName = use(InputRegistryContext);
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleChangeText(text) {
+    setValue(text);
+    onValueChange?.(text);
+  }
 
   function handleReturnKey() {
     inputsByName.get(nextFieldName)?.focus();
@@ -53,7 +59,7 @@ export default function TextField({
           }}
           aria-label={label}
           value={value ?? ''}
-          onChangeText={(text) => setValue(text)}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           multiline={multiline}
