@@ -17,7 +17,6 @@ import { createFakeDevice } from './fakeDevice.js';
 import { createFakeFileService } from './fakeFileService.js';
 import { createFakeImagePicker } from './fakeImagePicker.js';
 import { createFakeStorage } from './fakeStorage.js';
-import { addListenerRenewal } from './renewListeners.js';
 
 // Compiling a screen during a test can block for long enough that Firestore goes offline.
 ROUTES.forEach((route) => route.getComponent());
@@ -43,7 +42,6 @@ export function renderApp(
 ) {
   const coreServices = {
     ...client,
-    database: addListenerRenewal(client.database),
     storage: createFakeStorage(),
     clock: { getCurrentTime: () => new Date() },
     locale: 'en-US',

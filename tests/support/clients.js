@@ -6,6 +6,7 @@ import { connectToEmulators } from '../../dev/emulatorClient.js';
 import { addMember } from '../../dev/projectActions.js';
 import { addCalendarDays, getCalendarDate } from '../../domain/calendar.js';
 import { createProfile } from '../../src/services/profile.js';
+import { addEmulatorRecovery } from './emulatorRecovery.js';
 
 export const TEST_PASSWORD = 'correct-horse-7';
 
@@ -25,7 +26,7 @@ export function createTestClient() {
     appName: randomUUID(),
   });
   openFirebaseApps.push(firebaseApp);
-  return services;
+  return { ...services, database: addEmulatorRecovery(services.database) };
 }
 
 export function closeTestClients() {

@@ -3,6 +3,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
 import { createDatabaseService } from '../../src/services/database.js';
+import { addEmulatorRecovery } from './emulatorRecovery.js';
 
 /** Passes `operation` a client of the emulator's `owner` user, to whom the rules do not apply. */
 export async function runAsEmulatorOwner(operation) {
@@ -12,7 +13,7 @@ export async function runAsEmulatorOwner(operation) {
     mockUserToken: 'owner',
   });
   try {
-    return await operation({ database: createDatabaseService(firestore) });
+    return await operation({ database: addEmulatorRecovery(createDatabaseService(firestore)) });
   } finally {
     await deleteApp(app);
   }
