@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { seedBudget } from './budget.js';
 import { seedBuilds } from './builds.js';
 import { seedChangeRequests } from './changeRequests.js';
@@ -29,13 +30,36 @@ const SEED_STEPS = [
   seedReports,
 ];
 
+const TRIGGER_TIMEOUT_MS = 600_000;
+const POLL_INTERVAL_MS = 500;
+
+// The emulator runs triggers one at a time and in order, and the messages are seeded near the end.
+async function waitForMessageTriggers(database) {
+  const { docs } = await database.collectionGroup('messages').select().get();
+  const conversationRefs = docs
+    .map(({ ref }) => ref.parent.parent)
+    .filter(({ id }) => id.startsWith('demo-'));
+  const signal = AbortSignal.timeout(TRIGGER_TIMEOUT_MS);
+
+  while (
+    (await database.getAll(...conversationRefs)).some(
+      (conversation) => !conversation.get('aggregatedAt'),
+    )
+  ) {
+    await delay(POLL_INTERVAL_MS, null, { signal });
+  }
+}
+
 /** Creates the demo data through the real function handlers, unless it already exists. */
 export async function seedDemoData() {
   const context = createSeedContext();
   const markerRef = context.driver.database.doc('demo/seed');
   if ((await markerRef.get()).exists) return;
 
-  console.log(`Creating ${Object.keys(DEMO_PROJECTS).length} demo projects`);
+  console.log(
+    `Creating ${Object.keys(DEMO_PROJECTS).length} demo projects, which takes about a minute`,
+  );
   await markerRef.set({ createdAt: new Date() });
   for (const seedArea of SEED_STEPS) await seedArea(context);
+  await waitForMessageTriggers(context.driver.database);
 }
