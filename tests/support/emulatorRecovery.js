@@ -1,5 +1,8 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 const RENEWAL_INTERVAL_MS = 5000;
-const MAX_FETCH_ATTEMPTS = 5;
+const MAX_FETCH_ATTEMPTS = 40;
+const FETCH_RETRY_DELAY_MS = 300;
 
 function isSameJson(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);
@@ -14,6 +17,7 @@ function isSameJson(first, second) {
 export function addEmulatorRecovery(database) {
   let lastResetTime = 0;
 
+  // A reset fails every fetch in flight, so those failures must not cause another reset.
   function reopenStream() {
     if (Date.now() - lastResetTime < RENEWAL_INTERVAL_MS / 2) return;
     lastResetTime = Date.now();
@@ -22,19 +26,19 @@ export function addEmulatorRecovery(database) {
   }
 
   async function fetchDocuments(descriptor, attempt = 1) {
-    const stallTimer = setTimeout(reopenStream, RENEWAL_INTERVAL_MS * attempt);
+    const stallTimer = setTimeout(reopenStream, RENEWAL_INTERVAL_MS * Math.min(attempt, 3));
     try {
       return await database.fetchDocuments(descriptor).finally(() => clearTimeout(stallTimer));
     } catch (error) {
       if (error.code !== 'unavailable' || attempt === MAX_FETCH_ATTEMPTS) throw error;
-      await database.resetConnection();
+      reopenStream();
+      await delay(FETCH_RETRY_DELAY_MS);
       return fetchDocuments(descriptor, attempt + 1);
     }
   }
 
   function subscribeToQuery(descriptor, onResult, onError) {
     let lastResult = { documents: [] };
-
     let isAnswered = false;
 
     function forwardResult(result) {

@@ -5,6 +5,7 @@ import { AppError } from '../../domain/errors.js';
 import { createDatabaseService } from '../../src/services/database.js';
 import { createAppStore } from '../../src/store/index.js';
 import { startRuntime } from '../../src/store/runtime.js';
+import { addEmulatorRecovery } from './emulatorRecovery.js';
 import { createFakeDevice } from './fakeDevice.js';
 import { createFakeStorage } from './fakeStorage.js';
 
@@ -19,7 +20,7 @@ export async function startFaultyDevice({ firebaseProjectId, client, shouldLoseR
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
     mockUserToken: { sub: userId },
   });
-  const database = createDatabaseService(firestore);
+  const database = addEmulatorRecovery(createDatabaseService(firestore));
 
   function addReplyLoss(sendRequest) {
     return async (...args) => {
