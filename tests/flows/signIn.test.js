@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeIdentityProvider } from '../../dev/fakeIdentityProvider.js';
-import { fillField, openTab, pressButton, renderApp } from '../support/app.js';
+import { buildProfileQuery } from '../../src/services/queries/projects.js';
+import { fillField, pressButton, renderApp } from '../support/app.js';
 import {
   createTestClient,
   createTestProject,
@@ -8,6 +9,8 @@ import {
   createUniqueEmail,
   TEST_PASSWORD,
 } from '../support/clients.js';
+import { runAsEmulatorOwner } from '../support/emulatorOwner.js';
+import { waitForDocuments } from '../support/queries.js';
 import { submitSignInForm } from '../support/signIn.js';
 
 function renderWithAuthorization(requestAuthorization) {
@@ -53,12 +56,15 @@ test('an invite link opened while signed out joins its project after sign-in', a
 
 test('the platform button creates an account under the provider’s name', async () => {
   const account = { email: createUniqueEmail(), displayName: 'Kai Tanaka' };
-  renderApp(createTestClient(), { identityProvider: createFakeIdentityProvider({ account }) });
+  const client = createTestClient();
+  renderApp(client, { identityProvider: createFakeIdentityProvider({ account }) });
 
   await pressButton('Continue with Apple');
-  await openTab('Account');
+  await screen.findByRole('button', { name: 'Create a project' });
 
-  expect(await screen.findByText('Kai Tanaka')).toBeOnTheScreen();
+  const profileQuery = buildProfileQuery(client.auth.getCurrentUser().id);
+  const [profile] = await runAsEmulatorOwner((owner) => waitForDocuments(owner, profileQuery));
+  expect(profile.displayName).toBe('Kai Tanaka');
 });
 
 test('cancelling the platform sign-in is silent', async () => {
