@@ -11,13 +11,12 @@ import {
 } from './emulatorConfig.js';
 
 /** Returns the app's real Firebase services, connected to the emulators on `host`. */
-export function connectToEmulators({ host = LOOPBACK_HOST, persistence, appName }) {
+export function connectToEmulators({ host = LOOPBACK_HOST, ...firebaseOptions }) {
   const firebase = initializeFirebase({
     apiKey: 'demo-api-key',
     projectId: EMULATOR_PROJECT_ID,
     region: EMULATOR_REGION,
-    persistence,
-    appName,
+    ...firebaseOptions,
   });
   connectAuthEmulator(firebase.auth, `http://${host}:${EMULATOR_PORTS.auth}`, {
     disableWarnings: true,

@@ -1,17 +1,24 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { AppError } from '../../domain/errors.js';
 import { createAuthService } from './auth.js';
 import { createDatabaseService } from './database.js';
 
-export function initializeFirebase({ apiKey, projectId, region, persistence, appName }) {
+export function initializeFirebase({
+  apiKey,
+  projectId,
+  region,
+  persistence,
+  appName,
+  firestoreSettings = {},
+}) {
   const app = initializeApp({ apiKey, projectId }, appName);
   return {
     app,
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app, region),
   };
 }

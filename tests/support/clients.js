@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
+import { memoryEagerGarbageCollector, memoryLocalCache, setLogLevel } from 'firebase/firestore';
 import { connectToEmulators } from '../../dev/emulatorClient.js';
 import { addMember } from '../../dev/projectActions.js';
 import { addCalendarDays, getCalendarDate } from '../../domain/calendar.js';
@@ -24,6 +24,10 @@ export function createTestClient() {
   const { firebaseApp, services } = connectToEmulators({
     persistence: inMemoryPersistence,
     appName: randomUUID(),
+    // A renewed listener must keep no document or resume token from the one that lost a write.
+    firestoreSettings: {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    },
   });
   openFirebaseApps.push(firebaseApp);
   return { ...services, database: addEmulatorRecovery(services.database) };
