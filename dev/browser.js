@@ -10,18 +10,27 @@ export const VIEWPORTS = {
   'small-phone': { width: 320, height: 640 },
 };
 
+// The headless shell comes first, because it needs half the CPU time.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 export function getLaunchOptions() {
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome'].map(findExecutable).find(Boolean);
+    process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map(findExecutable).find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return {
     executablePath,
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      '--disable-gpu',
       '--disable-sync',
       '--disable-quic',
+      '--font-render-hinting=none',
       // Fails every request that is not to loopback.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--no-proxy-server',
