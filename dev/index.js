@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { deleteApp } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import App from '../src/App.js';
 import { createDeviceServices } from '../src/services/device.js';
 import { createFileService } from '../src/services/files.js';
@@ -51,6 +51,8 @@ if (isBrowser) {
     'beforeend',
     '<style>textarea { field-sizing: content; }</style>',
   );
+  // A browser has no system text size, so `npm run screenshots -- --large-text` supplies one.
+  Dimensions.get('window').fontScale = window.fontScale ?? 1;
   services.device = createFakeBrowserDevice(services.device);
   services.files = createFakeBrowserFileService();
   // Screenshots and benchmarks use these objects through Playwright.
