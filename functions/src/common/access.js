@@ -2,7 +2,7 @@ import { AppError } from '../../../domain/errors.js';
 import { assertPermission } from '../../../domain/permissions.js';
 import { readRecord, requireRecord } from './documents.js';
 
-function getDeletionMarkerRef(database, userId) {
+export function getDeletionMarkerRef(database, userId) {
   return database.collection('deletedUsers').doc(userId);
 }
 
