@@ -1,4 +1,4 @@
-import { addMember, createRecord, deleteRecord, updateRecord } from '../../dev/projectActions.js';
+import { createRecord, deleteRecord, updateRecord } from '../../dev/projectActions.js';
 import { readRecord } from '../../functions/src/common/documents.js';
 import { createTestProject } from './clients.js';
 import { createIsolatedDriver } from './isolatedDriver.js';
@@ -7,7 +7,7 @@ const driver = createIsolatedDriver();
 
 /**
  * Returns a project whose handlers run in this process, with record functions that act as its
- * manager. Its clock stands at 2027-03-01T12:00Z until `setTime` moves it.
+ * manager. Its clock is fixed at 2027-03-01T12:00Z until `setTime` changes it.
  */
 export async function createPlanningProject(projectFields) {
   const managerId = await driver.createUser({ displayName: 'Ana Manager' });
@@ -19,12 +19,6 @@ export async function createPlanningProject(projectFields) {
   const { projectId } = await createTestProject({ manager, timezone: 'UTC', ...projectFields });
   const projectRef = driver.database.doc(`projects/${projectId}`);
 
-  async function createMember(role) {
-    const member = driver.createClient(await driver.createUser({ displayName: 'Zoé Test' }), time);
-    await addMember(manager, projectId, member, role);
-    return member;
-  }
-
   function setTime(isoTime) {
     time = new Date(isoTime);
   }
@@ -32,7 +26,6 @@ export async function createPlanningProject(projectFields) {
   return {
     projectId,
     manager,
-    createMember,
     setTime,
     callFunction: (name, input) => manager.callFunction(name, { projectId, ...input }),
     createRecord: (collectionName, fields) =>
