@@ -113,11 +113,14 @@ export function formatRoundedMoney(amountMinor, { currency, locale }) {
 /** `$6.4k`. Hermes on iOS has no compact notation. */
 export function formatCompactMoney(amountMinor, { currency, locale }) {
   const amount = convertToMajorUnits(amountMinor, currency);
-  const [divisor, suffix] = COMPACT_UNITS.find(([unit]) => Math.abs(amount) >= unit) ?? [1, ''];
-  const scaledAmount = Math.round((amount / divisor) * 10) / 10;
-  const hasFraction = divisor > 1 && Math.abs(scaledAmount) < 10 && !Number.isInteger(scaledAmount);
+  const magnitude = Math.abs(amount);
+  // 999,600 rounds to 1,000 thousands, so it takes the next unit.
+  const reachesUnit = ([unit]) => Math.round(magnitude / (unit / 1000)) >= 1000;
+  const [divisor, suffix] = COMPACT_UNITS.find(reachesUnit) ?? [1, ''];
+  const tenthCount = Math.round((magnitude * 10) / divisor);
+  const hasFraction = divisor > 1 && tenthCount < 100 && tenthCount % 10 !== 0;
   return getFormatter(locale, currency, hasFraction ? 1 : 0)
-    .format(scaledAmount)
+    .format(amount / divisor)
     .replace(/\p{Nd}(?=\P{Nd}*$)/u, (lastDigit) => lastDigit + suffix);
 }
 
