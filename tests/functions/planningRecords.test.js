@@ -68,7 +68,26 @@ describe('milestone events', () => {
   test.each([
     ['milestone.created', '<@manager> added a milestone: Public beta'],
     ['milestone.moved', '<@manager> moved a milestone 5 days later: Beta'],
-    ['milestone.reached', '<@manager> marked a milestone as reached: Beta'],
+    ['milestone.reached', '<@manager> marked a milestone as done: Beta'],
+  ])('writes one %s event', async (kind, expectedText) => {
+    expect(await fetchEventTexts(project, kind)).toEqual([expectedText]);
+  });
+});
+
+describe('risk events', () => {
+  let project;
+  beforeAll(async () => {
+    project = await createPlanningProject();
+    await project.createRecord('risks', { id: 'outage', title: 'Downtime' });
+    await project.updateRecord('risks', { id: 'outage', title: 'Outage' });
+    await project.updateRecord('risks', { id: 'outage', severity: 'high' });
+    await project.updateRecord('risks', { id: 'outage', open: false });
+  });
+
+  test.each([
+    ['risk.opened', '<@manager> added a medium risk: Downtime'],
+    ['risk.changed', '<@manager> changed a risk to high: Outage'],
+    ['risk.closed', '<@manager> closed a risk: Outage'],
   ])('writes one %s event', async (kind, expectedText) => {
     expect(await fetchEventTexts(project, kind)).toEqual([expectedText]);
   });

@@ -7,7 +7,7 @@ function describeChange(before, after) {
   if (!after) return { kind: 'milestone.deleted', action: 'removed a milestone' };
   if (before.status !== after.status) {
     return after.status === 'done'
-      ? { kind: 'milestone.reached', action: 'marked a milestone as reached' }
+      ? { kind: 'milestone.reached', action: 'marked a milestone as done' }
       : { kind: 'milestone.reopened', action: 'reopened a milestone' };
   }
   const dayCount = countDaysBetween(before.dueDate, after.dueDate);

@@ -19,7 +19,7 @@ export default function MilestoneMarker({ milestone, icon, tone }) {
     if (isDone) {
       updateWithUndo(milestone, { status: 'upcoming' }, 'Milestone reopened');
     } else {
-      updateWithUndo(milestone, { status: 'done' }, 'Milestone reached');
+      updateWithUndo(milestone, { status: 'done' }, 'Milestone marked as done');
     }
   }
 

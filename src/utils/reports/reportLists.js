@@ -2,16 +2,9 @@ import { sumNumbers } from '../../../domain/collections.js';
 import { MAX_LIST_LENGTH } from '../../../domain/statusReport.js';
 import { getRecordCount } from '../../../domain/summary.js';
 import { CHANGE_REQUEST_STATUS_DETAILS, formatImpact } from '../../config/changeRequests.js';
+import { describeMilestoneState } from '../../config/milestones.js';
 import { RISK_SEVERITY_DETAILS } from '../../config/risks.js';
-import { formatDate, formatDueDistance } from '../dateFormat.js';
-
-function describeMilestoneStatus({ status, dueDate }, currentDate) {
-  if (status === 'done') return { label: 'Done', tone: 'success' };
-  return {
-    label: formatDueDistance(dueDate, currentDate),
-    tone: dueDate < currentDate ? 'danger' : 'neutral',
-  };
-}
+import { formatDate } from '../dateFormat.js';
 
 function describeMilestones({ milestones, summary, currentDate }) {
   const totalCount = getRecordCount(summary, 'milestones');
@@ -25,7 +18,7 @@ function describeMilestones({ milestones, summary, currentDate }) {
       id: milestone.id,
       title: milestone.title,
       detail: formatDate(milestone.dueDate, currentDate),
-      badge: describeMilestoneStatus(milestone, currentDate),
+      badge: describeMilestoneState(milestone, currentDate),
     })),
   };
 }
