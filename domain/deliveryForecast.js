@@ -1,5 +1,6 @@
 import { addCalendarDays, countDaysBetween } from './calendar.js';
 import { sumNumbers } from './collections.js';
+import { calculateOpenPoints } from './sprints.js';
 import { calculateStudentTCdf } from './studentT.js';
 
 export const MIN_FORECAST_SPRINT_COUNT = 3;
@@ -89,7 +90,7 @@ export function calculateDeliveryForecast({
 
 export function calculateProjectDelivery({ project, summary, closedSprints, currentDate }) {
   const forecast = calculateDeliveryForecast({
-    remainingPoints: summary.totalPoints - summary.donePoints,
+    remainingPoints: calculateOpenPoints(summary),
     closedSprints,
     currentDate,
     endDate: project.endDate,

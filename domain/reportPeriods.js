@@ -2,7 +2,7 @@ import { addCalendarDays, countDaysBetween } from './calendar.js';
 
 function buildSprintPeriod(kind, sprint, currentDate) {
   const endDate = sprint.closedDate ?? currentDate;
-  // A sprint can be started ahead of its start date.
+  // `startDate` can follow `currentDate` after a change of the project's time zone.
   const startDate = sprint.startDate < endDate ? sprint.startDate : endDate;
   return { kind, id: sprint.id, sprint, startDate, endDate };
 }

@@ -12,6 +12,11 @@ export function calculateAverageVelocity(closedSprints) {
   );
 }
 
+/** Returns the points of the open items of a sprint or a summary. */
+export function calculateOpenPoints({ totalPoints, donePoints }) {
+  return totalPoints - donePoints;
+}
+
 /** Returns the active sprint, or else the next planned one, or else the last closed one. */
 export function findCurrentSprint(openSprints, closedSprints) {
   return (

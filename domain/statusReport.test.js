@@ -17,7 +17,7 @@ test.each([
   expect(createTestReport({ ...SPRINTS, periodKind }).period).toMatchObject({ startDate, endDate });
 });
 
-test('the period of a sprint that started early is the current day', () => {
+test('the period of an active sprint with a future start date is the current day', () => {
   const activeSprints = [{ ...ACTIVE_SPRINT, startDate: '2027-01-15' }];
 
   expect(createTestReport({ activeSprints, periodKind: 'currentSprint' }).period.startDate).toBe(

@@ -1,3 +1,5 @@
+import { truncateText } from '../text.js';
+
 const MAX_QUOTED_LENGTH = 40;
 
 /**
@@ -16,7 +18,7 @@ export class CsvError extends Error {
 export const FILE_TOO_LARGE_MESSAGE = 'A file can be at most 10 MB. Export it in parts.';
 
 export function quoteCell(cell) {
-  return cell.length > MAX_QUOTED_LENGTH ? `“${cell.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${cell}”`;
+  return `“${truncateText(cell, MAX_QUOTED_LENGTH)}”`;
 }
 
 /** Returns the result of `operation`, or an empty one that lists the CsvError that it threw. */

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../../domain/text.js';
 import { ITEM_STATUS_DETAILS } from '../../config/backlog.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { buildRecordQuery } from '../../services/queries/descriptors.js';
 import { SPACING } from '../../theme/metrics.js';
+import { formatEstimate } from '../../utils/sprintFormat.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
 import Badge from '../common/Badge.js';
@@ -29,7 +29,7 @@ export default function ItemDetails({ item }) {
       <Card style={styles.card}>
         <View style={styles.badges}>
           <Badge {...ITEM_STATUS_DETAILS[item.status]} />
-          <Badge label={item.points > 0 ? formatCount(item.points, 'point') : 'Not estimated'} />
+          <Badge label={formatEstimate(item.points)} />
           {item.isBlocked && item.status !== 'done' && <Badge label="Blocked" tone="danger" />}
         </View>
         <AppText role="heading" variant="detailTitle" selectable>

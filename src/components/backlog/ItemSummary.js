@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { formatItemKey } from '../../../domain/project.js';
-import { formatCount } from '../../../domain/text.js';
 import { ITEM_STATUS_DETAILS } from '../../config/backlog.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
+import { formatEstimate } from '../../utils/sprintFormat.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
 import Badge from '../common/Badge.js';
@@ -23,7 +23,7 @@ export default function ItemSummary({
     item.title,
     itemKey,
     ITEM_STATUS_DETAILS[item.status].label,
-    formatCount(item.points, 'point'),
+    formatEstimate(item.points),
     sprintName,
     isBlocked && 'Blocked',
     assignee?.displayName,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { countItems, OPEN_ITEM_STATUSES } from '../../../domain/records/backlogItem.js';
-import { calculateAverageVelocity } from '../../../domain/sprints.js';
+import { calculateAverageVelocity, calculateOpenPoints } from '../../../domain/sprints.js';
 import { formatCount } from '../../../domain/text.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
@@ -13,7 +13,7 @@ import ProgressBar from '../common/ProgressBar.js';
 function calculatePlannedWork(sprint) {
   return sprint.status === 'planned'
     ? {
-        points: sprint.totalPoints - sprint.donePoints,
+        points: calculateOpenPoints(sprint),
         itemCount: countItems(sprint, OPEN_ITEM_STATUSES),
       }
     : { points: sprint.totalPoints, itemCount: countItems(sprint) };

@@ -1,3 +1,4 @@
+import { calculateOpenPoints } from '../../../domain/sprints.js';
 import { formatCount } from '../../../domain/text.js';
 import { SPRINT_STATUS_DETAILS } from '../../config/sprints.js';
 import { formatDateRange } from '../../utils/dateFormat.js';
@@ -5,11 +6,10 @@ import Badge from '../common/Badge.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 
-function describePoints({ status, totalPoints, donePoints, completedPoints }) {
-  if (status === 'closed') return `${completedPoints} done`;
-  return status === 'active'
-    ? `${donePoints} of ${totalPoints} done`
-    : formatCount(totalPoints - donePoints, 'point');
+function describePoints(sprint) {
+  if (sprint.status === 'closed') return `${sprint.completedPoints} done`;
+  if (sprint.status === 'active') return `${sprint.donePoints} of ${sprint.totalPoints} done`;
+  return formatCount(calculateOpenPoints(sprint), 'point');
 }
 
 export default function SprintRow({ sprint, onSelect }) {

@@ -8,12 +8,12 @@ import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { buildSprintsQuery } from '../../services/queries/sprints.js';
 
+/** `sprints` are newest first. The planned ones are reversed, so that the next to start comes first. */
 function groupByStatus(sprints) {
-  return Object.entries(SPRINT_STATUS_DETAILS).map(([status, { label }]) => ({
-    key: status,
-    title: label,
-    items: sprints.filter((sprint) => sprint.status === status),
-  }));
+  return Object.entries(SPRINT_STATUS_DETAILS).map(([status, { label }]) => {
+    const items = sprints.filter((sprint) => sprint.status === status);
+    return { key: status, title: label, items: status === 'planned' ? items.reverse() : items };
+  });
 }
 
 export default function SprintsScreen({ navigation }) {
