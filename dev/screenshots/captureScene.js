@@ -1,6 +1,6 @@
 import { closePage, waitForIdleScreen } from '../browser.js';
 import { DEMO_USERS } from '../demo/users.js';
-import { enlargeText } from './enlargeText.js';
+import { enlargeText, LARGE_FONT_SCALE } from './enlargeText.js';
 
 export function getSceneUser({ user = DEMO_USERS.ana }) {
   return user;
@@ -13,16 +13,19 @@ export function getSceneUser({ user = DEMO_USERS.ana }) {
  * - `fault` and `fieldOverrides` change query results: see dev/instrumentedDatabase.js.
  */
 export async function openScene(page, scene) {
-  const { fault, fieldOverrides, hasExtremeContent } = scene;
+  const { fault, fieldOverrides, hasExtremeContent, hasLargeText } = scene;
   await page.addInitScript(
-    (probe) => {
-      window.databaseProbe = probe;
+    (globals) => {
+      Object.assign(window, globals);
       // Drops the cache, drafts and project selection of earlier scenes, and keeps the sign-in.
       Object.keys(localStorage)
         .filter((key) => key.startsWith('milepost/users/'))
         .forEach((key) => localStorage.removeItem(key));
     },
-    { fault, fieldOverrides, hasExtremeContent, isReadOnly: true },
+    {
+      databaseProbe: { fault, fieldOverrides, hasExtremeContent, isReadOnly: true },
+      fontScale: hasLargeText ? LARGE_FONT_SCALE : 1,
+    },
   );
   await page.goto(`/${scene.path}`);
 
@@ -47,7 +50,7 @@ export async function captureScene(context, scene, { themes, getOutputFile }) {
 
   await openScene(page, scene).catch((error) => errorMessages.push(error.message));
   if (scene.hasLargeText) {
-    await page.evaluate(enlargeText);
+    await page.evaluate(enlargeText, LARGE_FONT_SCALE);
     await waitForIdleScreen(page, { allowsSkeleton: true });
   }
   for (const theme of themes) {

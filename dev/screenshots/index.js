@@ -3,7 +3,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { closePage, createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
-
 import { DEMO_USERS } from '../demo/users.js';
 import { exitWithError } from '../scripts/processes.js';
 import { captureScene, getSceneUser } from './captureScene.js';

@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
-import { TABLET_MIN_WIDTH, TWO_PANE_MIN_WIDTH } from '../theme/metrics.js';
+import { LARGE_TEXT_MIN_SCALE, TABLET_MIN_WIDTH, TWO_PANE_MIN_WIDTH } from '../theme/metrics.js';
 
 export function useLayoutClass() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
     isTablet: width >= TABLET_MIN_WIDTH,
     hasTwoPanes: width >= TWO_PANE_MIN_WIDTH && width > height,
+    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };
 }

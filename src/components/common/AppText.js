@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import { MaxFontScaleContext } from '../../theme/fontScale.js';
 import { useTheme } from '../../theme/theme.js';
 import { TEXT_STYLES } from '../../theme/typography.js';
 
@@ -17,10 +19,14 @@ export default function AppText({
 }) {
   const { colors } = useTheme();
   const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text');
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize,
+  );
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles[variant],
         { color: colors[colorName] },

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { SPACING } from '../../theme/metrics.js';
 
-/** Gives each child an equal column. `isStackedOnPhone` keeps the columns for tablets only. */
+/** Gives each child an equal column. A phone stacks them if `isStackedOnPhone` or its text is large. */
 export default function Columns({ isStackedOnPhone, children }) {
-  const { isTablet } = useLayoutClass();
-  const isRow = isTablet || !isStackedOnPhone;
+  const { isTablet, hasLargeText } = useLayoutClass();
+  const isRow = isTablet || !(isStackedOnPhone || hasLargeText);
 
   return (
     <View style={[styles.container, isRow && styles.row]}>

@@ -1,13 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
+import { MaxFontScaleContext } from '../../theme/fontScale.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
+const HEADER_PADDING = 6;
+// As in the platforms' own bars, text grows little, so that the title fits beside the actions.
+const MAX_FONT_SCALE = 1.25;
+
 export default function ScreenHeader({ title, subtitle, titleElement, actions, isWide }) {
   const { pane, goBack } = useScreenFrame();
+  const lineCount = useLayoutClass().hasLargeText ? 2 : 1;
   const [actionsWidth, handleActionsLayout] = useMeasuredWidth();
   const isCentered = Boolean(goBack);
   const leadingVariant = pane === 'detail' ? 'detailTitle' : 'tabTitle';
@@ -15,39 +22,39 @@ export default function ScreenHeader({ title, subtitle, titleElement, actions, i
   const marginHorizontal = pane === 'detail' ? contentPadding - SPACING.gutter : 0;
 
   return (
-    <View style={[styles.header, { marginHorizontal }]}>
-      {goBack && (
-        // Matches the width of the actions, which keeps the title centered.
-        <View style={{ minWidth: Math.min(actionsWidth, 2 * MIN_TOUCH_SIZE) }}>
-          <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={[styles.header, { marginHorizontal }]}>
+        {goBack && (
+          // Matches the width of the actions, which keeps the title centered.
+          <View style={{ minWidth: Math.min(actionsWidth, 2 * MIN_TOUCH_SIZE) }}>
+            <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+          </View>
+        )}
+        <View style={[styles.title, !isCentered && styles.leadingTitle]}>
+          {titleElement}
+          {Boolean(title) && (
+            <AppText
+              role="heading"
+              variant={isCentered ? 'header' : leadingVariant}
+              isCentered={isCentered}
+              numberOfLines={lineCount}
+            >
+              {title}
+            </AppText>
+          )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" isCentered={isCentered} numberOfLines={lineCount}>
+              {subtitle}
+            </AppText>
+          )}
         </View>
-      )}
-      <View style={[styles.title, !isCentered && styles.leadingTitle]}>
-        {titleElement}
-        {Boolean(title) && (
-          <AppText
-            role="heading"
-            variant={isCentered ? 'header' : leadingVariant}
-            isCentered={isCentered}
-            numberOfLines={1}
-          >
-            {title}
-          </AppText>
-        )}
-        {Boolean(subtitle) && (
-          <AppText variant="caption" isCentered={isCentered} numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
+        <View onLayout={handleActionsLayout} style={styles.actions}>
+          {actions}
+        </View>
       </View>
-      <View onLayout={handleActionsLayout} style={styles.actions}>
-        {actions}
-      </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
-
-const HEADER_PADDING = 6;
 
 const styles = StyleSheet.create({
   header: {
