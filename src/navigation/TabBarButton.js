@@ -1,27 +1,26 @@
 import { View } from 'react-native';
 import AppText from '../components/common/AppText.js';
 import Icon from '../components/common/Icon.js';
-import Touchable from '../components/common/Touchable.js';
+import Tab from '../components/common/Tab.js';
 import { RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { formatBadgeCount } from '../utils/badgeCount.js';
 
 // Like the platforms' own tab bars, the labels keep their size; iOS enlarges one on a long press.
-export default function TabBarButton({ tab, badgeCount = 0, isSelected, onPress }) {
+export default function TabBarButton({ tab, badgeCount = 0, isSelected, ...tabProps }) {
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textSecondary';
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
+    <Tab
+      isSelected={isSelected}
       aria-label={
         badgeCount > 0 ? `${tab.label}, ${formatBadgeCount(badgeCount)} unread` : tab.label
       }
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}
-      onPress={onPress}
       style={styles.button}
+      {...tabProps}
     >
       <View>
         <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
@@ -42,7 +41,7 @@ export default function TabBarButton({ tab, badgeCount = 0, isSelected, onPress 
       <AppText variant="tabLabel" color={color} allowFontScaling={false}>
         {tab.label}
       </AppText>
-    </Touchable>
+    </Tab>
   );
 }
 

@@ -2,20 +2,21 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import AppText from './AppText.js';
-import Touchable from './Touchable.js';
+import Tab from './Tab.js';
 
 /** Switches between views. `options` are `{ value, label }`. */
 export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Tab
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            index={index}
+            tabCount={options.length}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
@@ -24,7 +25,7 @@ export default function SegmentedControl({ options, value, onChange }) {
                 {option.label}
               </AppText>
             </View>
-          </Touchable>
+          </Tab>
         );
       })}
     </View>
