@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes to a non-empty value. */
-export function useAnnouncement(message) {
+/** Has the screen reader speak a non-empty `message` whenever it, or `repeatKey`, changes. */
+export function useAnnouncement(message, repeatKey) {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  }, [message, repeatKey]);
 }

@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useLayoutClass } from '../hooks/useLayoutClass.js';
 import { useNewEventCount } from '../hooks/useNewEventCount.js';
+import { useToastClearance } from '../hooks/useToastClearance.js';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount.js';
 import { TAB_BAR_HEIGHT } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
@@ -15,7 +16,9 @@ export default function TabBar({ state, navigation, insets }) {
   const badgeCounts = { MessagesTab: useUnreadMessageCount(), InboxTab: useNewEventCount() };
   const focusedRouteName =
     getFocusedRouteNameFromRoute(state.routes[state.index]) ?? TABS[state.index].rootRouteName;
-  if (!isTabBarVisible(focusedRouteName, layoutClass)) return null;
+  const isVisible = isTabBarVisible(focusedRouteName, layoutClass);
+  const handleLayout = useToastClearance(isVisible);
+  if (!isVisible) return null;
 
   function handleTabPress(route) {
     // The stack of an already focused tab answers this event by returning to its root.
@@ -26,6 +29,7 @@ export default function TabBar({ state, navigation, insets }) {
   return (
     <View
       role="tablist"
+      onLayout={handleLayout}
       style={[
         styles.bar,
         { minHeight: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom },
@@ -35,6 +39,8 @@ export default function TabBar({ state, navigation, insets }) {
         <TabBarButton
           key={route.key}
           tab={TABS[index]}
+          index={index}
+          tabCount={TABS.length}
           badgeCount={badgeCounts[route.name]}
           isSelected={index === state.index}
           onPress={() => handleTabPress(route)}

@@ -1,18 +1,14 @@
 import { Children } from 'react';
-import { View } from 'react-native';
-import { useBottomInset, useContentInsets } from '../../hooks/useContentInsets.js';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics.js';
-import { createThemedStyles } from '../../theme/theme.js';
+import BottomBar from './BottomBar.js';
 
 /** A screen's main buttons, within thumb reach. The last one is the widest. */
 export default function ButtonBar({ notice, children }) {
-  const styles = useStyles();
-  const { paddingHorizontal } = useContentInsets();
-  const paddingBottom = SPACING.gap + useBottomInset();
   const buttons = Children.toArray(children);
 
   return (
-    <View style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
+    <BottomBar>
       {notice}
       <View style={styles.buttons}>
         {buttons.map((button, index) => (
@@ -24,19 +20,12 @@ export default function ButtonBar({ notice, children }) {
           </View>
         ))}
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    gap: SPACING.gap,
-    paddingTop: SPACING.gap,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   button: { flexGrow: 1, maxWidth: '100%' },
   mainButton: { flexGrow: 2, maxWidth: '100%' },
-}));
+});
