@@ -66,7 +66,8 @@ function getLimitMessage(limitName) {
 
 /** Returns the user's words for an AppError or a Firebase error. */
 export function getErrorMessage({ code, details }) {
-  if (code === 'limit-exceeded') return getLimitMessage(details.limitName);
+  // A server that is newer than the app can name a limit that is not listed.
+  if (LIMIT_DESCRIPTIONS[details?.limitName]) return getLimitMessage(details.limitName);
   if (details?.fieldErrors) return Object.values(details.fieldErrors)[0];
   return MESSAGES_BY_CODE[code] ?? FALLBACK_MESSAGE;
 }

@@ -16,6 +16,7 @@ export default class ErrorBoundary extends Component {
 
     return (
       <StateMessage
+        isAnnounced
         icon="alert-circle-outline"
         tone="danger"
         title="Something went wrong"

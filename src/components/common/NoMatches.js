@@ -9,6 +9,7 @@ export default function NoMatches({
 }) {
   return (
     <StateMessage
+      isAnnounced
       icon={isFilter ? 'funnel-outline' : 'search-outline'}
       tone="neutral"
       title="No matches"

@@ -18,6 +18,7 @@ export default function QueryBoundary({
   if (status === 'offline') {
     return (
       <StateMessage
+        isAnnounced
         icon="cloud-offline-outline"
         tone="neutral"
         title="Not available offline"
@@ -28,6 +29,7 @@ export default function QueryBoundary({
   if (status === 'missing') {
     return (
       <StateMessage
+        isAnnounced
         icon="trash-outline"
         title="This no longer exists"
         message="Someone on the team may have deleted it."
@@ -38,6 +40,7 @@ export default function QueryBoundary({
   if (errorCode === 'permission-denied') {
     return (
       <StateMessage
+        isAnnounced
         icon="lock-closed-outline"
         title="You don’t have access"
         message="It was deleted, or you’re no longer a member of its project."
@@ -48,6 +51,7 @@ export default function QueryBoundary({
   if (status === 'error') {
     return (
       <StateMessage
+        isAnnounced
         icon="alert-circle-outline"
         tone="danger"
         title="This didn’t load"

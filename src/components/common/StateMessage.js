@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import IconBox from './IconBox.js';
@@ -9,10 +10,13 @@ export default function StateMessage({
   tone = 'primary',
   title,
   message,
+  isAnnounced,
   actionLabel,
   onAction,
   children,
 }) {
+  useAnnouncement(isAnnounced && title);
+
   return (
     <View style={styles.container}>
       <IconBox icon={icon} tone={tone} size={56} />

@@ -1,6 +1,5 @@
 import { useField } from 'formik';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
@@ -12,8 +11,6 @@ export function useFormField(name) {
 
 /** The label above a control, and its error or hint beneath. */
 export default function FieldFrame({ label, labelAction, hint, error, children }) {
-  useAnnouncement(error);
-
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>

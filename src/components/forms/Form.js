@@ -2,6 +2,7 @@ import { Formik, yupToFormErrors } from 'formik';
 import { useState } from 'react';
 import { pickFields } from '../../../domain/collections.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
+import ErrorAnnouncer from './ErrorAnnouncer.js';
 import { InputRegistryContext } from './inputContexts.js';
 
 /**
@@ -52,7 +53,12 @@ export default function Form({
         validateOnBlur={false}
         onSubmit={handleSubmit}
       >
-        {(formik) => (typeof children === 'function' ? children(formik) : children)}
+        {(formik) => (
+          <>
+            <ErrorAnnouncer />
+            {typeof children === 'function' ? children(formik) : children}
+          </>
+        )}
       </Formik>
     </InputRegistryContext>
   );

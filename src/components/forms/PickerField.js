@@ -24,6 +24,7 @@ export default function PickerField({
     <FieldFrame label={label} hint={hint} error={error}>
       <Touchable
         aria-label={`${label}: ${valueText ?? placeholder}`}
+        accessibilityHint={error}
         aria-expanded={isOpen}
         disabled={isDisabled}
         onPress={() => setIsOpen(true)}

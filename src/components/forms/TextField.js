@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/theme.js';
 import FieldFrame, { useFormField } from './FieldFrame.js';
 import { InputRegistryContext, IsInSheetContext } from './inputContexts.js';
 import { useInputStyles } from './useInputStyles.js';
+import { useSubmitForm } from './useSubmitForm.js';
 
 /**
  * The return key moves to `nextFieldName` if given, submits if `submitsForm`, and otherwise closes
@@ -28,7 +29,8 @@ export default function TextField({
   const styles = useInputStyles();
   const { colors } = useTheme();
   const { value, error, setValue } = useFormField(name);
-  const { submitForm, isSubmitting } = useFormikContext();
+  const { isSubmitting } = useFormikContext();
+  const submitForm = useSubmitForm();
   const InputComponent = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const inputsByName = use(InputRegistryContext);
   const [isFocused, setIsFocused] = useState(false);
@@ -58,6 +60,7 @@ export default function TextField({
             inputsByName.set(name, input);
           }}
           aria-label={label}
+          accessibilityHint={error}
           value={value ?? ''}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
