@@ -10,6 +10,7 @@ const ROUTES_BY_TARGET_TYPE = {
   designItem: { name: 'Design', idParameter: 'designItemId' },
   doc: { name: 'Doc', idParameter: 'docId' },
   member: { name: 'MemberProfile', idParameter: 'userId' },
+  members: { name: 'Members' },
   milestone: { name: 'Timeline' },
   pipeline: { name: 'PipelineRuns', idParameter: 'pipelineId' },
   project: { name: 'Overview' },

@@ -13,6 +13,7 @@ describe('getTargetRoute', () => {
     'designItem',
     'doc',
     'member',
+    'members',
     'milestone',
     'pipeline',
     'project',
