@@ -1,3 +1,5 @@
+import { sumNumbers } from './collections.js';
+
 export const SUMMARY_ID = 'overview';
 
 /** The aggregates of a new project. A counter inside a map is absent until it is first changed. */
@@ -21,6 +23,15 @@ export function createEmptySummary() {
 
 export function getRecordCount(summary, collectionName) {
   return summary.recordCounts[collectionName] ?? 0;
+}
+
+export function countOpenRisks(summary) {
+  return sumNumbers(Object.values(summary.openRiskCounts));
+}
+
+export function countDoneMilestones(summary) {
+  const upcomingCount = sumNumbers(Object.values(summary.upcomingMilestoneCounts));
+  return getRecordCount(summary, 'milestones') - upcomingCount;
 }
 
 export function countFailingPipelines(summary) {

@@ -1,5 +1,4 @@
-import { sumNumbers } from '../../../domain/collections.js';
-import { getRecordCount } from '../../../domain/summary.js';
+import { countOpenRisks, getRecordCount } from '../../../domain/summary.js';
 import CardList from '../../components/common/CardList.js';
 import FilterChips from '../../components/common/FilterChips.js';
 import IconButton from '../../components/common/IconButton.js';
@@ -16,7 +15,7 @@ import { buildSummaryQuery } from '../../services/queries/projects.js';
 import { buildRisksQuery } from '../../services/queries/risks.js';
 
 function listFilterOptions(summary) {
-  const openCount = summary && sumNumbers(Object.values(summary.openRiskCounts));
+  const openCount = summary && countOpenRisks(summary);
   return [
     { value: 'open', label: 'Open', count: openCount },
     {

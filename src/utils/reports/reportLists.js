@@ -1,17 +1,14 @@
-import { sumNumbers } from '../../../domain/collections.js';
 import { MAX_LIST_LENGTH } from '../../../domain/statusReport.js';
-import { getRecordCount } from '../../../domain/summary.js';
+import { countDoneMilestones, countOpenRisks, getRecordCount } from '../../../domain/summary.js';
 import { CHANGE_REQUEST_STATUS_DETAILS, formatImpact } from '../../config/changeRequests.js';
 import { describeMilestoneState } from '../../config/milestones.js';
 import { RISK_SEVERITY_DETAILS } from '../../config/risks.js';
 import { formatDate } from '../dateFormat.js';
 
 function describeMilestones({ milestones, summary, currentDate }) {
-  const totalCount = getRecordCount(summary, 'milestones');
-  const doneCount = totalCount - sumNumbers(Object.values(summary.upcomingMilestoneCounts));
   return {
     title: 'Milestones',
-    caption: `${doneCount} of ${totalCount} done`,
+    caption: `${countDoneMilestones(summary)} of ${getRecordCount(summary, 'milestones')} done`,
     emptyText: 'No milestones yet.',
     routeName: 'Timeline',
     rows: milestones.map((milestone) => ({
@@ -26,7 +23,7 @@ function describeMilestones({ milestones, summary, currentDate }) {
 function describeRisks({ risks, summary }) {
   return {
     title: 'Risks',
-    caption: `${sumNumbers(Object.values(summary.openRiskCounts))} open`,
+    caption: `${countOpenRisks(summary)} open`,
     emptyText: 'No open risks.',
     routeName: 'Risks',
     rows: risks.map(({ id, title, severity }) => ({
