@@ -13,6 +13,7 @@ function applyFormat(formatName, markedText) {
 test.each([
   ['bold', 'a «b» c', 'a **«b»** c'],
   ['bold', 'a **«b»** c', 'a «b» c'],
+  ['bold', 'a« b »c', 'a **«b»** c'],
   ['bold', '«»', '**«»**'],
   ['code', '«ls»', '`«ls»`'],
   ['code', '«cd\nls»', '```\n«cd\nls»\n```'],
@@ -20,6 +21,9 @@ test.each([
   ['heading', 'a\nSt«»eps\nb', 'a\n## Steps«»\nb'],
   ['list', '«a\nb»', '- a\n- b«»'],
   ['list', '«- a\n- b»', 'a\nb«»'],
+  ['list', '- [ ] a«»', '- a«»'],
+  ['heading', '# a«»', '## a«»'],
+  ['task', '- a«»', '- [ ] a«»'],
   ['task', '«»\na', '- [ ] «»\na'],
 ])('%s turns %j into %j', (formatName, markedText, expected) => {
   expect(applyFormat(formatName, markedText)).toBe(expected);
