@@ -4,21 +4,11 @@ const FRONT_MATTER_PATTERN = /^---[ \t]*\r?\n([\w-]+:[\s\S]*?)\r?\n---[ \t]*(?:\
 const TASK_MARKER_PATTERN = /^\[([ xX])\]\s+/;
 const HIDDEN_ELEMENT_TAG_PATTERN = /^<(\/?)(?:script|style)\b/i;
 const LINE_BREAK_TAG_PATTERN = /^<br\s*\/?>$/i;
-const SAFE_LINK_PATTERN = /^(?:https?:\/\/|mailto:|tel:|#)/i;
-const SAFE_IMAGE_PATTERN = /^(?:https:\/\/|data:image\/(?:gif|jpeg|png|webp);)/i;
 const MAX_TABLE_ROWS_PER_BLOCK = 30;
 
 // HTML is parsed so that it can be dropped; otherwise it would be shown as text.
 const blockParser = MarkdownIt({ html: true }).disable('inline');
 const inlineParser = MarkdownIt({ html: true, linkify: true });
-
-export function isSafeLink(url) {
-  return SAFE_LINK_PATTERN.test(url);
-}
-
-export function isSafeImage(url) {
-  return SAFE_IMAGE_PATTERN.test(url);
-}
 
 /** Moves the `[x]` of each task from its text to `meta.isChecked` of its list item. */
 function markTaskItems(tokens) {
@@ -114,24 +104,7 @@ export function parseInline(source, references) {
   };
 }
 
-/** Returns a heading's anchor, as GitHub forms it: `Roll back (EU)` gives `roll-back-eu`. */
-function formatAnchor(headingText) {
-  return headingText
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N} _-]/gu, '')
-    .replaceAll(' ', '-');
-}
-
 /** Returns the source text of a heading block, or null for any other block. */
 export function getHeadingText(block) {
   return block.type.startsWith('heading') ? block.children[0].content : null;
-}
-
-/** Returns the index of the heading that a link such as `#roll-back` points to, or -1. */
-export function findAnchorIndex(blocks, url) {
-  return blocks
-    .map(getHeadingText)
-    .findIndex(
-      (text) => text && `#${encodeURI(formatAnchor(text))}`.toLowerCase() === url.toLowerCase(),
-    );
 }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { isSafeImage } from '../../utils/markdownParser.js';
+import { isSafeImage } from '../../utils/markdownLinks.js';
 import Notice from '../common/Notice.js';
 
 const PLACEHOLDER_SIZE = { width: 320, height: 120 };

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { Text } from 'react-native';
 import { createThemedStyles } from '../../theme/theme.js';
-import { isSafeLink } from '../../utils/markdownParser.js';
+import { isSafeLink } from '../../utils/markdownLinks.js';
 import { MarkdownContext } from './markdownContext.js';
 
 /** A link that is not safe to open is shown as plain text. */

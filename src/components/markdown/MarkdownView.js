@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
-import { findAnchorIndex, getHeadingText, parseBlocks } from '../../utils/markdownParser.js';
+import { findAnchorIndex } from '../../utils/markdownLinks.js';
+import { getHeadingText, parseBlocks } from '../../utils/markdownParser.js';
 import MarkdownBlock from './MarkdownBlock.js';
 import { MarkdownContext } from './markdownContext.js';
 
@@ -30,7 +31,7 @@ export default function MarkdownView({ source, title, header, emptyState }) {
     }
 
     function scrollToAnchor(url) {
-      const index = findAnchorIndex(blocks, url);
+      const index = findAnchorIndex(blocks.map(getHeadingText), url);
       if (index < 0) {
         showLinkError();
       } else {
