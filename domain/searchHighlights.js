@@ -1,12 +1,12 @@
 import { escapePattern } from './patterns.js';
 import { splitSearchTerms } from './search.js';
-import { normalizeText } from './text.js';
+import { normalizeText, truncateText } from './text.js';
 
 const EXCERPT_LEADING_LENGTH = 30;
 const EXCERPT_LENGTH = 200;
 const LINE_MARKER_PATTERN = /^ *(?:#{1,6}|>|[-*+](?: \[[ x]\])?) |^[-:| ]{3,}$|^```.*$/gm;
 const LINK_PATTERN = /!?\[([^\]]*)\]\([^)]*\)/g;
-const EMPHASIS_PATTERN = /\b_([^_\n]+)_\b/g;
+const EMPHASIS_PATTERN = /\b_([^_\n]+)_\b|\*(\w[^*\n]*)\*/g;
 const INLINE_MARKER_PATTERN = /\*\*|~~|`|<!--|-->/g;
 
 /** Maps an index in `normalizeText(text)`, whose length can differ, to the index in `text`. */
@@ -62,12 +62,11 @@ function findExcerptStart(body, matchIndex) {
 /** Returns one line of plain text from `body` around the best match of `query`. */
 export function buildExcerpt(body, query) {
   const start = findExcerptStart(body, findMatchIndex(body, query));
-  const excerpt = body
-    .slice(start, start + EXCERPT_LENGTH)
+  const excerpt = truncateText(body.slice(start), EXCERPT_LENGTH)
     .replace(LINE_MARKER_PATTERN, '')
     .replace(LINK_PATTERN, '$1')
-    .replace(EMPHASIS_PATTERN, '$1')
     .replace(INLINE_MARKER_PATTERN, '')
+    .replace(EMPHASIS_PATTERN, '$1$2')
     .replace(/[\s|]+/g, ' ')
     .trim();
   const isLineStart = start === 0 || body[start - 1] === '\n';

@@ -55,6 +55,14 @@ describe('buildExcerpt', () => {
     expect(buildExcerpt(body, 'steps')).toBe('Steps Run drain_all_now first, see the guide');
   });
 
+  test('omits emphasis asterisks and keeps a multiplication sign', () => {
+    expect(buildExcerpt('Wait *at most* 2 * 3 minutes', 'wait')).toBe('Wait at most 2 * 3 minutes');
+  });
+
+  test('truncates a long line without splitting an emoji', () => {
+    expect(buildExcerpt(`Ship ${'🚀'.repeat(200)}`, 'ship')).toBe(`Ship ${'🚀'.repeat(97)}…`);
+  });
+
   test('shows the start of a body without a match', () => {
     expect(buildExcerpt('First line', 'title')).toBe('First line');
   });
