@@ -11,6 +11,18 @@ function countByProposer(snapshots) {
   return counts;
 }
 
+/** Uses the stored title, since the event of an earlier edit can be delivered last. */
+async function syncThread(database, { projectId, changeRequestId }) {
+  const requestRef = getProjectRef(database, projectId)
+    .collection('changeRequests')
+    .doc(changeRequestId);
+  const changeRequest = readRecord(await requestRef.get());
+  if (!changeRequest) return;
+
+  const { title, proposerId } = changeRequest;
+  await ensureChangeRequestThread(database, { projectId, changeRequestId, title, proposerId });
+}
+
 /**
  * Writes what the proposer's own write cannot: the thread, the event and the open counts. It
  * recounts instead of incrementing, so repeated and unordered deliveries give the same result.
@@ -20,10 +32,7 @@ export async function handleChangeRequestWrite({ database }, { params, data }) {
   const after = readRecord(data.after);
   if (!after) return;
 
-  const { title, proposerId } = after;
-  if (title !== before?.title) {
-    await ensureChangeRequestThread(database, { ...params, title, proposerId });
-  }
+  if (after.title !== before?.title) await syncThread(database, params);
   if (after.status === before?.status) return;
 
   const projectRef = getProjectRef(database, params.projectId);
