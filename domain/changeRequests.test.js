@@ -18,6 +18,6 @@ test('counts no open requests before the first proposal', () => {
   expect(countOpenChangeRequests({})).toBe(0);
 });
 
-test('leaves the excluded proposer’s requests out of the count', () => {
+test('does not count the requests of excludedProposerId', () => {
   expect(countOpenChangeRequests({ openChangeRequestCounts: { ana: 1, mina: 2 } }, 'ana')).toBe(2);
 });

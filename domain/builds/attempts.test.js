@@ -13,8 +13,8 @@ describe('with a job id', () => {
       1,
     ],
     ['a new job after a result starts the next attempt', [failedAttempt], 11, 2],
-    ['a new job fills a queued retry', [failedAttempt, queuedRetry], 11, 2],
-    ['a repeated delivery leaves a queued retry alone', [failedAttempt, queuedRetry], 10, 1],
+    ['a new job updates a queued retry', [failedAttempt, queuedRetry], 11, 2],
+    ['a repeated delivery does not update a queued retry', [failedAttempt, queuedRetry], 10, 1],
   ])('%s', (description, attempts, jobId, expectedAttempt) => {
     expect(resolveAttempt({ attempt: null, jobId }, attempts)).toBe(expectedAttempt);
   });
@@ -40,7 +40,7 @@ describe('with neither an attempt nor a job id', () => {
     { status: 'passed' },
     { status: 'cancelled' },
     { status: 'failed', finishedAt: laterTime },
-  ])('%j fills a queued retry', (record) => {
+  ])('%j updates a queued retry', (record) => {
     expect(resolveRecord(record, [failedAttempt, queuedRetry])).toBe(2);
   });
 
@@ -49,7 +49,7 @@ describe('with neither an attempt nor a job id', () => {
     { status: 'failed', finishedAt: failureTime },
     { status: 'running', startedAt: earlierTime },
     { status: null },
-  ])('%j leaves a queued retry alone', (record) => {
+  ])('%j does not update a queued retry', (record) => {
     expect(resolveRecord(record, [failedAttempt, queuedRetry])).toBe(1);
   });
 
@@ -59,7 +59,7 @@ describe('with neither an attempt nor a job id', () => {
     expect(resolveRecord({ status: 'failed' }, [failedAttempt, runningRetry])).toBe(2);
   });
 
-  test('a duplicate of a retry’s failure leaves the next retry alone', () => {
+  test('a duplicate of a retry’s failure does not update the next retry', () => {
     const failedRetry = { ...queuedRetry, status: 'failed', finishedAt: laterTime };
     const attempts = [failedAttempt, failedRetry, { ...queuedRetry, attempt: 3 }];
 

@@ -55,7 +55,7 @@ const jobEventSchema = definePayloadObject({
   }).required('is required.'),
 });
 
-/** A conclusion that is neither a pass nor a failure counts as cancelled, which leaves health alone. */
+/** A conclusion that is neither a pass nor a failure counts as cancelled, which does not affect health. */
 function getStatus({ status, conclusion }) {
   if (status === 'in_progress') return 'running';
   if (status !== 'completed') return 'queued';

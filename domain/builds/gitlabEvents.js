@@ -15,8 +15,8 @@ import {
   webUrlSchema,
 } from './payloadSchemas.js';
 
-// Every other status, such as `pending` or `manual`, waits for something.
-const STATUSES = new Map([
+// Every other status, such as `pending` or `manual`, maps to `queued`.
+const RUN_STATUSES_BY_GITLAB_STATUS = new Map([
   ['running', 'running'],
   ['canceling', 'running'],
   ['success', 'passed'],
@@ -60,7 +60,7 @@ const jobEventSchema = definePayloadObject({
 });
 
 function getStatus(gitlabStatus) {
-  return STATUSES.get(gitlabStatus) ?? 'queued';
+  return RUN_STATUSES_BY_GITLAB_STATUS.get(gitlabStatus) ?? 'queued';
 }
 
 function parseJob(build) {

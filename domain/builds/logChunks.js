@@ -1,5 +1,5 @@
 // A log is stored as chunks of `{ firstLineNumber, omittedLineCount, text }`, and is
-// described by its run's `log` field. `omittedLineCount` counts the lines cut just before a chunk.
+// described by its run's `log` field. `omittedLineCount` counts the lines omitted directly before a chunk.
 import { escapePattern } from '../patterns.js';
 
 export const MAX_SEARCH_TEXT_LENGTH = 200;

@@ -10,7 +10,7 @@ const CONTROL_CHARACTER = /[\x00-\x08\x0b-\x1f\x7f\ufeff]/;
 const CONTROL_CHARACTERS = new RegExp(CONTROL_CHARACTER, 'g');
 const RUNNER_TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{6,7}Z (?:\d\d[OE][ +])?/;
 
-/** Shortens a sender's text and drops its unpaired surrogates, which UTF-8 cannot encode. */
+/** Truncates a sender's text and drops its unpaired surrogates, which UTF-8 cannot encode. */
 export function sanitizeText(text, maxLength) {
   return truncateText(text, maxLength).replace(/\p{Surrogate}/gu, '');
 }

@@ -19,11 +19,11 @@ test.each([
   expect(parseLogLines(rawLogText)).toEqual(expectedLines);
 });
 
-test('cuts a long line without splitting an emoji', () => {
+test('truncates a long line without splitting an emoji', () => {
   expect(parseLogLines('🙂'.repeat(3000))).toEqual([`${'🙂'.repeat(1999)}…`]);
 });
 
-const fragment = oneof(
+const logFragment = oneof(
   string({ unit: 'binary' }),
   constantFrom(
     '\n',
@@ -41,7 +41,7 @@ const fragment = oneof(
     '" exited with 1.',
   ),
 );
-const generatedLog = array(fragment, { size: 'medium' }).map(
+const generatedLog = array(logFragment, { size: 'medium' }).map(
   (fragments) => `${fragments.join('')}.`,
 );
 

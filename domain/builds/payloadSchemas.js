@@ -1,4 +1,4 @@
-// Building blocks for webhook bodies. Their messages go to the sender, after the field's path.
+// Field schemas and parsers for webhook bodies. Their messages go to the sender, after the field's path.
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { array, number, object, string } from 'yup';
@@ -24,7 +24,7 @@ export function countSecondsBetween(startText, endText) {
   return Math.max(Math.round((parseTimestamp(endText) - parseTimestamp(startText)) / 1000), 0);
 }
 
-/** Returns the first line of optional text, at a length that suits a row. */
+/** Returns the first line of optional text, truncated to MAX_LABEL_LENGTH. */
 export function parseLabel(text) {
   const [firstLine] = (text ?? '').trim().split('\n', 1);
   return sanitizeText(firstLine.trim(), MAX_LABEL_LENGTH);
@@ -47,7 +47,7 @@ export function definePayloadList(shape) {
     .nullable();
 }
 
-export function definePayloadInteger(min, max = Number.MAX_SAFE_INTEGER) {
+function definePayloadInteger(min, max = Number.MAX_SAFE_INTEGER) {
   const message = `must be an integer in [${min}, ${max}].`;
   return number()
     .strict()
@@ -77,7 +77,7 @@ export const timestampSchema = textSchema.test(
   (text) => !text || parseTimestamp(text) !== null,
 );
 
-// The app opens this address, so other schemes are refused.
+// The app opens this URL, so other schemes are rejected.
 export const webUrlSchema = textSchema.matches(/^(https?:\/\/[^\s\p{Surrogate}]{1,2000})?$/u, {
   message: 'must be an http or https URL.',
 });

@@ -6,7 +6,7 @@ function isValidSetting(fields) {
 }
 
 test.each(['', 'https://ci.example.test:8443/runs/{runId}/retry?attempt={attempt}'])(
-  'accepts the retry address %j',
+  'accepts the retry URL %j',
   (retryUrl) => {
     expect(isValidSetting({ retryUrl })).toBe(true);
   },
@@ -18,21 +18,21 @@ test.each([
   'https://ci.example.test{runId}',
   'https://user:secret@ci.example.test/retry',
   'https://ci.example.test/runs/{run_id}',
-])('refuses the retry address %s', (retryUrl) => {
+])('rejects the retry URL %s', (retryUrl) => {
   expect(isValidSetting({ retryUrl })).toBe(false);
 });
 
-test('refuses an Authorization value of two lines', () => {
+test('rejects an Authorization value of two lines', () => {
   expect(isValidSetting({ retryAuthorization: 'Bearer a\r\nHost: b' })).toBe(false);
 });
 
-test('a run id is encoded into the retry address', () => {
+test('a run id is encoded into the retry URL', () => {
   expect(resolveRetryUrl('https://ci.example.test/{runId}/retry', { externalId: 'a/b?c' })).toBe(
     'https://ci.example.test/a%2Fb%3Fc/retry',
   );
 });
 
-test('a run with no id in the CI is addressed by its number', () => {
+test('{runId} is the run’s number when it has no external id', () => {
   expect(
     resolveRetryUrl('https://ci.example.test/{runId}/{attempt}', {
       externalId: '',
@@ -42,7 +42,7 @@ test('a run with no id in the CI is addressed by its number', () => {
   ).toBe('https://ci.example.test/42/2');
 });
 
-test('a shell passes the example’s branch on as text', () => {
+test('the example quotes shell syntax in the branch name', () => {
   const branch = `it's "$(echo a)" \`echo b\` \\ $HOME`;
   const example = formatWebhookExample({
     webhookUrl: 'https://app.example.test/?a=1&b=2',

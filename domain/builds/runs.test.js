@@ -49,7 +49,7 @@ describe('statistics', () => {
     buildRun('cancelled', 1),
   ];
 
-  test('the pass rate leaves out cancelled runs', () => {
+  test('the pass rate excludes cancelled runs', () => {
     expect(calculateRunStatistics(runs).passPercent).toBe(75);
   });
 
@@ -57,7 +57,7 @@ describe('statistics', () => {
     expect(calculateRunStatistics(runs).typicalSeconds).toBe(80);
   });
 
-  test('no results give no figures', () => {
+  test('an empty list has no pass rate and no duration', () => {
     expect(calculateRunStatistics([])).toEqual({
       resultCount: 0,
       passPercent: null,

@@ -49,7 +49,7 @@ test.each([
   ['GitHub job', { 'x-github-event': 'workflow_job' }, buildGithubJobEvent()],
   ['GitLab pipeline', { 'x-gitlab-event': 'Pipeline Hook' }, buildGitlabPipelineEvent()],
   ['GitLab job', { 'x-gitlab-event': 'Job Hook' }, buildGitlabJobEvent()],
-])('a %s with any field mutated is parsed or refused as invalid', (description, headers, body) => {
+])('a %s with any field mutated is parsed or rejected as invalid', (description, headers, body) => {
   const replacements = oneof(
     jsonValue(),
     constantFrom(

@@ -40,7 +40,7 @@ async function fetchLatestRun() {
   return (await fetchRuns(manager, pipeline))[0];
 }
 
-test('with no retry address, the queued run waits for a manual start', async () => {
+test('with no retry URL, the queued run waits for a manual start', async () => {
   await retryRun();
 
   expect(await fetchLatestRun()).toMatchObject({
@@ -76,7 +76,7 @@ test('a retry that has started is not queued again', async () => {
 describe('from a CI that numbers no attempts', () => {
   beforeEach(() => retryRun());
 
-  test('running and then passed fill the queued retry', async () => {
+  test('running and then passed update the queued retry', async () => {
     await postRunRecord(pipeline, { number: 42, status: 'running' });
     await postRunRecord(pipeline, { number: 42, status: 'passed', log: 'ok' });
 
@@ -102,7 +102,7 @@ describe('from a CI that numbers no attempts', () => {
   });
 });
 
-describe('with a retry address', () => {
+describe('with a retry URL', () => {
   beforeEach(() => updatePipeline(manager, pipeline, RETRY_SETTINGS));
 
   test('the request carries the CI’s run id and the Authorization value', async () => {
@@ -121,7 +121,7 @@ describe('with a retry address', () => {
     expect(sendRetryRequest).toHaveBeenCalledTimes(1);
   });
 
-  test.each([302, 403, 500])('an answer of %i marks the retry as rejected', async (httpStatus) => {
+  test.each([302, 403, 500])('HTTP status %i marks the retry as rejected', async (httpStatus) => {
     sendRetryRequest.mockResolvedValue(httpStatus);
 
     await retryRun();
@@ -166,7 +166,7 @@ describe('with a retry address', () => {
     expect(sendRetryRequest.mock.calls[0][0].authorization).toBe('Bearer secret');
   });
 
-  test('changing the address clears the Authorization value', async () => {
+  test('changing the URL clears the Authorization value', async () => {
     await updatePipeline(manager, pipeline, { retryUrl: 'https://other.example.test/retry' });
 
     await retryRun();

@@ -1,13 +1,12 @@
 import { createPipeline, postRunRecord } from '../../dev/buildActions.js';
-import { createServerDriver } from '../../dev/server/serverDriver.js';
 import { purgePipelineRuns } from '../../functions/src/builds/pipelineLifecycle.js';
 import { buildRunsQuery } from '../../src/services/queries/builds.js';
 import { createProjectWithPipeline, updatePipeline } from '../support/builds.js';
 import { createTestUser } from '../support/clients.js';
 import { fetchRecords, fetchSummary, waitForDocuments } from '../support/queries.js';
+import { driver } from '../support/serverTeam.js';
 
 const FAILED_RECORD = { number: 1, status: 'failed', log: 'ok\nFAIL cart' };
-const driver = createServerDriver();
 
 let manager;
 let projectId;
@@ -39,7 +38,7 @@ test('a manager picks another default', async () => {
   expect(await fetchDefaultId()).toBe('api');
 });
 
-test('a new name reaches the summary', async () => {
+test('a new name is copied to the summary', async () => {
   await updatePipeline(manager, pipeline, { name: 'shop' });
 
   expect(Object.values((await fetchSummary(manager, projectId)).pipelines)).toEqual([
@@ -55,7 +54,7 @@ test('a pipeline in use cannot be created again', async () => {
   ).rejects.toMatchObject({ code: 'already-exists' });
 });
 
-test('the 51st pipeline is refused', async () => {
+test('the 51st pipeline is rejected', async () => {
   const entries = Array.from({ length: 50 }, (_, index) => [`pipeline-${index}`, { name: 'web' }]);
   await driver.database
     .doc(`projects/${projectId}/summaries/overview`)
@@ -66,7 +65,7 @@ test('the 51st pipeline is refused', async () => {
   });
 });
 
-test('a private retry address gets a field error', async () => {
+test('a private retry URL gets a field error', async () => {
   await expect(
     updatePipeline(manager, pipeline, { retryUrl: 'https://10.1.2.3/retry' }),
   ).rejects.toMatchObject({
@@ -93,7 +92,7 @@ test('no secret is stored as plain text', async () => {
   );
 });
 
-test('rotation ends the old token', async () => {
+test('rotation revokes the old token', async () => {
   await callWithPipeline('rotatePipelineToken');
 
   await expect(postRunRecord(pipeline, FAILED_RECORD)).rejects.toThrow('received 401');
@@ -116,7 +115,7 @@ test('deleting the default promotes the oldest remaining pipeline', async () => 
   expect(await fetchDefaultId()).toBe('older');
 });
 
-test('a deleted pipeline leaves the summary', async () => {
+test('a deleted pipeline is removed from the summary', async () => {
   await callWithPipeline('deletePipeline');
 
   const { pipelines, defaultPipelineId } = await fetchSummary(manager, projectId);

@@ -1,5 +1,6 @@
 import { changeRequestSchema } from '../../domain/changeRequests.js';
 import { editChangeRequest, proposeChangeRequest } from '../../src/services/changeRequests.js';
+import { createTestMember, createTestProject } from './clients.js';
 import { fetchRecord } from './queries.js';
 
 function buildFields(fields) {
@@ -15,6 +16,14 @@ export async function createTestChangeRequest(proposer, projectId, fields) {
   };
   await proposeChangeRequest(proposer.database, changeRequest, buildFields(fields));
   return { ...changeRequest, revision: 1 };
+}
+
+/** Returns a new project with an `engineer` and their open `changeRequest`. */
+export async function createProjectWithChangeRequest(fields) {
+  const project = await createTestProject();
+  const engineer = await createTestMember(project, 'engineer', 'Mina Engineer');
+  const changeRequest = await createTestChangeRequest(engineer, project.projectId, fields);
+  return { ...project, engineer, changeRequest };
 }
 
 export function editTestChangeRequest(proposer, changeRequest, fields) {

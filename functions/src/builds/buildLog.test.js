@@ -33,7 +33,7 @@ describe('a 24 MB log', () => {
     expect(searchLogChunks(chunks, 'line').lineNumbers).toEqual([1, 12_000, 24_000]);
   });
 
-  test('counts every line that it leaves out', () => {
+  test('counts every line that it omits', () => {
     const storedLineCount = chunks.flatMap((chunk) => chunk.text.split('\n')).length;
 
     expect(storedLineCount + log.omittedLineCount).toBe(24_000);

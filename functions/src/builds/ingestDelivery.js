@@ -6,7 +6,7 @@ import { fetchTargetRun, prepareRunWrite } from './ingestRun.js';
 import { deleteLogChunks, writeLogChunks } from './logStorage.js';
 import { getPipelineRef, getRunRef, writePipelineUpdate } from './pipelineState.js';
 
-function followsWorkflow(pipeline, { workflowName }) {
+function matchesWorkflow(pipeline, { workflowName }) {
   return !pipeline.workflowName || !workflowName || pipeline.workflowName === workflowName;
 }
 
@@ -21,8 +21,8 @@ function commitDelivery(target, delivery) {
     const context = { ...target, batch, pipeline };
 
     if (delivery.kind === 'job') await prepareJobWrite(context, delivery);
-    const isFollowedRun = delivery.kind === 'run' && followsWorkflow(pipeline, delivery);
-    const result = isFollowedRun ? await prepareRunWrite(context, delivery) : null;
+    const isMatchingRun = delivery.kind === 'run' && matchesWorkflow(pipeline, delivery);
+    const result = isMatchingRun ? await prepareRunWrite(context, delivery) : null;
 
     writePipelineUpdate(batch, pipelineSnapshot, {
       ...result?.pipelineFields,

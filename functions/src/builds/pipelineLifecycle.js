@@ -84,7 +84,7 @@ export async function deletePipeline({ database }, { userId, input }) {
   });
 }
 
-/** Deletes the runs and logs of a deleted pipeline, which can take longer than a caller waits. */
+/** Deletes the runs and logs of a deleted pipeline, which can exceed a callable's timeout. */
 export async function purgePipelineRuns({ database }, { params }) {
   const query = buildPipelineRunsQuery(getProjectRef(database, params.projectId), params.pipelineId)
     .select()

@@ -39,7 +39,7 @@ async function commitSettings({ database, secretCipher }, call) {
   const fields = { name, defaultBranch, workflowName, retryUrl, ...getHealthFields(healthRun) };
   const batch = database.batch();
 
-  // A saved value never follows a changed address, which would send it to another host.
+  // A new retryUrl clears the stored Authorization value, which must not reach another host.
   if (retryAuthorization || retryUrl !== pipeline.retryUrl) {
     fields.hasRetryAuthorization = Boolean(retryUrl && retryAuthorization);
     batch.update(getSecretsRef(projectRef, pipeline.id), {

@@ -17,7 +17,7 @@ const HTTP_STATUSES = {
   unavailable: 503,
 };
 
-/** An unknown pipeline gets the reply of a wrong token, which reveals nothing about the project. */
+/** An unknown pipeline gets the same 401 as a wrong token, which reveals nothing about the project. */
 async function authenticateRequest({ database, secretCipher }, request) {
   const { project: projectId, pipeline: pipelineId } = request.query;
   const areIdsValid = [projectId, pipelineId].every((id) =>
@@ -53,9 +53,9 @@ async function processRequest(dependencies, { method, query, headers, rawBody = 
       `body must be at most 25 MB, received ${rawBody.length} bytes`,
     );
   }
-  const address = await authenticateRequest(dependencies, { query, headers, rawBody });
+  const pipelineIds = await authenticateRequest(dependencies, { query, headers, rawBody });
   const delivery = parseBuildWebhook({ headers, body: parseBody(rawBody) });
-  const run = await ingestDelivery(dependencies, address, delivery);
+  const run = await ingestDelivery(dependencies, pipelineIds, delivery);
   if (run) return { kind: 'run', number: run.number, attempt: run.attempt, status: run.status };
   return { kind: delivery.kind === 'job' ? 'job' : 'ignored' };
 }

@@ -19,7 +19,7 @@ const INHERITED_FIELDS = ['externalId', 'title', 'branch', 'commit', 'author', '
 
 /** Queues the next attempt. Returns it with the pipeline's retry settings, or null if one is pending. */
 async function enqueueRetry(projectRef, { run, time }) {
-  // One read, so that the address and the Authorization value are from the same save.
+  // One read, so that retryUrl and its Authorization value are from the same commit.
   const [pipelineSnapshot, secretsSnapshot, retrySnapshot] = await projectRef.firestore.getAll(
     getPipelineRef(projectRef, run.pipelineId),
     getSecretsRef(projectRef, run.pipelineId),
@@ -46,7 +46,7 @@ async function enqueueRetry(projectRef, { run, time }) {
   };
 }
 
-/** Posts to the retry address, and returns the fields that record the CI's answer. */
+/** Posts to `retryUrl`, and returns the fields that record the CI's response. */
 async function requestRetry(
   { retryClient, secretCipher },
   { retryRun, retryUrl, encryptedAuthorization },

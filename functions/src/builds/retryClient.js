@@ -5,7 +5,7 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 
 /** `request` is `https.request`, which follows no redirect, and `lookup` is `dns.lookup`. */
 export function createRetryClient({ request, lookup, timeoutMs = DEFAULT_TIMEOUT_MS }) {
-  /** Resolves to the HTTP status. Rejects if the address is refused, unreachable or too slow. */
+  /** Resolves to the HTTP status. Rejects on a private host, a network error or a timeout. */
   async function sendRetryRequest({ url, authorization }) {
     const parsedUrl = new URL(url);
     if (parsedUrl.protocol !== 'https:' || hasPrivateHost(parsedUrl)) {

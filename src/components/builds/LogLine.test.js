@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import LogLine from './LogLine.js';
 
-test('the first line after a cut says how many were left out', () => {
+test('the first line after an omitted range shows the omitted line count', () => {
   render(
     <LogLine line={{ lineNumber: 5001, text: 'ok', omittedLineCount: 3000 }} digitCount={4} />,
   );
