@@ -9,6 +9,8 @@ export const mutationSchema = object({
   operation: string().required().oneOf(['create', 'update', 'delete']),
   fields: object().default({}),
   baseRevision: optionalIdSchema,
+  // The record's parent as the sender last saw it. If it is current, it saves the server a read round trip.
+  parentId: optionalIdSchema,
   // Increases with each mutation from a device. Aggregates store the latest one per user.
   sequence: defineInteger(0, Number.MAX_SAFE_INTEGER).default(0),
 });

@@ -2,7 +2,7 @@ import { object, string } from 'yup';
 import { truncateText } from '../text.js';
 import { defineOptionalText, defineRequiredText } from '../validation.js';
 
-export const DOC_TYPES = ['spec', 'runbook', 'note'];
+const DOC_TYPES = ['spec', 'runbook', 'note'];
 
 const MAX_TITLE_LENGTH = 200;
 const COPY_SUFFIX = ' (copy)';

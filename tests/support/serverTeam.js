@@ -20,6 +20,15 @@ export async function createServerMember({ projectId, manager }, role) {
   return member;
 }
 
+export async function createRemovedMember(project, role) {
+  const member = await createServerMember(project, role);
+  await project.manager.callFunction('removeMember', {
+    projectId: project.projectId,
+    memberId: member.userId,
+  });
+  return member;
+}
+
 /** Returns a project with one client per role, and an `outsider` who manages `otherProjectId`. */
 export async function createServerTeam() {
   const [project, otherProject] = await Promise.all([createServerProject(), createServerProject()]);

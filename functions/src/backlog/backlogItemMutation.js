@@ -2,6 +2,7 @@ import { createFieldError } from '../../../domain/errors.js';
 import { formatItemKey } from '../../../domain/project.js';
 import { backlogItemType } from '../../../domain/records/backlogItem.js';
 import { formatUserToken } from '../../../domain/text.js';
+import { getActiveSprintLockRef } from '../sprints/sprintWrites.js';
 import { reserveItemNumbers } from './itemNumbers.js';
 
 function hasNewAssignee({ before, after }) {
@@ -57,4 +58,9 @@ function describeEvent({ project, userId, before, after }) {
   return null;
 }
 
-export const backlogItemMutation = { recordType: backlogItemType, prepareWrite, describeEvent };
+export const backlogItemMutation = {
+  recordType: backlogItemType,
+  getParentLockRef: getActiveSprintLockRef,
+  prepareWrite,
+  describeEvent,
+};

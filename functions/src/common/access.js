@@ -25,14 +25,15 @@ export async function authorizeUser(database, userId) {
 
 /**
  * Checks the caller's live membership against `permission`. `reader` is the database or a
- * transaction. `extraRefs` are read in the same round trip and returned as `extraSnapshots`.
+ * transaction. `extraRefs` are read in the same round trip and returned as `extraSnapshots`, in
+ * the same order; an absent reference gives undefined.
  */
 export async function authorizeMember(reader, { projectRef, userId, permission, extraRefs = [] }) {
-  const [deletionMarker, membership, project, ...extraSnapshots] = await reader.getAll(
+  const [deletionMarker, membership, project, ...snapshots] = await reader.getAll(
     getDeletionMarkerRef(projectRef.firestore, userId),
     projectRef.collection('memberships').doc(userId),
     projectRef,
-    ...extraRefs,
+    ...extraRefs.filter(Boolean),
   );
   assertNotDeleted(deletionMarker);
   if (!membership.exists) {
@@ -42,5 +43,6 @@ export async function authorizeMember(reader, { projectRef, userId, permission, 
     );
   }
   assertPermission(membership.get('role'), permission);
+  const extraSnapshots = extraRefs.map((ref) => (ref ? snapshots.shift() : undefined));
   return { project: requireRecord(project), membership: readRecord(membership), extraSnapshots };
 }

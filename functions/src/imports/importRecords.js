@@ -10,8 +10,9 @@ import { authorizeMember } from '../common/access.js';
 import { getProjectRef, getSummaryRef, readRecord } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
-import { fetchParentSnapshots, writeAggregates } from '../mutations/aggregates.js';
+import { writeAggregates } from '../mutations/aggregates.js';
 import { writeRecord } from '../mutations/applyMutation.js';
+import { fetchParentSnapshots } from '../mutations/parents.js';
 import { IMPORT_DEFINITIONS } from './definitions.js';
 import { listRecordRefs } from './rowRecords.js';
 

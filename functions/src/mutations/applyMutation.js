@@ -10,8 +10,9 @@ import { authorizeMember } from '../common/access.js';
 import { getProjectRef, getSummaryRef, readRecord, requireRecord } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
-import { fetchParentSnapshots, writeAggregates } from './aggregates.js';
+import { writeAggregates } from './aggregates.js';
 import { getMutationDefinition } from './definitions.js';
+import { fetchParentSnapshots, getParentRef } from './parents.js';
 
 const IDEMPOTENCY_KEY_LIFETIME_DAYS = 90;
 
@@ -55,7 +56,8 @@ export function writeRecord(batch, recordSnapshot, fields) {
 
 async function commitMutation({ database, clock }, userId, mutation) {
   const { id: mutationId, projectId, collectionName, recordId, operation } = mutation;
-  const { recordType, prepareWrite, describeEvent } = getMutationDefinition(collectionName);
+  const { recordType, getParentLockRef, prepareWrite, describeEvent } =
+    getMutationDefinition(collectionName);
   const projectRef = getProjectRef(database, projectId);
 
   const { project, membership, extraSnapshots } = await authorizeMember(database, {
@@ -66,9 +68,12 @@ async function commitMutation({ database, clock }, userId, mutation) {
       projectRef.collection('idempotencyKeys').doc(mutationId),
       projectRef.collection(collectionName).doc(recordId),
       getSummaryRef(projectRef),
+      getParentRef(recordType, projectRef, mutation.parentId),
+      getParentLockRef?.(projectRef),
     ],
   });
-  const [keySnapshot, recordSnapshot, summarySnapshot] = extraSnapshots;
+  const [keySnapshot, recordSnapshot, summarySnapshot, prefetchedParent, parentLock] =
+    extraSnapshots;
   if (keySnapshot.exists) return { version: keySnapshot.get('version') };
   if (operation === 'delete' && !recordSnapshot.exists) return { version: 0 };
   if (operation === 'create' && collectionName in COUNT_LIMITS) {
@@ -85,7 +90,12 @@ async function commitMutation({ database, clock }, userId, mutation) {
   const after = writtenFields && { ...before, ...writtenFields, id: recordId };
 
   const changes = [{ before, after }];
-  const parentSnapshots = await fetchParentSnapshots(recordType, projectRef, changes);
+  const parentSnapshots = await fetchParentSnapshots(
+    recordType,
+    projectRef,
+    changes,
+    prefetchedParent,
+  );
   const parentSnapshot = parentSnapshots.find(
     ({ id }) => id === after?.[recordType.parent.idField],
   );
@@ -121,7 +131,7 @@ async function commitMutation({ database, clock }, userId, mutation) {
     recordSnapshot,
     writtenFields && { ...writtenFields, ...serverFields, projectId, version },
   );
-  writeAggregates(recordType, context, { changes, parentSnapshots });
+  writeAggregates(recordType, context, { changes, parentSnapshots, parentLock });
   if (event) {
     writeEvent(batch, projectRef, {
       targetId: recordId,

@@ -28,9 +28,9 @@ async function commitSprintClose(
     projectRef,
     userId,
     permission: 'sprint.write',
-    extraRefs: [sprintId, targetSprintId]
-      .filter(Boolean)
-      .map((id) => projectRef.collection('sprints').doc(id)),
+    extraRefs: [sprintId, targetSprintId].map(
+      (id) => id && projectRef.collection('sprints').doc(id),
+    ),
   });
   const [sprintSnapshot, targetSnapshot] = extraSnapshots;
   const sprint = requireRecord(sprintSnapshot);

@@ -7,7 +7,10 @@ function buildUpdateMetadata({ userId, time }) {
   return { updatedBy: userId, updatedAt: time, version: FieldValue.increment(1) };
 }
 
-/** This document exists while a sprint is active. Of two concurrent starts, only one can create it. */
+/**
+ * This document exists while a sprint is active. Of two concurrent starts, only one can create it,
+ * and no sprint changes its status while it stays as it is.
+ */
 export function getActiveSprintLockRef(projectRef) {
   return projectRef.collection('locks').doc('activeSprint');
 }
