@@ -29,25 +29,38 @@ let testFiles = readdirSync(TESTS_DIRECTORY).map((fileName) =>
   path.join(TESTS_DIRECTORY, fileName),
 );
 
-function passesTests(files) {
-  const env = { ...process.env, FIRESTORE_RULES_FILE: rulesFile };
-  const { status, stderr } = spawnSync('npx', ['jest', ...files, '--selectProjects', 'backend'], {
-    env,
-    encoding: 'utf8',
-  });
-  if (stderr.includes('Error compiling rules')) throw new Error(`${rulesFile} does not compile`);
-  return status === 0;
+/** Returns the title of the first test in `files` that fails on `rulesFile`, if there is one. */
+function findFailingTest(files) {
+  const { stdout } = spawnSync(
+    process.execPath,
+    ['node_modules/jest/bin/jest.js', ...files, '--selectProjects', 'backend', '--json'],
+    {
+      env: { ...process.env, FIRESTORE_RULES_FILE: rulesFile },
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    },
+  );
+  const failedTests = JSON.parse(stdout)
+    .testResults.flatMap(({ assertionResults }) => assertionResults)
+    .filter(({ status }) => status === 'failed');
+  if (stdout.includes('Error compiling rules')) throw new Error(`${rulesFile} does not compile`);
+  return failedTests[0]?.fullName;
 }
 
 /** Adjacent conditions usually fail the same file, so the file that failed last runs first. */
-function findFailingTestFile() {
-  const failingFile = testFiles.find((file) => !passesTests([file]));
-  if (failingFile) testFiles = [...new Set([failingFile, ...testFiles])];
-  return failingFile;
+function findCatchingTest() {
+  for (const file of testFiles) {
+    const testTitle = findFailingTest([file]);
+    if (testTitle) {
+      testFiles = [...new Set([file, ...testFiles])];
+      return testTitle;
+    }
+  }
+  return null;
 }
 
 writeFileSync(rulesFile, rules);
-if (!passesTests(testFiles)) throw new Error('The rules tests fail on the unchanged rules.');
+if (findFailingTest(testFiles)) throw new Error('The rules tests fail on the unchanged rules.');
 
 const mutants = listMutants().filter(
   ({ lineNumber }) =>
@@ -55,7 +68,9 @@ const mutants = listMutants().filter(
 );
 for (const { condition, lineNumber, text } of mutants) {
   writeFileSync(rulesFile, text);
-  const failingFile = findFailingTestFile();
-  console.log(`${failingFile ? 'caught  ' : 'SURVIVED'} line ${lineNumber}: ${condition}`);
-  if (!failingFile) process.exitCode = 1;
+  const testTitle = findCatchingTest();
+  console.log(
+    `line ${lineNumber}: ${condition}\n  ${testTitle ? `caught by: ${testTitle}` : 'SURVIVED'}`,
+  );
+  if (!testTitle) process.exitCode = 1;
 }
