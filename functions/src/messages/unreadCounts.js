@@ -3,6 +3,7 @@ import { getDeliveryLevel } from '../../../domain/messageDelivery.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { summarizeUnreadMessages } from '../../../domain/unreadCounts.js';
 import { readRecord } from '../common/documents.js';
+import { readEntryTimes } from '../inbox/entryTimes.js';
 import { writeInboxEntry } from '../inbox/inboxEntries.js';
 import { getConversationRef, getReadMarkRef, getUnreadCountRef } from './conversationDocuments.js';
 
@@ -21,8 +22,9 @@ function writeUnreadCount(transaction, unreadCountRef, { fields, entries, readMa
   return summary.unreadMessages;
 }
 
-function writeMentionEntry(transaction, database, { conversation, message, userId }) {
-  writeInboxEntry(transaction, database, userId, {
+/** It reads before it writes, so it must precede the other writes of `transaction`. */
+async function writeMentionEntry(transaction, database, { conversation, message, userId }) {
+  const event = {
     id: getNotificationId(message),
     projectId: conversation.projectId,
     kind: 'conversation.mentioned',
@@ -33,7 +35,9 @@ function writeMentionEntry(transaction, database, { conversation, message, userI
     detail: conversation.title,
     actorId: message.authorId,
     createdAt: message.createdAt,
-  });
+  };
+  const [createdAt] = await readEntryTimes(transaction, database, { event, userIds: [userId] });
+  writeInboxEntry(transaction, database, userId, { ...event, createdAt });
 }
 
 /** `reader` is the user's membership, or their profile if the conversation is direct. */
@@ -55,8 +59,8 @@ async function readReaderState(
 }
 
 /**
- * Brings one reader's unread count and mention entry in line with the message as it now stands, so
- * repeated and unordered calls agree. Returns the message's delivery `level`, which is `none` once
+ * Updates one reader's unread count and mention entry from the message's current document, so
+ * calls are idempotent in any order. Returns the message's delivery `level`, which is `none` once
  * it is read, and `hasCountChanged`.
  */
 export function recordMessageForReader(database, { conversation, messageId, replyToId, userId }) {
@@ -82,14 +86,14 @@ export function recordMessageForReader(database, { conversation, messageId, repl
       entries.push({ id: messageId, time: message.createdAt.toMillis(), isMention });
     }
 
+    if (isMention && projectId) {
+      await writeMentionEntry(transaction, database, { conversation, message, userId });
+    }
     const unreadMessages = writeUnreadCount(
       transaction,
       getUnreadCountRef(database, userId, streamId),
       { fields: { ...stream, projectId }, entries, readMark },
     );
-    if (isMention && projectId) {
-      writeMentionEntry(transaction, database, { conversation, message, userId });
-    }
     return {
       level: unreadMessages.some(({ id }) => id === messageId) ? level : 'none',
       hasCountChanged: unreadMessages.length !== storedEntries.length,
