@@ -1,46 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import {
   getAnnouncementsId,
-  getChangeRequestThreadId,
   getChannelId,
-  getDirectConversationId,
   getGeneralChannelId,
 } from '../../domain/conversations.js';
-import { ROLES } from '../../domain/permissions.js';
-import { createTestClient } from '../support/clients.js';
-import { createIsolatedMessageServer } from '../support/isolatedMessageServer.js';
+import { NON_MEMBER_CASES, seedConversationActors } from '../support/conversationActors.js';
 
-const server = createIsolatedMessageServer();
-const userIds = {};
+let server;
 let projectId;
+let clients;
 
 beforeAll(async () => {
-  const members = await Promise.all(ROLES.map((role) => server.seedUser({ role })));
-  const outsider = await server.seedUser({ role: 'manager' });
-  members.forEach(({ role, id }) => (userIds[role] = id));
-  userIds.outsider = outsider.id;
-  ({ projectId } = await server.seedChannel(members));
-  await server.seedChannel([outsider]);
+  ({ server, projectId, clients } = await seedConversationActors());
 });
-
-function getClient(actor) {
-  return actor === 'signedOut' ? createTestClient() : server.createClient(userIds[actor]);
-}
 
 function createChannel(actor, fields) {
   const input = { projectId, channelKey: randomUUID(), title: randomUUID(), ...fields };
-  return getClient(actor).callFunction('createChannel', input);
+  return clients[actor].callFunction('createChannel', input);
 }
 
 /** Calls `functionName` on a new channel, and returns the channel afterwards. */
 async function updateNewChannel(actor, functionName, fields) {
   const { conversationId } = await createChannel('manager');
-  await getClient(actor).callFunction(functionName, { conversationId, ...fields });
-  return server.fetchConversation(conversationId);
-}
-
-async function ensureConversation(actor, conversationId) {
-  await getClient(actor).callFunction('ensureConversation', { conversationId });
+  await clients[actor].callFunction(functionName, { conversationId, ...fields });
   return server.fetchConversation(conversationId);
 }
 
@@ -68,11 +50,7 @@ describe.each(['manager', 'engineer'])('the %s', (actor) => {
   });
 });
 
-describe.each([
-  ['stakeholder', 'permission-denied'],
-  ['outsider', 'permission-denied'],
-  ['signedOut', 'unauthenticated'],
-])('%s', (actor, code) => {
+describe.each([['stakeholder', 'permission-denied'], ...NON_MEMBER_CASES])('%s', (actor, code) => {
   test('cannot create a channel', () =>
     expect(createChannel(actor)).rejects.toMatchObject({ code }));
 
@@ -113,9 +91,9 @@ describe('channels', () => {
   ])('%s cannot be archived', async (description, getConversationId, code) => {
     const input = { conversationId: getConversationId(projectId), isArchived: true };
 
-    await expect(
-      getClient('manager').callFunction('setChannelArchived', input),
-    ).rejects.toMatchObject({ code });
+    await expect(clients.manager.callFunction('setChannelArchived', input)).rejects.toMatchObject({
+      code,
+    });
   });
 
   test('a project has at most 200 channels', async () => {
@@ -138,53 +116,4 @@ describe('channels', () => {
 
     await expect(result).rejects.toMatchObject({ code: 'limit-exceeded' });
   });
-});
-
-describe('ensureConversation', () => {
-  test('creates a direct conversation when both teammates call at once', async () => {
-    const conversationId = getDirectConversationId(userIds.stakeholder, userIds.engineer);
-
-    const conversations = await Promise.all(
-      ['stakeholder', 'engineer'].map((actor) => ensureConversation(actor, conversationId)),
-    );
-
-    expect(conversations).toMatchObject([{ kind: 'direct' }, { kind: 'direct' }]);
-  });
-
-  test.each([
-    ['with someone who shares no project', ['manager', 'outsider']],
-    ['between two other people', ['engineer', 'stakeholder']],
-    ['with oneself', ['manager', 'manager']],
-  ])('rejects a direct conversation %s', async (description, [first, second]) => {
-    const result = ensureConversation(
-      'manager',
-      getDirectConversationId(userIds[first], userIds[second]),
-    );
-
-    await expect(result).rejects.toMatchObject({ code: 'permission-denied' });
-  });
-
-  test.each(ROLES)('creates a change request’s thread for the %s', async (role) => {
-    await server.database
-      .doc(`projects/${projectId}/changeRequests/${role}`)
-      .set({ title: 'Second provider', proposerId: userIds.engineer });
-
-    expect(await ensureConversation(role, getChangeRequestThreadId(projectId, role))).toMatchObject(
-      { title: 'Second provider' },
-    );
-  });
-
-  test.each([
-    ['manager', 'not-found'],
-    ['outsider', 'permission-denied'],
-  ])('answers the %s with %s for an unknown change request', async (actor, code) => {
-    await expect(
-      ensureConversation(actor, getChangeRequestThreadId(projectId, 'missing')),
-    ).rejects.toMatchObject({ code });
-  });
-
-  test('rejects an id that is a path', () =>
-    expect(ensureConversation('manager', `${userIds.manager}~a/messages/b`)).rejects.toMatchObject({
-      code: 'invalid-argument',
-    }));
 });
