@@ -2,7 +2,12 @@
 //   [--extreme-content] [--large-text]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { closePage, createBrowserContext, launchBrowser, signInThroughForm } from '../browser.js';
+import {
+  closeFirebase,
+  createBrowserContext,
+  launchBrowser,
+  signInThroughForm,
+} from '../browser.js';
 import { DEMO_USERS } from '../demo/users.js';
 import { exitWithError } from '../scripts/processes.js';
 import { captureScene, getSceneUser } from './captureScene.js';
@@ -30,11 +35,18 @@ const sceneDefaults = {
   hasLargeText: options['large-text'],
 };
 
+// A step or a fault can wait for a control or a query that only the default user, a manager, has.
+function supportsRole({ user, prepare, fault }) {
+  return options.role === 'manager' || user !== undefined || !(prepare || fault);
+}
+
 async function captureScenes(browser, device) {
   const isPhone = device.endsWith('phone');
-  const scenes = SCENES.map((scene) => ({ ...sceneDefaults, ...scene })).filter(
-    (scene) => new RegExp(options.only).test(scene.name) && (isPhone || !scene.isPhoneOnly),
-  );
+  const scenes = SCENES.filter(supportsRole)
+    .map((scene) => ({ ...sceneDefaults, ...scene }))
+    .filter(
+      (scene) => new RegExp(options.only).test(scene.name) && (isPhone || !scene.isPhoneOnly),
+    );
 
   for (const user of new Set(scenes.map(getSceneUser))) {
     const context = await createBrowserContext(browser, {
@@ -45,7 +57,7 @@ async function captureScenes(browser, device) {
     if (user) {
       const page = await context.newPage();
       await signInThroughForm(page, user);
-      await closePage(page);
+      await closeFirebase(page);
     }
     for (const scene of scenes.filter((candidate) => getSceneUser(candidate) === user)) {
       const errorMessages = await captureScene(context, scene, {
