@@ -5,6 +5,7 @@ import {
   buildDirectConversationsQuery,
   buildProjectConversationsQuery,
 } from '../services/queries/messages.js';
+import { selectDraftStreamIds } from '../store/messageDrafts.js';
 import { selectPendingMessages } from '../store/messageEntries.js';
 import { groupConversations } from '../utils/conversationSections.js';
 import { combineQueryResults, useLiveQueries } from './useLiveQuery.js';
@@ -17,15 +18,19 @@ function listDocuments(results) {
   return results.flatMap(({ data }) => data ?? []);
 }
 
-/** Returns the direct conversations that have a pending message but no loaded document. */
-function listPendingConversations(pendingMessages, loadedConversations) {
-  const timesById = new Map(
-    pendingMessages.map(({ conversationId, createdAt }) => [conversationId, createdAt]),
-  );
-  loadedConversations.forEach(({ id }) => timesById.delete(id));
-  return [...timesById]
-    .map(([id, lastActivityAt]) => ({ ...parseConversationId(id), id, lastActivityAt }))
-    .filter(({ kind }) => kind === 'direct');
+/** Returns each of `conversationIds` that is not among `conversations`, once. */
+function listMissingIds(conversationIds, conversations) {
+  const missingIds = new Set(conversationIds);
+  conversations.forEach(({ id }) => missingIds.delete(id));
+  return [...missingIds];
+}
+
+/** Selects the ids of the direct conversations that have a draft or a pending message. */
+function selectUnsentDirectIds(state) {
+  return [
+    ...selectDraftStreamIds(state),
+    ...selectPendingMessages(state).map(({ conversationId }) => conversationId),
+  ].filter((id) => parseConversationId(id).kind === 'direct');
 }
 
 /** Returns the `sections` of groupConversations across the user's projects, and their `queryResult`. */
@@ -41,13 +46,20 @@ export function useConversationList(filter) {
   const listedConversations = listDocuments([...projectResults, directResult]);
   const combinedResult = combineQueryResults([membershipsResult, ...projectResults, directResult]);
 
-  // Threads, and direct conversations beyond the loaded page, are loaded while they are unread.
+  // Those queries omit threads, and direct conversations beyond the loaded page.
   const unreadCounts = useUnreadCounts();
-  const unlistedIds = new Set(unreadCounts.map(({ conversationId }) => conversationId));
-  listedConversations.forEach(({ id }) => unlistedIds.delete(id));
-  const unlistedResults = useLiveQueries([...unlistedIds].map(buildConversationQuery));
-  const loadedConversations = [...listedConversations, ...listDocuments(unlistedResults)];
-  const pendingMessages = useSelector(selectPendingMessages, shallowEqual);
+  const unreadIds = unreadCounts.map(({ conversationId }) => conversationId);
+  const unsentIds = useSelector(selectUnsentDirectIds, shallowEqual);
+  const unlistedResults = useLiveQueries(
+    listMissingIds([...unreadIds, ...unsentIds], listedConversations).map(buildConversationQuery),
+  );
+  const storedConversations = [...listedConversations, ...listDocuments(unlistedResults)];
+
+  // A direct conversation has no document until its first message is sent.
+  const localConversations = listMissingIds(unsentIds, storedConversations).map((id) => ({
+    ...parseConversationId(id),
+    id,
+  }));
 
   // One project that is not cached must not hide the others.
   const isPartlyCached = combinedResult.status === 'offline' && listedConversations.length > 0;
@@ -59,7 +71,7 @@ export function useConversationList(filter) {
       isLoadingMore,
     },
     sections: groupConversations(
-      [...loadedConversations, ...listPendingConversations(pendingMessages, loadedConversations)],
+      [...storedConversations, ...localConversations],
       unreadCounts,
       filter,
     ),

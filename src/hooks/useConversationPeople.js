@@ -7,13 +7,17 @@ import { useProfile } from './useProfile.js';
 import { useSession } from './useSession.js';
 import { useSharedMemberships } from './useSharedMemberships.js';
 
+const FORMER_TEAMMATE = { displayName: 'Former teammate' };
+
 /** Before a direct conversation's first message, the profile comes from a shared project. */
 function useRecipientProfile(conversation, userId) {
   const isStored = Boolean(conversation.participants);
-  const memberships = useSharedMemberships(
+  const { status, data: memberships } = useSharedMemberships(
     isStored ? null : getRecipientId(conversation, userId),
-  ).data;
-  return isStored ? getRecipient(conversation, userId) : (memberships?.[0] ?? UNLOADED_USER);
+  );
+  if (isStored) return getRecipient(conversation, userId);
+  if (status !== 'ready') return UNLOADED_USER;
+  return memberships[0] ?? FORMER_TEAMMATE;
 }
 
 function useDirectPeople(conversation) {

@@ -1,5 +1,10 @@
+/** A conversation that has no document yet sorts as the most recent. */
+function getActivityTime({ conversation }) {
+  return conversation.lastActivityAt ?? Number.MAX_SAFE_INTEGER;
+}
+
 function compareByActivity(first, second) {
-  return second.conversation.lastActivityAt - first.conversation.lastActivityAt;
+  return getActivityTime(second) - getActivityTime(first);
 }
 
 function getSectionKey({ conversation: { kind, isArchived }, unreadCount }) {

@@ -17,6 +17,15 @@ test('the most recently active conversation comes first', () => {
   ]);
 });
 
+test('a conversation with no document comes before an active one', () => {
+  const conversations = [
+    { id: 'stored', kind: 'direct', lastActivityAt: 2 },
+    { id: 'local', kind: 'direct' },
+  ];
+
+  expect(listItems(conversations)).toEqual(['direct/local', 'direct/stored']);
+});
+
 test('a read thread is not listed', () => {
   expect(listItems([THREAD])).toEqual([]);
 });

@@ -156,6 +156,19 @@ describe('a draft', () => {
     expect(screen.getByLabelText('Message general')).toHaveProp('value', DRAFT_TEXT);
   });
 
+  test('to a teammate with no conversation shows in the list', async () => {
+    const { manager } = await createTestChannel();
+    renderApp(manager, { path: 'messages/new' });
+    await pressButton('Zoé Test');
+    await fillField('Message Zoé Test', 'Got a minute?');
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: 'Zoé Test, Draft: Got a minute?' }),
+    ).toBeOnTheScreen();
+  });
+
   test('shows in the list after a restart', async () => {
     await restartApp(await typeDraft(), { path: 'messages' });
 
