@@ -13,16 +13,17 @@ const ACCESS_DENIED_DIALOG = {
 };
 
 /**
- * Returns `{ pickImage, isEncoding }`. `pickImage({ isSquare, limitsByName })` takes a
- * `{ maxPixelCount, maxLength }` per name and resolves with a data URL per name. It resolves with
- * null if the user cancels, and after it has explained a denied library or an unreadable image.
+ * `pickImage({ isSquare, limitsByName })` takes a `{ maxPixelCount, maxLength }` per name and
+ * resolves with a data URL per name. It resolves with null if the user cancels, and after it has
+ * explained a denied library or an unreadable image. While it `isEncoding`, `encodingStep` is
+ * `decode`, and then each name in turn.
  */
 export function useImagePicker() {
   const { imagePicker, device } = useServices();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const isPickingRef = useRef(false);
-  const [isEncoding, setIsEncoding] = useState(false);
+  const [encodingStep, setEncodingStep] = useState(null);
 
   async function chooseAndEncodeImage({ isSquare = false, limitsByName }) {
     if (!(await imagePicker.requestLibraryAccess())) {
@@ -31,8 +32,12 @@ export function useImagePicker() {
     }
     const uri = await imagePicker.chooseImage({ isSquare });
     if (!uri) return null;
-    setIsEncoding(true);
-    return imagePicker.encodeImage(uri, { isSquare, limitsByName });
+    setEncodingStep('decode');
+    return imagePicker.encodeImage(uri, {
+      isSquare,
+      limitsByName,
+      onVariantStart: setEncodingStep,
+    });
   }
 
   async function pickImage(options) {
@@ -45,9 +50,9 @@ export function useImagePicker() {
       return null;
     } finally {
       isPickingRef.current = false;
-      setIsEncoding(false);
+      setEncodingStep(null);
     }
   }
 
-  return { pickImage, isEncoding };
+  return { pickImage, encodingStep, isEncoding: encodingStep !== null };
 }

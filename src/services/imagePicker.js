@@ -39,21 +39,25 @@ function encodeBitmap(source, size, quality) {
   });
 }
 
-async function encodeVariants(source, limitsByName) {
+async function encodeVariants(source, { limitsByName, onVariantStart }) {
   const encodeSource = (size, quality) => encodeBitmap(source, size, quality);
   const dataUrlsByName = {};
   for (const [name, limits] of Object.entries(limitsByName)) {
+    onVariantStart(name);
     dataUrlsByName[name] = await encodeWithinLimits(encodeSource, source, limits);
   }
   return dataUrlsByName;
 }
 
-/** Resolves with one data URL per entry of `limitsByName`. Rejects if the file is not an image. */
-function encodeImage(uri, { isSquare, limitsByName }) {
+/**
+ * Resolves with one data URL per entry of `limitsByName`, and calls `onVariantStart(name)` before it
+ * encodes each. Rejects if the file is not an image.
+ */
+function encodeImage(uri, { isSquare, ...variantOptions }) {
   return runWithBitmap(ImageManipulator.manipulate(uri), (source) => {
-    if (!isSquare) return encodeVariants(source, limitsByName);
+    if (!isSquare) return encodeVariants(source, variantOptions);
     const cropContext = ImageManipulator.manipulate(source).crop(calculateSquareCrop(source));
-    return runWithBitmap(cropContext, (square) => encodeVariants(square, limitsByName));
+    return runWithBitmap(cropContext, (square) => encodeVariants(square, variantOptions));
   });
 }
 

@@ -38,6 +38,21 @@ test('a saved design stores its image and a separate thumbnail', async () => {
   ]);
 });
 
+test('a save shows the upload’s step until the image is stored', async () => {
+  const { manager } = await createTestProject();
+  const runWithoutReply = (operation) =>
+    manager.database.runInTransaction(operation).then(() => new Promise(() => {}));
+  const database = { ...manager.database, runInTransaction: runWithoutReply };
+  renderApp(manager, { path: 'designs/edit', database });
+  await chooseImage();
+  await fillField('Title', 'Pay sheet');
+
+  await pressButton('Save');
+
+  const progressBar = await screen.findByRole('progressbar', { name: 'Uploading 1 KB…' });
+  expect(progressBar).toHaveAccessibilityValue({ text: 'Step 2 of 2' });
+});
+
 test('the gallery requests only thumbnails', async () => {
   const { manager } = await createProjectWithDesign();
   const readSpies = ['subscribeToQuery', 'fetchDocuments'].map((methodName) =>

@@ -147,7 +147,7 @@ describe('bugs', () => {
     const { imagePicker } = renderApp(manager, { path: 'bugs/edit?title=Crash' });
     imagePicker.encodeImage.mockReturnValue(new Promise(() => {}));
     await pressButton('Choose from library');
-    await screen.findByRole('progressbar', { name: 'Preparing image…' });
+    await screen.findByRole('progressbar', { name: 'Opening image…' });
 
     await pressButton('Save');
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { designItemType } from '../../../domain/records/designItem.js';
-import ImageField from '../../components/forms/ImageField.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import TextField from '../../components/forms/TextField.js';
+import ImageField from '../../components/images/ImageField.js';
 import { useAuthorPermissions } from '../../hooks/useAuthorPermissions.js';
 import { useImageUpload } from '../../hooks/useImageUpload.js';
 
@@ -16,7 +16,7 @@ export default function DesignEditorScreen({ route }) {
       recordId={route.params?.designItemId}
       noun="design"
       isDeletable={false}
-      submitLabel={imageUpload.isUploading ? 'Uploading…' : 'Save'}
+      submitLabel={imageUpload.isUploading ? imageUpload.progress.message : 'Save'}
       canEditRecord={(designItem) => getPermissions(designItem).canEdit}
       onBeforeSave={imageUpload.uploadPickedImage}
     >

@@ -1,9 +1,9 @@
 import { pickFields } from '../../../domain/collections.js';
 import { bugType } from '../../../domain/records/bug.js';
 import ChoiceField from '../../components/forms/ChoiceField.js';
-import ImageField from '../../components/forms/ImageField.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import TextField from '../../components/forms/TextField.js';
+import ImageField from '../../components/images/ImageField.js';
 import { BUG_SEVERITY_DETAILS } from '../../config/bugs.js';
 import { useAuthorPermissions } from '../../hooks/useAuthorPermissions.js';
 import { useImageUpload } from '../../hooks/useImageUpload.js';
@@ -23,7 +23,7 @@ export default function BugEditorScreen({ route: { params = {} }, navigation }) 
       title={params.bugId ? 'Edit bug' : 'Report bug'}
       defaultValues={pickFields(params, PREFILLED_FIELDS)}
       isDeletable={false}
-      submitLabel={imageUpload.isUploading ? 'Uploading…' : 'Save'}
+      submitLabel={imageUpload.isUploading ? imageUpload.progress.message : 'Save'}
       canEditRecord={(bug) => getPermissions(bug).canEdit}
       onBeforeSave={imageUpload.uploadPickedImage}
       onCreate={(bugId) => navigation.replace('Bug', { bugId, projectId: params.projectId })}
