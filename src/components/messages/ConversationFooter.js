@@ -1,9 +1,6 @@
-import { View } from 'react-native';
-import { useBottomInset, useContentInsets } from '../../hooks/useContentInsets.js';
 import { useConversation } from '../../hooks/useConversation.js';
 import { useSendMessage } from '../../hooks/useSendMessage.js';
-import { SPACING } from '../../theme/metrics.js';
-import { createThemedStyles } from '../../theme/theme.js';
+import BottomBar from '../common/BottomBar.js';
 import Notice from '../common/Notice.js';
 import MessageComposer from './MessageComposer.js';
 import MessageEditor from './MessageEditor.js';
@@ -24,14 +21,10 @@ export default function ConversationFooter({
   onEditClose,
   onSent,
 }) {
-  const styles = useStyles();
-  const { paddingHorizontal } = useContentInsets();
-  const bottomInset = useBottomInset();
   const sendMessage = useSendMessage();
   const { conversationId, threadMessageId } = stream;
   const { conversation, canPost, members, getMember, isAwaitingCreation } =
     useConversation(conversationId);
-  const paddingBottom = SPACING.gap + (isAboveButtonBar ? 0 : bottomInset);
 
   function handleSend(content) {
     sendMessage({
@@ -44,7 +37,7 @@ export default function ConversationFooter({
   }
 
   return (
-    <View style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
+    <BottomBar isAboveButtonBar={isAboveButtonBar}>
       {editedMessage && (
         <MessageEditor
           key={editedMessage.id}
@@ -63,16 +56,6 @@ export default function ConversationFooter({
         />
       )}
       {!canPost && <Notice icon="lock-closed-outline" message={getReadOnlyReason(conversation)} />}
-    </View>
+    </BottomBar>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    gap: 8,
-    paddingTop: SPACING.gap,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -47,7 +47,7 @@ function useChannelItems({ id: conversationId, projectId, title, isArchived }, r
     },
     canWrite && {
       label: 'Rename channel',
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => navigation.navigate('RenameChannel', { conversationId }),
     },
     canWrite &&

@@ -67,7 +67,7 @@ export default function MessageActionsSheet({
           navigation.navigate('MessageThread', { conversationId, messageId: message.id }),
       },
     { label: 'Copy text', icon: 'copy-outline', onPress: () => copyText(typedText) },
-    isOwn && canPost && { label: 'Edit', icon: 'pencil-outline', onPress: () => onEdit(message) },
+    isOwn && canPost && { label: 'Edit', icon: 'create-outline', onPress: () => onEdit(message) },
     isOwn && { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
   ];
 

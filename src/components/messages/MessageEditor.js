@@ -38,7 +38,7 @@ export default function MessageEditor({ message, members, getMember, onClose }) 
     <>
       <Notice
         tone="primary"
-        icon="pencil-outline"
+        icon="create-outline"
         message="Editing your message"
         actionLabel="Cancel"
         onAction={closeEditor}
