@@ -8,3 +8,8 @@ export function isSoleManager(members, userId) {
   const managers = members.filter(({ role }) => role === 'manager');
   return managers.length === 1 && managers[0].userId === userId;
 }
+
+/** `a manager`, `an engineer` */
+export function formatRoleWithArticle(role) {
+  return role === 'engineer' ? `an ${role}` : `a ${role}`;
+}

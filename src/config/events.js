@@ -9,6 +9,7 @@ const DETAILS_BY_TARGET_TYPE = {
   designItem: { icon: 'color-palette-outline', tone: 'accent' },
   doc: { icon: 'document-text-outline', tone: 'success' },
   member: { icon: 'people-outline', tone: 'neutral' },
+  members: { icon: 'people-outline', tone: 'neutral' },
   milestone: { icon: 'flag-outline', tone: 'primary' },
   pipeline: { icon: 'hammer-outline', tone: 'neutral' },
   project: { icon: 'grid-outline', tone: 'neutral' },

@@ -1,4 +1,5 @@
 import { AppError } from '../../../domain/errors.js';
+import { formatRoleWithArticle } from '../../../domain/members.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { authorizeMember } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
@@ -13,7 +14,7 @@ export function writeRoleChange(transaction, projectRef, { memberId, role, actor
     targetType: 'member',
     targetId: memberId,
     summary: `${formatUserToken(memberId)} got a new role`,
-    detail: `Now ${role}`,
+    detail: `Now ${formatRoleWithArticle(role)}`,
     actorId,
     createdAt: time,
   });

@@ -6,9 +6,9 @@ import { PUSH_SECRETS } from '../push/settings.js';
 import { changeMemberRole } from './changeMemberRole.js';
 import { cleanUpMembership } from './cleanUpMembership.js';
 import { createInvite } from './createInvite.js';
-import { revokeInvite } from './invites.js';
 import { redeemInvite } from './redeemInvite.js';
 import { removeMember } from './removeMember.js';
+import { revokeInvite } from './revokeInvite.js';
 
 const memberSchema = object({ projectId: idSchema, memberId: idSchema });
 

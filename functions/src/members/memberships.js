@@ -29,6 +29,10 @@ export function getMembershipRef(projectRef, userId) {
   return projectRef.collection('memberships').doc(userId);
 }
 
+export function getFormerMemberRef(projectRef, userId) {
+  return projectRef.collection('formerMembers').doc(userId);
+}
+
 /** Reading every role in the transaction serializes changes that could remove the last manager. */
 export async function fetchMembers(transaction, projectRef) {
   const memberships = await transaction.get(
@@ -56,5 +60,5 @@ export function writeMembership(writer, projectRef, { profile, role, joinedAt })
     role,
     joinedAt,
   });
-  writer.delete(projectRef.collection('formerMembers').doc(profile.id));
+  writer.delete(getFormerMemberRef(projectRef, profile.id));
 }

@@ -1,12 +1,18 @@
 import { AppError } from '../../../domain/errors.js';
 import { countRemainingUses } from '../../../domain/invites.js';
+import { formatRoleWithArticle } from '../../../domain/members.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { authorizeUser } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
 import { reserveMembership } from './membershipLimits.js';
-import { getMembershipRef, fetchProfile, writeMembership } from './memberships.js';
+import {
+  fetchProfile,
+  getFormerMemberRef,
+  getMembershipRef,
+  writeMembership,
+} from './memberships.js';
 
 const MAX_FAILED_ATTEMPTS = 10;
 const ATTEMPT_WINDOW_MS = 60 * 60 * 1000;
@@ -47,19 +53,35 @@ function assertRedeemable(invite, time) {
   }
 }
 
+// A removed member can know codes that still have uses left.
+function assertCreatedAfterRemoval(inviteSnapshot, formerMember) {
+  if (!formerMember.exists) return;
+  if (inviteSnapshot.createTime.toMillis() <= formerMember.createTime.toMillis()) {
+    throw new AppError(
+      'invite-expired',
+      `invite ${inviteSnapshot.id} predates the removal of user ${formerMember.id}`,
+    );
+  }
+}
+
 function joinProject(inviteRef, { userId, time }) {
   const database = inviteRef.firestore;
 
   return database.runTransaction(async (transaction) => {
-    const invite = (await transaction.get(inviteRef)).data();
+    const inviteSnapshot = await transaction.get(inviteRef);
+    const invite = inviteSnapshot.data();
     if (!invite) throw new AppError('invite-not-found', `invite ${inviteRef.id} was revoked`);
 
     const { projectId, role } = invite;
     const projectRef = getProjectRef(database, projectId);
-    const membership = await transaction.get(getMembershipRef(projectRef, userId));
+    const [membership, formerMember] = await transaction.getAll(
+      getMembershipRef(projectRef, userId),
+      getFormerMemberRef(projectRef, userId),
+    );
     if (membership.exists) return { projectId };
 
     assertRedeemable(invite, time);
+    assertCreatedAfterRemoval(inviteSnapshot, formerMember);
     const profile = await fetchProfile(transaction, database, userId);
     await reserveMembership(transaction, projectRef, { userId, time });
 
@@ -70,7 +92,7 @@ function joinProject(inviteRef, { userId, time }) {
       targetType: 'member',
       targetId: userId,
       summary: `${formatUserToken(userId)} joined the project`,
-      detail: `As ${role}`,
+      detail: `As ${formatRoleWithArticle(role)}`,
       actorId: userId,
       createdAt: time,
     });
@@ -78,7 +100,7 @@ function joinProject(inviteRef, { userId, time }) {
   });
 }
 
-/** Adds the caller to the invite's project. An existing member keeps their role and uses nothing up. */
+/** Adds the caller to the invite's project. For an existing member it changes nothing. */
 export async function redeemInvite({ database, clock }, { userId, input }) {
   await authorizeUser(database, userId);
   const time = clock.getCurrentTime();

@@ -3,7 +3,12 @@ import { authorizeMember } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { fetchInviteRefs } from './invites.js';
-import { assertNotSoleManager, fetchMembers, getMembershipRef } from './memberships.js';
+import {
+  assertNotSoleManager,
+  fetchMembers,
+  getFormerMemberRef,
+  getMembershipRef,
+} from './memberships.js';
 
 /**
  * Ends a member's access and voids their invites; cleanUpMembership does the rest. A manager can
@@ -24,13 +29,14 @@ export function removeMember({ database, clock }, { userId, input: { projectId, 
     const inviteRefs = await fetchInviteRefs(transaction, projectRef, memberId);
     inviteRefs.forEach((inviteRef) => transaction.delete(inviteRef));
     transaction.delete(getMembershipRef(projectRef, memberId));
-    transaction.set(projectRef.collection('formerMembers').doc(memberId), {
+    transaction.set(getFormerMemberRef(projectRef, memberId), {
       userId: memberId,
       displayName: member.displayName,
     });
     writeEvent(transaction, projectRef, {
       kind: isLeaving ? 'member.left' : 'member.removed',
-      targetType: 'member',
+      // A former member has no profile to open.
+      targetType: 'members',
       targetId: memberId,
       summary: `${formatUserToken(memberId)} ${isLeaving ? 'left' : 'was removed from'} the project`,
       actorId: userId,
