@@ -1,6 +1,7 @@
 import { AppError } from '../../../domain/errors.js';
 import { APPLE_PROVIDER_ID } from '../../../domain/identityProviders.js';
 import { isSoleManager } from '../../../domain/members.js';
+import { getDeletionMarkerRef } from '../common/access.js';
 import { writeRoleChange } from '../members/changeMemberRole.js';
 import { fetchInviteRefs } from '../members/invites.js';
 import {
@@ -90,7 +91,7 @@ function commitDeletion(markerRef, { userId, successorIds, time }) {
  */
 export async function deleteAccount(dependencies, { userId, token, input }) {
   const { database, auth, clock } = dependencies;
-  const markerRef = database.collection('deletedUsers').doc(userId);
+  const markerRef = getDeletionMarkerRef(database, userId);
 
   if (!(await markerRef.get()).exists) {
     const time = clock.getCurrentTime();

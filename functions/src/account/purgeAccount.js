@@ -1,3 +1,4 @@
+import { getDeletionMarkerRef } from '../common/access.js';
 import { deleteQueryResults } from '../common/deleteQueryResults.js';
 import { eraseUserFromConversations } from '../messages/conversationLifecycle.js';
 import { ignoreMissingUser } from './authUsers.js';
@@ -11,5 +12,5 @@ export async function purgeAccount({ database, auth, clock }, { params: { userId
     eraseUserFromConversations(database, userId),
   ]);
   await database.recursiveDelete(database.doc(`users/${userId}`));
-  await database.doc(`deletedUsers/${userId}`).update({ purgedAt: clock.getCurrentTime() });
+  await getDeletionMarkerRef(database, userId).update({ purgedAt: clock.getCurrentTime() });
 }

@@ -1,4 +1,5 @@
 import { formatEventText, isEventRecipient } from '../../../domain/inbox.js';
+import { getDeletionMarkerRef } from '../common/access.js';
 import { getProjectRef, readRecord } from '../common/documents.js';
 import { sendPush } from '../push/sendPush.js';
 import { readEntryTimes } from './entryTimes.js';
@@ -10,7 +11,7 @@ const MEMBER_FIELDS = ['userId', 'role', 'displayName', 'joinedAt'];
 async function readActiveMembers(transaction, membershipRefs) {
   if (membershipRefs.length === 0) return [];
   const deletionMarkerRefs = membershipRefs.map(({ firestore, id }) =>
-    firestore.doc(`deletedUsers/${id}`),
+    getDeletionMarkerRef(firestore, id),
   );
   const [memberships, deletionMarkers] = await Promise.all([
     transaction.getAll(...membershipRefs, { fieldMask: MEMBER_FIELDS }),

@@ -3,6 +3,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { sumUnreadCounts } from '../../../domain/conversations.js';
 import { AppError } from '../../../domain/errors.js';
 import { isFocusActive } from '../../../domain/pushPolicy.js';
+import { getDeletionMarkerRef } from '../common/access.js';
 import { countNewInboxEntries } from '../inbox/inboxEntries.js';
 import { deletePushToken, fetchPushTokens } from './pushTokens.js';
 
@@ -11,7 +12,7 @@ const RECEIPT_LIFETIME_DAYS = 8;
 
 /** Returns null for a deleted account. `reader` is the database or a transaction. */
 async function readActiveProfile(reader, userRef) {
-  const deletionMarkerRef = userRef.firestore.doc(`deletedUsers/${userRef.id}`);
+  const deletionMarkerRef = getDeletionMarkerRef(userRef.firestore, userRef.id);
   const [deletionMarker, profile] = await reader.getAll(deletionMarkerRef, userRef, {
     fieldMask: ['focusOn', 'quietStart', 'quietEnd', 'timezone', 'lastSeenAt'],
   });
