@@ -25,7 +25,7 @@ export default function ChangeRequestCard({ projectId, changeRequestId }) {
 
   if (status === 'loading') {
     return (
-      <Skeleton style={styles.card}>
+      <Skeleton>
         <SkeletonBlock height={118} />
       </Skeleton>
     );
@@ -59,4 +59,4 @@ export default function ChangeRequestCard({ projectId, changeRequestId }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { width: 280, maxWidth: '100%', gap: 3 } });
+const styles = StyleSheet.create({ card: { gap: 3 } });
