@@ -60,6 +60,7 @@ if (isBrowser) {
   window.imagePicker = services.imagePicker;
   window.pushGateway = services.pushGateway;
   services.database = instrumentDatabase(services.database, (window.databaseProbe ??= {}));
+  window.database = services.database;
 }
 
 registerRootComponent(() => <App services={services} />);
