@@ -1,6 +1,8 @@
 import { countDaysBetween, getCalendarDate } from '../../domain/calendar.js';
 import { formatCount } from '../../domain/text.js';
 
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
 const formatterCache = new Map();
 
 function getFormatter(locale, options) {
@@ -67,16 +69,15 @@ export function formatClockTime(time, { locale, timezone }) {
   );
 }
 
-/** `Today`, `Yesterday`, `Tue`, `Jan 4` */
+/** `Today`, `Yesterday`, `Tue`, `Dec 18`, and with the year once it could be mistaken. */
 export function formatRelativeDay(time, { currentTime, timezone }) {
   const date = getCalendarDate(time, timezone);
   const currentDate = getCalendarDate(currentTime, timezone);
   const dayCount = countDaysBetween(date, currentDate);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return dayCount < 7
-    ? formatCalendarDate(date, { weekday: 'short' })
-    : formatDate(date, currentDate);
+  if (dayCount < 7) return formatCalendarDate(date, { weekday: 'short' });
+  return dayCount <= MAX_DAYS_WITHOUT_YEAR ? formatShortDate(date) : formatDate(date, currentDate);
 }
 
 /** The clock time for today, and otherwise as formatRelativeDay. */
