@@ -46,8 +46,13 @@ export default function RecordEditor({
   if (!openedRecord && recordResult.data) setOpenedRecord(recordResult.data);
 
   const title = `${recordId ? 'Edit' : 'New'} ${noun}`;
-  if (!canWrite || (openedRecord && !canEditRecord(openedRecord))) {
-    return <RoleRestrictedScreen title={title} />;
+  if (!canWrite) return <RoleRestrictedScreen title={title} />;
+  if (openedRecord && !canEditRecord(openedRecord)) {
+    const reason = {
+      title: `Only its author can edit this ${noun}`,
+      message: 'Ask them if it needs a change.',
+    };
+    return <RoleRestrictedScreen title={title} reason={reason} />;
   }
   if (recordId && !openedRecord) {
     return (
