@@ -4,6 +4,7 @@
 const SHARED_COLORS = {
   transparent: 'transparent',
   backdrop: 'rgba(4, 8, 16, 0.6)',
+  shadow: 'rgba(4, 8, 16, 0.3)',
   terminal: '#0B1220',
   terminalBorder: '#222D42',
   terminalText: '#D5DCE8',

@@ -33,6 +33,10 @@ const SCREEN_TEXT_PAIRS = [
   ['terminalError', 'terminalErrorTint'],
   ['onHighlight', 'highlight'],
 ];
+const TOAST_TEXT_PAIRS = [
+  ['text', 'surfaceMuted'],
+  ['primaryText', 'surfaceMuted'],
+];
 const GRAPHIC_PAIRS = [['inputBorder', 'surface'], ...tones.map(({ fill }) => [fill, 'surface'])];
 
 describe.each([
@@ -45,6 +49,10 @@ describe.each([
 
   test('text on a hero card has a contrast of at least 4.5', () => {
     expect(listPairsBelow(4.5, createHeroColors(colors), CARD_TEXT_PAIRS)).toEqual([]);
+  });
+
+  test('text on a toast has a contrast of at least 4.5', () => {
+    expect(listPairsBelow(4.5, createHeroColors(colors), TOAST_TEXT_PAIRS)).toEqual([]);
   });
 
   test('charts and input borders have a contrast of at least 3', () => {

@@ -14,12 +14,15 @@ const SHEET_MAX_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: 220 };
 
 // Hidden from screen readers: they activate an element by a tap at its center, which a sheet can cover.
-function Backdrop(props) {
+function Backdrop({ style, ...props }) {
+  const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: colors.backdrop }]}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

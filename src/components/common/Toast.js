@@ -34,9 +34,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.heroTrack,
-    backgroundColor: colors.hero,
+    backgroundColor: colors.heroTrack,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   message: { flexShrink: 1, paddingVertical: 12 },
 }));
