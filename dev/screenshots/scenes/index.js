@@ -3,6 +3,7 @@ import { AUTH_SCENES } from './auth.js';
 import { BUDGET_SCENES } from './budget.js';
 import { BUILD_SCENES } from './builds.js';
 import { CHANGE_REQUEST_SCENES } from './changeRequests.js';
+import { COMMON_SCENES } from './common.js';
 import { DESIGN_SCENES } from './design.js';
 import { DOC_SCENES } from './docs.js';
 import { IMPORT_SCENES } from './imports.js';
@@ -23,6 +24,7 @@ export const SCENES = [
   ...BUDGET_SCENES,
   ...BUILD_SCENES,
   ...CHANGE_REQUEST_SCENES,
+  ...COMMON_SCENES,
   ...DESIGN_SCENES,
   ...DOC_SCENES,
   ...IMPORT_SCENES,
