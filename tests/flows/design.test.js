@@ -116,14 +116,22 @@ test('the zoom button enlarges the preview', async () => {
 });
 
 test('a failed download of the full-size image can be retried', async () => {
-  const { projectId, manager } = await createTestProject();
-  renderApp(manager, { path: 'images/mockup' });
+  const { manager } = await createProjectWithDesign();
+  const fetchDocuments = jest
+    .fn(manager.database.fetchDocuments)
+    .mockRejectedValueOnce(new Error('injected read failure'));
+  renderApp(manager, { path: 'images/mockup', database: { ...manager.database, fetchDocuments } });
   await screen.findByText('Full size didn’t load');
-  await uploadTestImage(manager, projectId, 'mockup');
 
   await pressButton('Try again');
 
   await waitFor(() => expect(screen.queryAllByText(/full size/i).length).toBe(0));
+});
+
+test('the viewer explains a deleted image', async () => {
+  renderApp((await createTestProject()).manager, { path: 'images/deleted' });
+
+  expect(await screen.findByText('This no longer exists')).toBeOnTheScreen();
 });
 
 test('a deleted design leaves the gallery', async () => {

@@ -1,14 +1,19 @@
 import { createRecord, deleteRecord, updateRecord } from '../../dev/projectActions.js';
-import { createServerMember, createServerTeam } from '../support/serverTeam.js';
+import {
+  createRemovedMember,
+  createServerMember,
+  createServerTeam,
+} from '../support/serverTeam.js';
 import { fetchStoredRecord, storeTestImage } from '../support/storedRecords.js';
 
 const PERMISSION_DENIED = { code: 'permission-denied' };
-const NON_CONTRIBUTORS = ['stakeholder', 'outsider'];
+const NON_CONTRIBUTORS = ['stakeholder', 'outsider', 'removedMember'];
 let team;
 
 beforeAll(async () => {
   team = await createServerTeam();
   team.author = await createServerMember(team, 'engineer');
+  team.removedMember = await createRemovedMember(team, 'manager');
 });
 
 describe.each([
@@ -65,14 +70,5 @@ describe.each([
     const id = await createAs('author');
 
     await expect(deleteAs(actor, id)).rejects.toMatchObject(PERMISSION_DENIED);
-  });
-
-  test('an author who was removed from the project cannot delete it', async () => {
-    const { projectId, manager } = team;
-    team.removedAuthor = await createServerMember(team, 'engineer');
-    const id = await createAs('removedAuthor');
-    await manager.callFunction('removeMember', { projectId, memberId: team.removedAuthor.userId });
-
-    await expect(deleteAs('removedAuthor', id)).rejects.toMatchObject(PERMISSION_DENIED);
   });
 });

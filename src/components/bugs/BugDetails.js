@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useSession } from '../../hooks/useSession.js';
 import { SPACING } from '../../theme/metrics.js';
+import { createThemedStyles } from '../../theme/theme.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
 import Card from '../common/Card.js';
@@ -12,6 +12,7 @@ import BugHeader from './BugHeader.js';
 import BugLinks from './BugLinks.js';
 
 export default function BugDetails({ bug, backlogItemResult }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const isReporter = useSession().userId === bug.reporterId;
 
@@ -49,8 +50,13 @@ export default function BugDetails({ bug, backlogItemResult }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   photoCard: { padding: 0, overflow: 'hidden' },
   photo: { height: 260 },
-  badge: { position: 'absolute', top: SPACING.gap, right: SPACING.gap },
-});
+  badge: {
+    position: 'absolute',
+    top: SPACING.gap,
+    right: SPACING.gap,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -80,5 +80,10 @@ const useStyles = createThemedStyles((colors) => ({
   empty: { alignItems: 'center', gap: 8, padding: 24, borderStyle: 'dashed' },
   invalid: { borderColor: colors.dangerText },
   thumbnail: { flexGrow: 1 },
-  badge: { position: 'absolute', right: SPACING.gap, bottom: SPACING.gap },
+  badge: {
+    position: 'absolute',
+    right: SPACING.gap,
+    bottom: SPACING.gap,
+    backgroundColor: colors.surface,
+  },
 }));

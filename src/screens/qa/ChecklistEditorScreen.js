@@ -8,6 +8,7 @@ export default function ChecklistEditorScreen({ route }) {
       recordType={checklistType}
       recordId={route.params.checklistId}
       noun="checklist"
+      title="Rename checklist"
       isDeletable={false}
     >
       <TextField name="title" label="Title" autoFocus submitsForm />
