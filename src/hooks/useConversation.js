@@ -4,6 +4,7 @@ import {
   parseConversationId,
 } from '../../domain/conversations.js';
 import { buildConversationQuery } from '../services/queries/messages.js';
+import { buildProjectQuery } from '../services/queries/projects.js';
 import { useConversationPeople } from './useConversationPeople.js';
 import { useLiveQuery } from './useLiveQuery.js';
 import { useOwnMemberships } from './useOwnProjects.js';
@@ -29,6 +30,7 @@ export function useConversation(conversationId) {
   const { projectId } = conversation;
   const membershipsResult = useOwnMemberships();
   const role = membershipsResult.data?.find((entry) => entry.projectId === projectId)?.role;
+  const project = useLiveQuery(role ? buildProjectQuery(projectId) : null).data;
   const { members, getMember } = useConversationPeople(conversation);
 
   return {
@@ -38,6 +40,7 @@ export function useConversation(conversationId) {
     members,
     getMember,
     title: projectId ? conversation.title : members[0].displayName,
+    projectName: project?.name,
     canPost: canPostMessage(conversation, role),
     isAwaitingCreation: !conversationResult.data && isCreatedOnDemand(conversation),
   };

@@ -1,7 +1,5 @@
 import { formatCount } from '../../../domain/text.js';
 import { useConversation } from '../../hooks/useConversation.js';
-import { useLiveQuery } from '../../hooks/useLiveQuery.js';
-import { buildProjectQuery } from '../../services/queries/projects.js';
 import ChangeRequestCard from '../changeRequests/ChangeRequestCard.js';
 import QueryBoundary from '../common/QueryBoundary.js';
 import Screen from '../common/Screen.js';
@@ -23,19 +21,21 @@ function getPlaceholder(kind, title = '') {
 
 /** A whole screen for a conversation of any kind. */
 export default function ConversationDetail({ conversationId }) {
-  const { queryResult, conversation, title, role, members } = useConversation(conversationId);
+  const { queryResult, conversation, title, projectName, role, members } =
+    useConversation(conversationId);
   const { kind, projectId, parentType, parentId } = conversation;
-  const project = useLiveQuery(role ? buildProjectQuery(projectId) : null).data;
   const isReady = queryResult.status === 'ready';
+  const isChangeRequestThread = parentType === 'change_request';
+  const screenTitle = isChangeRequestThread ? 'Comments' : title;
   const subtitle = projectId
-    ? [project?.name, members.length > 0 && formatCount(members.length, 'member')]
+    ? [projectName, members.length > 0 && formatCount(members.length, 'member')]
         .filter(Boolean)
         .join(' · ')
     : members[0].jobTitle;
 
   return (
     <Screen
-      title={isReady ? title : 'Conversation'}
+      title={isReady ? screenTitle : 'Conversation'}
       subtitle={isReady && subtitle}
       actions={
         isReady && <ConversationMenu conversation={conversation} title={title} role={role} />
@@ -49,7 +49,7 @@ export default function ConversationDetail({ conversationId }) {
           </ScrollContent>
         }
       >
-        {parentType === 'change_request' ? (
+        {isChangeRequestThread ? (
           <ConversationView
             conversationId={conversationId}
             header={<ChangeRequestCard projectId={projectId} changeRequestId={parentId} />}

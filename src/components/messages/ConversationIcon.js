@@ -11,7 +11,7 @@ function getIconName({ isArchived, parentType }, isMuted) {
 export default function ConversationIcon({ conversation, recipient, isUnread, isMuted }) {
   if (recipient) return <Avatar person={recipient} />;
   if (conversation.kind === 'announcement') {
-    return <IconBox icon="megaphone-outline" tone="warning" />;
+    return <IconBox icon="megaphone-outline" tone={isUnread ? 'warning' : 'neutral'} />;
   }
   return (
     <IconBox

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   continuation: { paddingTop: 4 },
   otherContent: { alignItems: 'flex-start', marginLeft: AVATAR_COLUMN_WIDTH, marginRight: '10%' },
   ownContent: { alignItems: 'flex-end', marginLeft: '20%' },
-  card: { maxWidth: '100%', marginTop: 4 },
+  card: { width: 280, maxWidth: '100%', marginTop: 4 },
   footer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   time: { marginTop: 3 },
 });

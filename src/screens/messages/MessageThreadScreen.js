@@ -16,14 +16,14 @@ import { SPACING } from '../../theme/metrics.js';
 
 export default function MessageThreadScreen({ route, navigation }) {
   const { conversationId, messageId } = route.params;
-  const { queryResult: conversationResult, title } = useConversation(conversationId);
+  const { queryResult: conversationResult, title, projectName } = useConversation(conversationId);
   const parentResult = useLiveQuery(buildMessageQuery(conversationId, messageId));
   const replyCount = parentResult.data?.replyCount;
 
   return (
     <Screen
       title="Thread"
-      subtitle={title}
+      subtitle={[title, projectName].filter(Boolean).join(' · ')}
       actions={
         conversationResult.status === 'ready' && (
           <IconButton
