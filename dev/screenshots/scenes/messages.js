@@ -12,6 +12,7 @@ import { listStateScenes } from '../stateScenes.js';
 const PROJECT_ID = DEMO_PROJECTS.checkout.id;
 const GENERAL_PATH = `conversation/${getGeneralChannelId(PROJECT_ID)}`;
 const NEW_DIRECT_PATH = `conversation?recipientId=${DEMO_USERS.theo.id}`;
+const THREAD_PATH = `${GENERAL_PATH}/thread/demo-thread`;
 const DESIGN_PATH = `conversation/${getChannelId(PROJECT_ID, 'design')}`;
 
 function typeMessage(text, ...buttonNames) {
@@ -35,6 +36,11 @@ async function reviewRejectedMessage(page) {
   await pressButtons('Back', 'Review')(page);
 }
 
+async function typeFirstDraft(page) {
+  await typeMessage('Do you have a minute?', 'Back')(page);
+  await page.getByRole('radio', { name: 'Direct' }).click();
+}
+
 function listPhoneScenes(path, stepsByName) {
   return Object.entries(stepsByName).map(([name, prepare]) => ({
     name,
@@ -56,7 +62,14 @@ export const MESSAGE_SCENES = [
     isPhoneOnly: true,
   },
   { name: 'new-message', path: 'messages/new' },
-  { name: 'new-message-empty', path: 'messages/new', user: EMPTY_PROJECT_USER, isPhoneOnly: true },
+  ...listStateScenes({
+    name: 'new-message',
+    path: 'messages/new',
+    collectionName: `${PROJECT_ID}/memberships`,
+  }),
+  ...listPhoneScenes('messages/new', {
+    'new-message-no-match': (page) => page.getByPlaceholder('Search people').fill('Quentin'),
+  }),
   { name: 'new-channel', path: 'messages/new-channel' },
   { name: 'rename-channel', path: `${DESIGN_PATH}/rename` },
   { name: 'conversation', path: GENERAL_PATH },
@@ -88,6 +101,7 @@ export const MESSAGE_SCENES = [
   ...listPhoneScenes(NEW_DIRECT_PATH, {
     'conversation-rejected': sendRejectedMessage,
     'messages-unsent': reviewRejectedMessage,
+    'messages-first-draft': typeFirstDraft,
   }),
   ...listPhoneScenes(DESIGN_PATH, {
     'conversation-archive': pressButtons('Conversation menu', 'Archive channel'),
@@ -113,6 +127,12 @@ export const MESSAGE_SCENES = [
     path: `conversation/${getAnnouncementsId(PROJECT_ID)}`,
     user: DEMO_USERS.sara,
   },
-  { name: 'message-thread', path: `${GENERAL_PATH}/thread/demo-thread` },
+  { name: 'message-thread', path: THREAD_PATH },
+  ...listStateScenes({
+    name: 'message-thread',
+    path: THREAD_PATH,
+    collectionName: 'messages',
+    hasEmptyState: false,
+  }),
   { name: 'project-thread', path: `project-thread?projectId=${PROJECT_ID}` },
 ];

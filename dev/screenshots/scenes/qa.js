@@ -4,11 +4,16 @@ import { listStateScenes } from '../stateScenes.js';
 
 const CHECKLIST_PATH = 'checklists/demo-checklist';
 const BUGS_PATH = 'qa?view=bugs';
+const BUG_PATH = 'bugs/demo-bug';
+
+function openFirstRow(page) {
+  return page.getByRole('button', { name: / · / }).first().click();
+}
 
 export const QA_SCENES = [
   { name: 'checklists', path: 'qa' },
   ...listStateScenes({ name: 'checklists', path: 'qa', collectionName: 'checklists' }),
-  { name: 'checklist', path: 'qa', prepare: pressButtons(/^Beta release checklist/) },
+  { name: 'checklist', path: 'qa', prepare: openFirstRow },
   ...listStateScenes({
     name: 'checklist',
     path: CHECKLIST_PATH,
@@ -37,18 +42,19 @@ export const QA_SCENES = [
   { name: 'checklist-item-editor', path: 'checklists/items/demo-checklist-item' },
   {
     name: 'checklist-linked-item',
-    path: 'bugs/demo-bug',
+    path: BUG_PATH,
     prepare: pressButtons(/Checklist item$/),
   },
 
   { name: 'bugs', path: BUGS_PATH },
   ...listStateScenes({ name: 'bugs', path: BUGS_PATH, collectionName: 'bugs' }),
-  { name: 'bug', path: BUGS_PATH, prepare: pressButtons(/^Total is one cent/) },
+  { name: 'bug', path: BUGS_PATH, prepare: openFirstRow },
+  ...listStateScenes({ name: 'bug', path: BUG_PATH, collectionName: 'bugs', hasEmptyState: false }),
   { name: 'bug-fixed', path: 'bugs/demo-fixed-bug', isPhoneOnly: true },
-  { name: 'bug-menu', path: 'bugs/demo-bug', prepare: pressButtons('More actions') },
+  { name: 'bug-menu', path: BUG_PATH, prepare: pressButtons('More actions') },
   {
     name: 'bug-delete',
-    path: 'bugs/demo-bug',
+    path: BUG_PATH,
     prepare: pressButtons('More actions', 'Delete bug'),
   },
   { name: 'bug-editor', path: 'bugs/edit/demo-bug' },
