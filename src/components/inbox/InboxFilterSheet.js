@@ -3,26 +3,8 @@ import { SPACING } from '../../theme/metrics.js';
 import OptionRow from '../common/OptionRow.js';
 import SectionHeader from '../common/SectionHeader.js';
 import Sheet from '../common/Sheet.js';
-import { SCOPE_OPTIONS } from './useInboxFilter.js';
 
-export default function InboxFilterSheet({ filter, projects, onClose }) {
-  const scopeGroup = {
-    title: 'Show',
-    options: SCOPE_OPTIONS,
-    value: filter.scope,
-    setValue: filter.setScope,
-  };
-  const projectGroup = {
-    title: 'Project',
-    options: [
-      { label: 'All projects' },
-      ...projects.map(({ id, name }) => ({ value: id, label: name })),
-    ],
-    value: filter.projectId,
-    setValue: filter.setProjectId,
-  };
-  const groups = filter.hasScope ? [scopeGroup, projectGroup] : [projectGroup];
-
+export default function InboxFilterSheet({ optionGroups, onClose }) {
   function handleSelect(group, value) {
     onClose();
     group.setValue(value);
@@ -30,7 +12,7 @@ export default function InboxFilterSheet({ filter, projects, onClose }) {
 
   return (
     <Sheet title="Filter" onClose={onClose}>
-      {groups.map((group) => (
+      {optionGroups.map((group) => (
         <View key={group.title} role="radiogroup" aria-label={group.title}>
           <SectionHeader title={group.title} style={styles.header} />
           {group.options.map((option) => (

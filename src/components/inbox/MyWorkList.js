@@ -1,3 +1,4 @@
+import { MAX_RECORDS_PER_PROJECT } from '../../hooks/useMyWork.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import CardList from '../common/CardList.js';
 import Notice from '../common/Notice.js';
@@ -5,7 +6,6 @@ import StateMessage from '../common/StateMessage.js';
 import AssignedItemRow from './AssignedItemRow.js';
 import DecisionRow from './DecisionRow.js';
 import MentionRow from './MentionRow.js';
-import { MAX_RECORDS_PER_PROJECT } from './useMyWork.js';
 
 const EMPTY_STATE = (
   <StateMessage

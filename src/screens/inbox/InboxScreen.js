@@ -8,12 +8,12 @@ import SegmentedControl from '../../components/common/SegmentedControl.js';
 import ActivityList from '../../components/inbox/ActivityList.js';
 import InboxFilterSheet from '../../components/inbox/InboxFilterSheet.js';
 import MyWorkList from '../../components/inbox/MyWorkList.js';
-import { useInboxFilter } from '../../components/inbox/useInboxFilter.js';
-import { useInboxVisit } from '../../components/inbox/useInboxVisit.js';
-import { useMyWork } from '../../components/inbox/useMyWork.js';
 import PushPermissionPrompt from '../../components/push/PushPermissionPrompt.js';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
+import { useInboxFilter } from '../../hooks/useInboxFilter.js';
 import { useInboxOwner } from '../../hooks/useInboxOwner.js';
+import { useInboxVisit } from '../../hooks/useInboxVisit.js';
+import { useMyWork } from '../../hooks/useMyWork.js';
 import { useNewEventCount } from '../../hooks/useNewEventCount.js';
 import { useOwnProjects } from '../../hooks/useOwnProjects.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
@@ -66,7 +66,7 @@ export default function InboxScreen() {
     <Screen
       title="Inbox"
       actions={
-        projects.length > 0 && (
+        filter.optionGroups.length > 0 && (
           <IconButton
             icon="filter"
             label="Filter"
@@ -96,8 +96,7 @@ export default function InboxScreen() {
       )}
       {isFilterOpen && (
         <InboxFilterSheet
-          filter={filter}
-          projects={projects}
+          optionGroups={filter.optionGroups}
           onClose={() => setIsFilterOpen(false)}
         />
       )}

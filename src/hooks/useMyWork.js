@@ -1,10 +1,10 @@
-import { hasPermission } from '../../../domain/permissions.js';
-import { combineQueryResults, useLiveQueries } from '../../hooks/useLiveQuery.js';
-import { useOwnMemberships } from '../../hooks/useOwnProjects.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useUnreadMentions } from '../../hooks/useUnreadMentions.js';
-import { buildAssignedItemsQuery } from '../../services/queries/backlog.js';
-import { buildChangeRequestsQuery } from '../../services/queries/changeRequests.js';
+import { hasPermission } from '../../domain/permissions.js';
+import { buildAssignedItemsQuery } from '../services/queries/backlog.js';
+import { buildChangeRequestsQuery } from '../services/queries/changeRequests.js';
+import { combineQueryResults, useLiveQueries } from './useLiveQuery.js';
+import { useOwnMemberships } from './useOwnProjects.js';
+import { useSession } from './useSession.js';
+import { useUnreadMentions } from './useUnreadMentions.js';
 
 export const MAX_RECORDS_PER_PROJECT = 50;
 

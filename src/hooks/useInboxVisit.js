@@ -1,31 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { useIsInForeground } from '../../hooks/useIsInForeground.js';
-import { useProfile } from '../../hooks/useProfile.js';
-import { useScreenFrame } from '../../hooks/useScreenFrame.js';
-import { useServices } from '../../hooks/useServices.js';
-import { useSession } from '../../hooks/useSession.js';
-import { markInboxSeen } from '../../services/inbox.js';
-import { selectCanSendAs } from '../../store/slices/connection.js';
-
-/** A list pane stays visible while its detail has the focus, so it follows its tab. */
-function useIsScreenVisible() {
-  const screenNavigation = useNavigation();
-  const navigation =
-    useScreenFrame().pane === 'list' ? screenNavigation.getParent() : screenNavigation;
-  const subscribeToFocus = useCallback(
-    (onChange) => {
-      const unsubscribeFunctions = ['focus', 'blur'].map((type) =>
-        navigation.addListener(type, onChange),
-      );
-      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    },
-    [navigation],
-  );
-  const isFocused = useSyncExternalStore(subscribeToFocus, navigation.isFocused);
-  return useIsInForeground() && isFocused;
-}
+import { markInboxSeen } from '../services/inbox.js';
+import { selectCanSendAs } from '../store/slices/connection.js';
+import { useIsScreenVisible } from './useIsScreenVisible.js';
+import { useProfile } from './useProfile.js';
+import { useServices } from './useServices.js';
+import { useSession } from './useSession.js';
 
 /**
  * Returns the lastSeenAt from which entries are "New", and advances the stored one while the list
