@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRecord } from '../../dev/projectActions.js';
 import { buildRecordQuery } from '../../src/services/queries/descriptors.js';
 import { fillField, pressButton, pressControl } from '../support/app.js';
-import { createTestProject } from '../support/clients.js';
+import { createTestProject, createTestUser } from '../support/clients.js';
 import { createTestChannel, postMessage } from '../support/messages.js';
 import { waitForPushDeliveries } from '../support/push.js';
 import { renderAppWithPush, waitForRegistration } from '../support/pushApp.js';
@@ -120,6 +120,19 @@ describe('Focus', () => {
     expect(await waitForPushDeliveries(engineer.userId)).toMatchObject([
       { isBadgeOnly: true, badgeCount: 1 },
     ]);
+  });
+
+  test('the switch can be turned back before its first change is saved', async () => {
+    const user = await createTestUser();
+    const updateDocument = jest.fn(user.database.updateDocument);
+    renderAppWithPush({ ...user, database: { ...user.database, updateDocument } });
+    const focusSwitch = await screen.findByRole('switch', { name: 'Focus' });
+
+    await act(() =>
+      Promise.all([true, false].map((isOn) => fireEvent(focusSwitch, 'valueChange', isOn))),
+    );
+
+    expect(updateDocument).toHaveBeenLastCalledWith(`users/${user.userId}`, { focusOn: false });
   });
 
   test('quiet hours save a picked time', async () => {

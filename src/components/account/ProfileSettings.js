@@ -27,7 +27,7 @@ export default function ProfileSettings() {
         <>
           <ProfileCard profile={profile} />
           <SectionHeader title="Focus and notifications" />
-          <FocusSettings />
+          <FocusSettings profile={profile} />
           <NotificationSettings />
         </>
       )}

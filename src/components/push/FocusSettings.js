@@ -1,12 +1,11 @@
 import { hasQuietHours, isInQuietHours } from '../../../domain/pushPolicy.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useProfileUpdate } from '../../hooks/useProfileUpdate.js';
 import { formatTimezone } from '../../utils/dateFormat.js';
 import IconBox from '../common/IconBox.js';
 import RowGroup from '../common/RowGroup.js';
 import SwitchRow from '../common/SwitchRow.js';
 import QuietTimeRow from './QuietTimeRow.js';
-import { useProfileUpdate } from './useProfileUpdate.js';
 
 const DEFAULT_QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
 const NO_QUIET_HOURS = { quietStart: null, quietEnd: null };
@@ -17,15 +16,11 @@ function describeQuietHours(profile, currentTime) {
   return `${status} · ${formatTimezone(profile.timezone)} time`;
 }
 
-/** Renders nothing until the profile has loaded; the Account screen shows that query's state. */
-export default function FocusSettings() {
-  const profile = useProfile().data;
+export default function FocusSettings({ profile }) {
   const currentTime = useCurrentTime();
-  const saveFocus = useProfileUpdate();
-  const saveQuietHours = useProfileUpdate();
-  if (!profile) return null;
-
+  const saveFields = useProfileUpdate();
   const hasQuietTimes = Boolean(profile.quietStart && profile.quietEnd);
+
   return (
     <RowGroup>
       <SwitchRow
@@ -33,7 +28,7 @@ export default function FocusSettings() {
         subtitle="Only mentions and announcements notify you"
         leading={<IconBox icon="moon-outline" tone="accent" />}
         value={profile.focusOn}
-        onChange={(focusOn) => saveFocus({ focusOn })}
+        onChange={(focusOn) => saveFields({ focusOn })}
       />
       <SwitchRow
         title="Quiet hours"
@@ -44,7 +39,7 @@ export default function FocusSettings() {
         }
         leading={<IconBox icon="time-outline" tone="accent" />}
         value={hasQuietTimes}
-        onChange={(isOn) => saveQuietHours(isOn ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS)}
+        onChange={(isOn) => saveFields(isOn ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS)}
       />
       {hasQuietTimes && <QuietTimeRow fieldName="quietStart" value={profile.quietStart} />}
       {hasQuietTimes && <QuietTimeRow fieldName="quietEnd" value={profile.quietEnd} />}

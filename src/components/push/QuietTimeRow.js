@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useProfileUpdate } from '../../hooks/useProfileUpdate.js';
 import { useServices } from '../../hooks/useServices.js';
 import { formatTimeOfDay } from '../../utils/timeOfDay.js';
 import AppText from '../common/AppText.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 import TimeSheet from '../forms/TimeSheet.js';
-import { useProfileUpdate } from './useProfileUpdate.js';
 
 const DETAILS_BY_FIELD = {
   quietStart: { title: 'From', label: 'Quiet hours start', icon: 'bed-outline' },
