@@ -1,18 +1,21 @@
 import { object, string } from 'yup';
 import { defineRequiredText } from './validation.js';
 
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+export const MIN_PASSWORD_LENGTH = 8;
+
 const emailSchema = string()
   .trim()
   .required('Enter your e-mail.')
   .email('Enter a valid e-mail address.');
 
-export const displayNameSchema = defineRequiredText(60, 'Enter your name.');
+export const displayNameSchema = defineRequiredText(MAX_DISPLAY_NAME_LENGTH, 'Enter your name.');
 
 export const currentPasswordSchema = string().required('Enter your password.');
 
 const newPasswordSchema = string()
   .required('Choose a password.')
-  .min(8, 'Use at least 8 characters.');
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 
 export const signInSchema = object({
   email: emailSchema,

@@ -6,6 +6,8 @@ export const INVITE_CODE_LENGTH = 8;
 export const INVITE_LIFETIME_DAYS = 7;
 export const MAX_INVITE_USES = 50;
 
+const INVITE_PATH_PATTERN = new RegExp(`join/([A-Z0-9]{${INVITE_CODE_LENGTH}})\\b`, 'i');
+
 export const inviteSchema = object({
   role: roleSchema,
   maxUses: defineInteger(1, MAX_INVITE_USES).default(1),
@@ -27,6 +29,15 @@ export const inviteCodeSchema = object({
 
 export function countRemainingUses({ maxUses, usedBy }) {
   return maxUses - usedBy.length;
+}
+
+export function getInvitePath(code) {
+  return `join/${code}`;
+}
+
+/** Returns the code of the invite link in `text`, or else `text` itself. */
+export function extractInviteCode(text) {
+  return text.match(INVITE_PATH_PATTERN)?.[1] ?? text;
 }
 
 /** `K7M2 QX9A` */

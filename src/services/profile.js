@@ -1,11 +1,13 @@
+import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/credentials.js';
 import { SERVER_TIME } from './database.js';
 
 /** Creates the signed-in user's profile document. */
 export function createProfile({ auth, database, timezone }) {
   const { id, email, displayName } = auth.getCurrentUser();
+  const initialName = displayName || email.split('@')[0] || 'New member';
   return database.setDocument(`users/${id}`, {
     email,
-    displayName: (displayName || email.split('@')[0] || 'New member').slice(0, 60),
+    displayName: initialName.slice(0, MAX_DISPLAY_NAME_LENGTH),
     bio: '',
     phone: '',
     jobTitle: '',

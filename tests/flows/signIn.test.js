@@ -47,7 +47,9 @@ test('an invite link opened while signed out joins its project after sign-in', a
   const { code } = await manager.callFunction('createInvite', { projectId, role: 'engineer' });
   const { email } = await createTestUser();
   renderApp(createTestClient(), { path: `join/${code.toLowerCase()}` });
+  await screen.findByText(/You’ve been invited to a project/);
 
+  await pressButton('Sign in');
   await submitSignInForm(email, TEST_PASSWORD);
   await pressButton('Join project');
 

@@ -2,8 +2,8 @@ import currencies from 'currency-codes/data.js';
 import { useFormikContext } from 'formik';
 import { getFractionDigits } from '../../../domain/money.js';
 import { resolveKeyPrefix } from '../../../domain/project.js';
-import Columns from '../common/Columns.js';
 import DateField from '../forms/DateField.js';
+import FieldRow from '../forms/FieldRow.js';
 import MoneyField from '../forms/MoneyField.js';
 import SelectField from '../forms/SelectField.js';
 import TextField from '../forms/TextField.js';
@@ -19,7 +19,7 @@ const CURRENCY_OPTIONS = currencies
     keywords: countries.join(' '),
   }));
 
-export default function ProjectFields({ isCurrencyLocked }) {
+export default function ProjectFields({ isNew, isCurrencyLocked }) {
   const { values, setValues } = useFormikContext();
   const keyPrefix = resolveKeyPrefix(values).toUpperCase();
 
@@ -35,13 +35,13 @@ export default function ProjectFields({ isCurrencyLocked }) {
 
   return (
     <>
-      <TextField name="name" label="Name" nextFieldName="description" />
+      <TextField name="name" label="Name" nextFieldName="description" autoFocus={isNew} />
       <TextField name="description" label="Description" placeholder="Optional" multiline />
-      <Columns>
+      <FieldRow>
         <DateField name="startDate" label="Start date" />
         <DateField name="endDate" label="End date" minDate={values.startDate} />
-      </Columns>
-      <Columns>
+      </FieldRow>
+      <FieldRow>
         <MoneyField name="budgetTotalMinor" label="Budget" currency={values.currency} />
         <SelectField
           name="currency"
@@ -51,7 +51,7 @@ export default function ProjectFields({ isCurrencyLocked }) {
           hint={isCurrencyLocked && 'Fixed once there is spend.'}
           onSelect={handleCurrencySelect}
         />
-      </Columns>
+      </FieldRow>
       <TimezoneField hint="Decides when a day ends for the whole team." />
       <TextField
         name="keyPrefix"

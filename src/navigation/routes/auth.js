@@ -10,6 +10,11 @@ export const AUTH_ROUTES = [
     getComponent: () => require('../../screens/auth/CreateAccountScreen.js').default,
   },
   {
+    name: 'CreateInvitedAccount',
+    path: 'join/:code',
+    getComponent: () => require('../../screens/auth/CreateAccountScreen.js').default,
+  },
+  {
     name: 'ForgotPassword',
     path: 'forgot-password',
     getComponent: () => require('../../screens/auth/ForgotPasswordScreen.js').default,

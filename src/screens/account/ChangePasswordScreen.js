@@ -1,4 +1,4 @@
-import { passwordChangeSchema } from '../../../domain/credentials.js';
+import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '../../../domain/credentials.js';
 import FormScreen from '../../components/forms/FormScreen.js';
 import PasswordField from '../../components/forms/PasswordField.js';
 import { useAssertOnline } from '../../hooks/useOnlineAction.js';
@@ -36,7 +36,7 @@ export default function ChangePasswordScreen({ navigation }) {
       <PasswordField
         name="newPassword"
         label="New password"
-        hint="At least 8 characters. Signs out your other devices."
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Signs out your other devices.`}
         isNew
         submitsForm
       />

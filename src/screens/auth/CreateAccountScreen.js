@@ -1,4 +1,4 @@
-import { createAccountSchema } from '../../../domain/credentials.js';
+import { createAccountSchema, MIN_PASSWORD_LENGTH } from '../../../domain/credentials.js';
 import AuthFooter from '../../components/auth/AuthFooter.js';
 import AuthLayout from '../../components/auth/AuthLayout.js';
 import PlatformSignIn from '../../components/auth/PlatformSignIn.js';
@@ -16,13 +16,16 @@ const FIELDS_BY_ERROR_CODE = {
   'auth/weak-password': 'password',
 };
 
-export default function CreateAccountScreen({ navigation }) {
+export default function CreateAccountScreen({ navigation, route }) {
   const { auth } = useServices();
+  const message = route.params?.code
+    ? 'You’ve been invited to a project. Create an account or sign in to join it.'
+    : 'Start a project, or join your team’s with an invite code.';
 
   return (
     <AuthLayout
       title="Create your account"
-      message="Start a project, or join your team’s with an invite code."
+      message={message}
       onBack={navigation.goBack}
       footer={
         <AuthFooter prompt="Have an account?" actionLabel="Sign in" onAction={navigation.goBack} />
@@ -45,7 +48,7 @@ export default function CreateAccountScreen({ navigation }) {
         <PasswordField
           name="password"
           label="Password"
-          hint="At least 8 characters."
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
           isNew
           submitsForm
         />

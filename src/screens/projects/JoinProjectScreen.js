@@ -1,11 +1,16 @@
-import { StyleSheet } from 'react-native';
 import { inviteCodeSchema } from '../../../domain/invites.js';
 import AppText from '../../components/common/AppText.js';
 import FormScreen from '../../components/forms/FormScreen.js';
-import TextField from '../../components/forms/TextField.js';
+import InviteCodeField from '../../components/projects/InviteCodeField.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
 import { useSwitchProject } from '../../hooks/useSwitchProject.js';
-import { FONTS } from '../../theme/typography.js';
+import { retryWhileProfileMissing } from '../../utils/profileRetry.js';
+
+const FIELDS_BY_ERROR_CODE = {
+  'invite-expired': 'code',
+  'invite-not-found': 'code',
+  'invite-used': 'code',
+};
 
 export default function JoinProjectScreen({ route }) {
   const callFunction = useCallFunction();
@@ -13,7 +18,9 @@ export default function JoinProjectScreen({ route }) {
   const linkedCode = route.params?.code ?? '';
 
   async function handleSubmit({ code }) {
-    const { projectId } = await callFunction('redeemInvite', { code });
+    const { projectId } = await retryWhileProfileMissing(() =>
+      callFunction('redeemInvite', { code }),
+    );
     await switchProject(projectId);
   }
 
@@ -24,25 +31,15 @@ export default function JoinProjectScreen({ route }) {
       submitLabel="Join project"
       schema={inviteCodeSchema}
       initialValues={{ code: linkedCode }}
+      fieldsByErrorCode={FIELDS_BY_ERROR_CODE}
       onSubmit={handleSubmit}
     >
       <AppText color="textSecondary">
-        Enter the code that a manager of the project shared with you.
+        {linkedCode
+          ? 'You’ve been invited to a project. Its members will see your profile.'
+          : 'Enter the code that a manager of the project shared with you.'}
       </AppText>
-      <TextField
-        name="code"
-        label="Invite code"
-        hint="8 letters and digits, in upper or lower case."
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus={!linkedCode}
-        submitsForm
-        style={styles.code}
-      />
+      <InviteCodeField autoFocus={!linkedCode} />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: FONTS.semibold, fontSize: 22, letterSpacing: 4 },
-});

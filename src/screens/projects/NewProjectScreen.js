@@ -6,6 +6,7 @@ import ProjectFields from '../../components/projects/ProjectFields.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSwitchProject } from '../../hooks/useSwitchProject.js';
+import { retryWhileProfileMissing } from '../../utils/profileRetry.js';
 
 const DEFAULT_DURATION_DAYS = 90;
 
@@ -30,7 +31,7 @@ export default function NewProjectScreen() {
   const [initialValues] = useState(() => createInitialValues(services));
 
   async function handleSubmit(fields) {
-    await callFunction('createProject', { ...fields, projectId });
+    await retryWhileProfileMissing(() => callFunction('createProject', { ...fields, projectId }));
     await switchProject(projectId);
   }
 
@@ -41,7 +42,7 @@ export default function NewProjectScreen() {
       initialValues={initialValues}
       onSubmit={handleSubmit}
     >
-      <ProjectFields />
+      <ProjectFields isNew />
     </FormScreen>
   );
 }
