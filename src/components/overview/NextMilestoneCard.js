@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { isMilestoneOverdue } from '../../../domain/records/milestone.js';
-import { formatDate, formatDueDistance } from '../../utils/dateFormat.js';
+import { describeMilestoneState } from '../../config/milestones.js';
+import { formatDate } from '../../utils/dateFormat.js';
 import Badge from '../common/Badge.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
@@ -11,7 +11,7 @@ export default function NextMilestoneCard({ milestones, currentDate }) {
   const openTimeline = () => navigation.navigate('Timeline');
 
   function renderMilestone(milestone, index) {
-    const isOverdue = isMilestoneOverdue(milestone, currentDate);
+    const { label, tone } = describeMilestoneState(milestone, currentDate);
     const dateText = formatDate(milestone.dueDate, currentDate);
     return (
       <ListRow
@@ -19,13 +19,8 @@ export default function NextMilestoneCard({ milestones, currentDate }) {
         title={milestone.title}
         subtitle={index === 0 ? `Next milestone · ${dateText}` : dateText}
         subtitleLineCount={3}
-        leading={<IconBox icon="flag-outline" tone={isOverdue ? 'danger' : 'primary'} />}
-        trailing={
-          <Badge
-            label={formatDueDistance(milestone.dueDate, currentDate)}
-            tone={isOverdue ? 'danger' : 'neutral'}
-          />
-        }
+        leading={<IconBox icon="flag-outline" tone={tone} />}
+        trailing={<Badge label={label} tone={tone} />}
         onPress={openTimeline}
       />
     );

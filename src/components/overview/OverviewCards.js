@@ -4,8 +4,10 @@ import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import Columns from '../common/Columns.js';
 import ScrollContent from '../common/ScrollContent.js';
 import BudgetCard from './BudgetCard.js';
+import DescriptionCard from './DescriptionCard.js';
 import NextMilestoneCard from './NextMilestoneCard.js';
 import ProgressCard from './ProgressCard.js';
+import SetupCard from './SetupCard.js';
 import SignalTiles from './SignalTiles.js';
 import SprintCard from './SprintCard.js';
 
@@ -20,10 +22,12 @@ export default function OverviewCards({ summary, activeSprint, nextMilestones })
     return (
       <ScrollContent>
         <ProgressCard summary={summary} currentDate={currentDate} />
+        <SetupCard summary={summary} />
         <SignalTiles summary={summary} />
         <SprintCard sprint={activeSprint} currentDate={currentDate} />
         <BudgetCard summary={summary} currentDate={currentDate} />
         <NextMilestoneCard milestones={nextMilestones.slice(0, 1)} currentDate={currentDate} />
+        <DescriptionCard />
       </ScrollContent>
     );
   }
@@ -51,7 +55,9 @@ export default function OverviewCards({ summary, activeSprint, nextMilestones })
           <NextMilestoneCard milestones={nextMilestones} currentDate={currentDate} />
         </>
       </Columns>
+      <SetupCard summary={summary} />
       {hasTwoPanes ? <Columns>{chartCards}</Columns> : chartCards}
+      <DescriptionCard />
     </ScrollContent>
   );
 }

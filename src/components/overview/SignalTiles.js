@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sumNumbers } from '../../../domain/collections.js';
-import { countFailingPipelines } from '../../../domain/summary.js';
+import { countFailingPipelines, countOpenRisks } from '../../../domain/summary.js';
 import Columns from '../common/Columns.js';
 import SignalTile from './SignalTile.js';
 
@@ -24,7 +23,7 @@ export default function SignalTiles({ summary }) {
     <Columns>
       <SignalTile
         label="Open risks"
-        count={sumNumbers(Object.values(summary.openRiskCounts))}
+        count={countOpenRisks(summary)}
         icon="warning-outline"
         tone={getRiskTone(summary.openRiskCounts)}
         onPress={() => navigation.navigate('Risks')}
