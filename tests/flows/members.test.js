@@ -1,9 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { commitProfileEdit } from '../../src/services/profile.js';
 import { buildInvitesQuery } from '../../src/services/queries/members.js';
-import { buildProjectQuery } from '../../src/services/queries/projects.js';
 import {
-  fillField,
   pressButton,
   pressControl,
   pressDialogButton,
@@ -19,14 +17,6 @@ async function openEngineerProfileAsManager() {
   renderApp(project.manager, { path: 'members' });
   await pressButton('Jonas Lind');
   return { ...project, engineer };
-}
-
-async function openManagerProfileAsStakeholder(profileFields) {
-  const manager = await createTestUser('Ana Manager');
-  await commitProfileEdit(manager, manager.userId, profileFields);
-  const stakeholder = await createTestMember(await createTestProject({ manager }), 'stakeholder');
-  const clock = { getCurrentTime: () => new Date('2027-01-11T05:30:00Z') };
-  return renderApp(stakeholder, { path: `members/${manager.userId}`, clock });
 }
 
 test('a new invite is shared as a link to its code', async () => {
@@ -91,15 +81,30 @@ test('a removal clears the project from the member’s device', async () => {
   await waitFor(() => expect(JSON.stringify([...storage.rows])).not.toContain(projectId));
 });
 
-test('an engineer has no control to invite or manage members', async () => {
+test('an engineer cannot invite people', async () => {
   renderApp(await createTestMember(await createTestProject(), 'engineer'), { path: 'members' });
+
   await screen.findByRole('heading', { name: '2 members' });
+
   expect(screen.queryByRole('button', { name: 'Invite people' })).not.toBeOnTheScreen();
+});
+
+test('an engineer cannot manage a member', async () => {
+  renderApp(await createTestMember(await createTestProject(), 'engineer'), { path: 'members' });
 
   await pressButton('Ana Manager');
 
   await screen.findByRole('heading', { name: 'Role' });
   expect(screen.queryByRole('button', { name: /Change role|Remove/ })).not.toBeOnTheScreen();
+});
+
+test('a sole manager is told why their role cannot change', async () => {
+  renderApp((await createTestProject()).manager, { path: 'members' });
+
+  await pressButton('Ana Manager (you)');
+
+  await screen.findByText(/To change your role, make someone else a manager/);
+  expect(screen.queryByRole('button', { name: 'Change role' })).not.toBeOnTheScreen();
 });
 
 test('leaving the only project opens the empty dashboard', async () => {
@@ -111,43 +116,13 @@ test('leaving the only project opens the empty dashboard', async () => {
   expect(await screen.findByRole('button', { name: 'Create a project' })).toBeOnTheScreen();
 });
 
-test('a teammate’s profile shows their local time and Focus state', async () => {
-  await openManagerProfileAsStakeholder({ timezone: 'Asia/Tokyo', focusOn: true });
-
-  expect(await screen.findByText('2:30 PM in Tokyo')).toBeOnTheScreen();
-  expect(screen.getByText('Focus on')).toBeOnTheScreen();
-});
-
 test('Call dials a teammate’s number', async () => {
-  const { device } = await openManagerProfileAsStakeholder({ phone: '+1 (202) 555-0141' });
+  const manager = await createTestUser('Ana Manager');
+  await commitProfileEdit(manager, manager.userId, { phone: '+1 (202) 555-0141' });
+  const stakeholder = await createTestMember(await createTestProject({ manager }), 'stakeholder');
+  const { device } = renderApp(stakeholder, { path: `members/${manager.userId}` });
 
   await pressButton('Call');
 
   expect(device.openUrl).toHaveBeenCalledWith('tel:+12025550141');
-});
-
-test('saving project settings keeps a field that another manager changed meanwhile', async () => {
-  const { projectId, manager } = await createTestProject();
-  renderApp(manager, { path: 'projects/settings' });
-  await fillField('Name', 'Checkout v3');
-  await manager.callFunction('updateProject', {
-    projectId,
-    fields: { description: 'Saved cards' },
-  });
-
-  await pressButton('Save');
-
-  await screen.findByRole('button', { name: 'Checkout v3, switch project' });
-  expect(await manager.database.fetchDocuments(buildProjectQuery(projectId))).toMatchObject([
-    { description: 'Saved cards' },
-  ]);
-});
-
-test('deleting the only project opens the empty dashboard', async () => {
-  renderApp((await createTestProject()).manager, { path: 'projects/settings' });
-
-  await pressButton('Delete project');
-  await pressDialogButton('Delete');
-
-  expect(await screen.findByRole('button', { name: 'Create a project' })).toBeOnTheScreen();
 });

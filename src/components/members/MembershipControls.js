@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { isSoleManager } from '../../../domain/members.js';
 import { ROLE_DETAILS } from '../../config/roles.js';
 import { useConfirmation } from '../../hooks/useConfirmation.js';
+import { useMembers } from '../../hooks/useMembers.js';
 import { useOnlineAction } from '../../hooks/useOnlineAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -9,6 +11,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { listOptions } from '../../utils/options.js';
 import Button from '../common/Button.js';
 import DestructiveButton from '../common/DestructiveButton.js';
+import Notice from '../common/Notice.js';
 import OptionSheet from '../common/OptionSheet.js';
 
 const SELF_DEMOTION_CONFIRMATION = {
@@ -26,6 +29,7 @@ export default function MembershipControls({ member }) {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const isCurrentUser = useSession().userId === memberId;
+  const { members } = useMembers(projectId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const [changeRole, isChangingRole] = useOnlineAction(async (role) => {
@@ -45,6 +49,11 @@ export default function MembershipControls({ member }) {
     showToast({ message: `${displayName} was removed` });
   }
 
+  if (isSoleManager(members, memberId)) {
+    return (
+      <Notice message="You’re the only manager. To change your role, make someone else a manager first." />
+    );
+  }
   return (
     <>
       <Button

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { getTimeOfDay, isTimezone } from '../../../domain/calendar.js';
 import { isFocusActive } from '../../../domain/pushPolicy.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
-import { formatClockTime, formatTimezone } from '../../utils/dateFormat.js';
+import { formatTimezone } from '../../utils/dateFormat.js';
+import { formatTimeOfDay } from '../../utils/timeOfDay.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
 import Badge from '../common/Badge.js';
@@ -10,8 +11,8 @@ import HeroCard from '../common/HeroCard.js';
 
 // getTimeOfDay accepts zone names that Hermes on iOS does not, so only its result is formatted here.
 function formatLocalTime(timezone, { currentTime, locale }) {
-  const utcTime = new Date(`2000-01-01T${getTimeOfDay(currentTime, timezone)}Z`);
-  return `${formatClockTime(utcTime, { locale, timezone: 'UTC' })} in ${formatTimezone(timezone)}`;
+  const timeText = formatTimeOfDay(getTimeOfDay(currentTime, timezone), { locale });
+  return `${timeText} in ${formatTimezone(timezone)}`;
 }
 
 export default function ProfileHero({ person }) {

@@ -17,6 +17,11 @@ export default function MemberProfileScreen({ navigation, route }) {
   const membershipsResult = useSharedMemberships(userId);
   const person = membershipsResult.data?.[0];
 
+  const editButton = {
+    label: 'Edit profile',
+    variant: 'secondary',
+    onPress: () => navigation.navigate('ProfileEditor'),
+  };
   const messageButton = {
     label: 'Message',
     icon: 'chatbubble-outline',
@@ -24,7 +29,7 @@ export default function MemberProfileScreen({ navigation, route }) {
   };
 
   return (
-    <Screen title="Profile" buttons={[person && !isCurrentUser && messageButton]}>
+    <Screen title="Profile" buttons={[person && (isCurrentUser ? editButton : messageButton)]}>
       <QueryBoundary
         queryResult={membershipsResult}
         skeleton={<CardsSkeleton heights={[226, 124, 76]} />}
