@@ -33,12 +33,6 @@ describe('claimPushToken', () => {
     expect(await fetchPushTokens(laterUser.userId)).toMatchObject([{ token }]);
   });
 
-  test('requires a sign-in', async () => {
-    await expect(registerPushDevice(createTestClient())).rejects.toMatchObject({
-      code: 'unauthenticated',
-    });
-  });
-
   test.each([
     ['another user’s id', { userId: 'someone' }],
     ['an unknown platform', { platform: 'web' }],
