@@ -1,5 +1,5 @@
 import { APPLE_PROVIDER_ID } from '../../../domain/identityProviders.js';
-import { pressButtons } from '../../browser.js';
+import { closeFirebase, pressButtons } from '../../browser.js';
 import { DEMO_USERS, EMPTY_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
@@ -29,7 +29,7 @@ async function reloadAsAppleAccount(page) {
     const providerUserInfo = [{ providerId: APPLE_PROVIDER_ID }];
     await route.fulfill({ response, json: { users: [{ ...user, providerUserInfo }] } });
   });
-  await page.evaluate(() => window.closeFirebase());
+  await closeFirebase(page);
   await page.reload();
   await page.getByText('Apple will ask you to sign in').waitFor();
 }
@@ -46,11 +46,18 @@ export const ACCOUNT_SCENES = [
   {
     name: 'account-sign-out',
     path: 'risks/edit',
+    user: DEMO_USERS.ana,
     isOffline: true,
     prepare: signOutWithUnsentChange,
   },
   { name: 'account-delete', path: 'account', prepare: pressButtons('Delete account') },
   { name: 'profile-editor', path: 'account/profile' },
+  ...listStateScenes({
+    name: 'profile-editor',
+    path: 'account/profile',
+    collectionName: 'users',
+    hasEmptyState: false,
+  }),
   {
     name: 'profile-editor-photo',
     path: 'account/profile',
@@ -59,17 +66,24 @@ export const ACCOUNT_SCENES = [
   },
   { name: 'change-password', path: 'account/password' },
   { name: 'delete-account', path: 'account/delete', user: EMPTY_PROJECT_USER },
+  ...listStateScenes({
+    name: 'delete-account',
+    path: 'account/delete',
+    collectionName: 'memberships',
+    hasEmptyState: false,
+  }),
   {
     name: 'delete-account-project',
     path: 'account/delete',
     user: EMPTY_PROJECT_USER,
-    prepare: pressButtons(/^Loyalty pilot/),
+    prepare: pressButtons(/: Delete project$/),
   },
   {
     name: 'delete-account-transfer',
     path: 'account/delete',
+    user: DEMO_USERS.ana,
     fieldOverrides: { [DEMO_USERS.theo.id]: { role: 'engineer' } },
-    prepare: pressButtons(/^Checkout v2/),
+    prepare: pressButtons(/: Transfer or delete$/),
   },
   {
     name: 'delete-account-provider',

@@ -11,6 +11,13 @@ export const AUTH_SCENES = [
   { name: 'sign-in', path: 'sign-in' },
   { name: 'sign-in-error', path: 'sign-in', prepare: submitWrongPassword, isPhoneOnly: true },
   { name: 'create-account', path: 'create-account' },
+  {
+    name: 'create-account-invalid',
+    path: 'create-account',
+    prepare: pressButtons('Create account'),
+    isPhoneOnly: true,
+  },
+  { name: 'create-account-invited', path: 'join/K7M2QX9A', isPhoneOnly: true },
   { name: 'forgot-password', path: 'forgot-password' },
   {
     name: 'forgot-password-sent',

@@ -27,6 +27,7 @@ export const INBOX_SCENES = [
   {
     name: 'inbox-target',
     path: 'inbox?scope=mine',
+    user: DEMO_USERS.ana,
     prepare: (page) => page.getByText('#482 failed').first().click(),
   },
   { name: 'inbox-filter', path: 'inbox', prepare: pressButtons('Filter') },

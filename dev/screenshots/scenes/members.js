@@ -1,5 +1,5 @@
 import { pressButtons } from '../../browser.js';
-import { DEMO_USERS } from '../../demo/users.js';
+import { DEMO_USERS, EMPTY_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
 const INVITE_ROW_NAME = /uses? left/;
@@ -15,6 +15,28 @@ async function createUnsavedInvite(page) {
   await page.getByRole('button', { name: 'Share invite' }).waitFor();
 }
 
+const MANAGER_SCENES = [
+  { name: 'invite', path: 'members', prepare: pressButtons('Invite people') },
+  { name: 'invite-ready', path: 'invite', prepare: createUnsavedInvite },
+  { name: 'invite-sheet', path: 'members', prepare: pressButtons(INVITE_ROW_NAME) },
+  {
+    name: 'invite-revoke',
+    path: 'members',
+    prepare: pressButtons(INVITE_ROW_NAME, 'Revoke invite'),
+  },
+  { name: 'member-role', path: 'members', prepare: pressButtons(MEMBER_ROW_NAME, 'Change role') },
+  {
+    name: 'member-remove',
+    path: 'members',
+    prepare: pressButtons(MEMBER_ROW_NAME, 'Remove from project'),
+  },
+  {
+    name: 'project-settings-delete',
+    path: 'projects/settings',
+    prepare: pressButtons('Delete project'),
+  },
+].map((scene) => ({ ...scene, user: DEMO_USERS.ana }));
+
 export const MEMBER_SCENES = [
   { name: 'members', path: 'members' },
   { name: 'members-stakeholder', path: 'members', user: DEMO_USERS.sara, isPhoneOnly: true },
@@ -26,27 +48,21 @@ export const MEMBER_SCENES = [
   },
   ...listStateScenes({ name: 'members', path: 'members', collectionName: '/memberships' }),
   { name: 'members-leave', path: 'members', prepare: pressButtons('Leave project') },
-  { name: 'invite', path: 'members', prepare: pressButtons('Invite people') },
-  { name: 'invite-ready', path: 'invite', prepare: createUnsavedInvite },
-  { name: 'invite-sheet', path: 'members', prepare: pressButtons(INVITE_ROW_NAME) },
-  {
-    name: 'invite-revoke',
-    path: 'members',
-    prepare: pressButtons(INVITE_ROW_NAME, 'Revoke invite'),
-  },
   { name: 'member-profile', path: 'members', prepare: pressButtons(MEMBER_ROW_NAME) },
-  { name: 'member-role', path: 'members', prepare: pressButtons(MEMBER_ROW_NAME, 'Change role') },
+  ...listStateScenes({
+    name: 'member-profile',
+    path: 'members/demo-mina',
+    collectionName: '/memberships',
+    hasEmptyState: false,
+  }),
   {
-    name: 'member-remove',
+    name: 'member-profile-own',
     path: 'members',
-    prepare: pressButtons(MEMBER_ROW_NAME, 'Remove from project'),
+    user: EMPTY_PROJECT_USER,
+    prepare: pressButtons(/\(you\)/),
   },
   { name: 'member-profile-outside-project', path: 'members/demo-mina' },
   { name: 'member-profile-unavailable', path: 'members/demo-omar', isPhoneOnly: true },
   { name: 'project-settings', path: 'projects/settings' },
-  {
-    name: 'project-settings-delete',
-    path: 'projects/settings',
-    prepare: pressButtons('Delete project'),
-  },
+  ...MANAGER_SCENES,
 ];

@@ -4,7 +4,10 @@ import { listStateScenes } from '../stateScenes.js';
 
 async function openRedProject(page) {
   await pressButtons(/switch project/)(page);
-  await page.getByRole('radio', { name: /Driver app/ }).click();
+  await page
+    .getByRole('radio', { name: /Off track/ })
+    .first()
+    .click();
 }
 
 export const OVERVIEW_SCENES = [
@@ -26,4 +29,10 @@ export const OVERVIEW_SCENES = [
   { name: 'new-project-currency', path: 'projects/new', prepare: pressButtons(/^Currency/) },
   { name: 'new-project-timezone', path: 'projects/new', prepare: pressButtons(/^Time zone/) },
   { name: 'join-project', path: 'join/K7M2QX9A' },
+  {
+    name: 'join-project-invalid',
+    path: 'join',
+    prepare: pressButtons('Join project'),
+    isPhoneOnly: true,
+  },
 ];
