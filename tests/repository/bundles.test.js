@@ -10,13 +10,13 @@ function listSourceDirectories(entryFile) {
     format: 'esm',
     packages: 'external',
     platform: 'node',
-    loader: { '.js': 'jsx' },
+    loader: { '.js': 'jsx', '.ttf': 'empty' },
   });
   return [...new Set(Object.keys(metafile.inputs).map((file) => file.split('/')[0]))].sort();
 }
 
 test('the production app holds nothing from dev/', () => {
-  expect(listSourceDirectories('index.js')).toEqual(['domain', 'index.js', 'src']);
+  expect(listSourceDirectories('index.js')).toEqual(['assets', 'domain', 'index.js', 'src']);
 });
 
 test('the production functions hold nothing from dev/', () => {
