@@ -20,7 +20,7 @@ export function useCsvExport() {
     return files.shareCsv({ fileName: `${project.keyPrefix}-${subject}-${currentDate}.csv`, text });
   }
 
-  const [exportBacklog] = useOnlineAction(async () => {
+  const [exportBacklog, isExportingBacklog] = useOnlineAction(async () => {
     const [items, sprints, currentMembers, formerMembers] = await Promise.all([
       database.fetchDocuments(buildBacklogExportQuery(project.id)),
       database.fetchDocuments(buildSprintExportQuery(project.id)),
@@ -31,10 +31,10 @@ export function useCsvExport() {
     await shareExport('backlog', formatBacklogCsv(items, { project, members, sprints }));
   });
 
-  const [exportSpend] = useOnlineAction(async () => {
+  const [exportSpend, isExportingSpend] = useOnlineAction(async () => {
     const entries = await database.fetchDocuments(buildSpendExportQuery(project.id));
     await shareExport('spend', formatSpendCsv(entries, project));
   });
 
-  return { exportBacklog, exportSpend };
+  return { exportBacklog, exportSpend, isExporting: isExportingBacklog || isExportingSpend };
 }

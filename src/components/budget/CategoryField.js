@@ -41,9 +41,8 @@ export default function CategoryField() {
       <TextField
         name="category"
         label="Category"
-        labelAction={
-          <TextButton label="Choose from the list" onPress={() => setIsNewCategory(false)} />
-        }
+        labelAction={<TextButton label="Show list" onPress={() => setIsNewCategory(false)} />}
+        placeholder="Name the category"
         autoFocus
       />
     );

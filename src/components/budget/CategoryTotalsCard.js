@@ -47,6 +47,6 @@ export default function CategoryTotalsCard({ summary }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.card },
   total: { gap: 4 },
-  labels: { flexDirection: 'row', gap: SPACING.gap },
-  category: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
+  category: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLayoutClass } from '../../hooks/useLayoutClass.js';
-import BarLegend from '../charts/BarLegend.js';
+import ChartLegend from '../charts/ChartLegend.js';
 import MonthlySpendChart from '../charts/MonthlySpendChart.js';
 import Card from '../common/Card.js';
 
@@ -12,7 +12,7 @@ export default function MonthlySpendCard({ summary, currentDate }) {
   return (
     <Card style={styles.card}>
       <MonthlySpendChart summary={summary} currentDate={currentDate} height={chartHeight} />
-      <BarLegend valueLabel="Spent" backgroundLabel="Projected" />
+      <ChartLegend labelsBySwatch={{ bar: 'Spent', backgroundBar: 'Projected' }} />
     </Card>
   );
 }

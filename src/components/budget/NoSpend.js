@@ -11,8 +11,8 @@ export default function NoSpend({ onAddSpend }) {
     <StateMessage
       icon="wallet-outline"
       title="No spend yet"
-      message="The forecast follows from the spend that managers record."
-      actionLabel="Record spend"
+      message="The forecast follows from the spend that managers add."
+      actionLabel="Add the first spend"
       onAction={onAddSpend}
     >
       {canImport && (

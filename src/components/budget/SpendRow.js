@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/money.js';
 import { getCategoryDetails } from '../../config/spend.js';
 import { useMoneyOptions } from '../../hooks/useMoneyOptions.js';
@@ -10,28 +9,26 @@ import ListRow from '../common/ListRow.js';
 export default function SpendRow({ entry, onSelect }) {
   const moneyOptions = useMoneyOptions();
   const isRefund = entry.amountMinor < 0;
-  const kindText = [isRefund && 'Refund', entry.isOneTime && 'One-time']
-    .filter(Boolean)
-    .join(' · ');
+  const details = [
+    formatShortDate(entry.date),
+    isRefund && 'Refund',
+    entry.isOneTime && 'One-time',
+    entry.note,
+  ];
 
   return (
     <ListRow
       title={entry.category}
-      subtitle={[formatShortDate(entry.date), entry.note].filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       // A role with no editor has nowhere else to read the note.
       subtitleLineCount={onSelect ? 2 : 0}
       leading={<IconBox {...getCategoryDetails(entry.category)} />}
       trailing={
-        <View style={styles.amount}>
-          <AppText variant="rowTitle" color={isRefund ? 'successText' : 'text'} isTabular>
-            {formatMoney(entry.amountMinor, moneyOptions)}
-          </AppText>
-          {kindText !== '' && <AppText variant="caption">{kindText}</AppText>}
-        </View>
+        <AppText variant="rowTitle" color={isRefund ? 'successText' : 'text'} isTabular>
+          {formatMoney(entry.amountMinor, moneyOptions)}
+        </AppText>
       }
       onPress={onSelect && (() => onSelect(entry.id))}
     />
   );
 }
-
-const styles = StyleSheet.create({ amount: { maxWidth: '55%', alignItems: 'flex-end' } });

@@ -5,13 +5,13 @@ import { estimateLabelWidth } from './scales.js';
 
 export const BACKGROUND_BAR_OPACITY = 0.3;
 const CORNER_RADIUS = 5;
-const VALUE_LABEL_HEIGHT = 12;
+const VALUE_LABEL_HEIGHT = 18;
 
 /** One bar of a BarChart, centered on `x`. A negative value has no height. */
 export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel }) {
   const { colors } = useTheme();
   const baselineY = getY(0);
-  const valueLabelY = getY(Math.max(bar.value, bar.backgroundValue, 0)) - 6;
+  const topY = getY(Math.max(bar.value, bar.backgroundValue, 0));
   const valueLabelWidth = estimateLabelWidth([bar.valueLabel]);
 
   function getShape(value) {
@@ -27,6 +27,8 @@ export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel 
 
   return (
     <>
+      {/* Hides the gridlines behind the translucent bar. */}
+      <Rect {...getShape(bar.backgroundValue)} fill={colors.surface} />
       <Rect
         {...getShape(bar.backgroundValue)}
         fill={colors.primary}
@@ -38,12 +40,12 @@ export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel 
           {/* Hides a gridline that would cross the label. */}
           <Rect
             x={x - valueLabelWidth / 2}
-            y={valueLabelY + 2 - VALUE_LABEL_HEIGHT}
+            y={topY - VALUE_LABEL_HEIGHT}
             width={valueLabelWidth}
             height={VALUE_LABEL_HEIGHT}
             fill={colors.surface}
           />
-          <ChartLabel x={x} y={valueLabelY} text={bar.valueLabel} />
+          <ChartLabel x={x} y={topY - 6} text={bar.valueLabel} />
         </>
       )}
       {hasLabel && <ChartLabel x={x} y={baselineY + 17} text={bar.label} />}

@@ -68,7 +68,6 @@ export default function ChartFrame({
         onLayout={onLayout}
       >
         <Svg aria-hidden width="100%" height={height}>
-          {width > 0 && children}
           {selectedPoint && (
             <Line
               x1={selectedPoint.x}
@@ -78,6 +77,7 @@ export default function ChartFrame({
               stroke={colors.text}
             />
           )}
+          {width > 0 && children}
         </Svg>
         {selectedPoint && (
           <ChartTooltip text={selectedPoint.description} x={selectedPoint.x} chartWidth={width} />

@@ -25,7 +25,7 @@ export default function MilestoneTrack({
   const getDayX = createLinearScale(dayCount, [DOT_RADIUS, width - DOT_RADIUS]);
   const getX = (date) => getDayX(clampNumber(countDaysBetween(startDate, date), 0, dayCount));
   const currentX = getX(currentDate);
-  const isUnderWay = currentDate >= startDate && currentDate <= endDate;
+  const isTodayInRange = currentDate >= startDate && currentDate <= endDate;
 
   return (
     <View aria-hidden onLayout={handleLayout}>
@@ -48,7 +48,7 @@ export default function MilestoneTrack({
               stroke={colors.primary}
               strokeWidth={6}
             />
-            {isUnderWay && (
+            {isTodayInRange && (
               <Line
                 x1={currentX}
                 x2={currentX}
@@ -72,7 +72,7 @@ export default function MilestoneTrack({
             <DateAxis
               startDate={startDate}
               endDate={endDate}
-              marker={isUnderWay && { label: 'Today', x: currentX }}
+              marker={isTodayInRange && { label: 'Today', x: currentX }}
               left={0}
               right={width}
               y={HEIGHT - 4}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { calculateBurndown } from '../../../domain/burndown.js';
 import { formatPointDelta } from '../../utils/sprintFormat.js';
 import BurndownChart from '../charts/BurndownChart.js';
+import ChartLegend from '../charts/ChartLegend.js';
 import Card from '../common/Card.js';
 import StatRow from '../common/StatRow.js';
 
@@ -21,6 +22,7 @@ export default function BurndownCard({ sprint, currentDate, chartHeight }) {
         ]}
       />
       <BurndownChart burndown={burndown} height={chartHeight} />
+      <ChartLegend labelsBySwatch={{ line: 'Remaining', dashedLine: 'Ideal' }} />
     </Card>
   );
 }

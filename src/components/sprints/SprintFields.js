@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import DateField from '../forms/DateField.js';
+import FieldRow from '../forms/FieldRow.js';
 import TextField from '../forms/TextField.js';
 
 export default function SprintFields({ status }) {
@@ -8,13 +9,15 @@ export default function SprintFields({ status }) {
     <>
       <TextField name="name" label="Name" nextFieldName="goal" />
       <TextField name="goal" label="Goal" placeholder="Optional" multiline />
-      <DateField name="startDate" label="Start date" isDisabled={status !== 'planned'} />
-      <DateField
-        name="endDate"
-        label="End date"
-        minDate={startDate}
-        isDisabled={status === 'closed'}
-      />
+      <FieldRow>
+        <DateField name="startDate" label="Start date" isDisabled={status !== 'planned'} />
+        <DateField
+          name="endDate"
+          label="End date"
+          minDate={startDate}
+          isDisabled={status === 'closed'}
+        />
+      </FieldRow>
     </>
   );
 }

@@ -7,8 +7,9 @@ import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 
 function describePoints(sprint) {
-  if (sprint.status === 'closed') return `${sprint.completedPoints} done`;
-  if (sprint.status === 'active') return `${sprint.donePoints} of ${sprint.totalPoints} done`;
+  const { status, totalPoints, donePoints, completedPoints } = sprint;
+  if (status === 'closed') return `${formatCount(completedPoints, 'point')} done`;
+  if (status === 'active') return `${donePoints} of ${formatCount(totalPoints, 'point')}`;
   return formatCount(calculateOpenPoints(sprint), 'point');
 }
 

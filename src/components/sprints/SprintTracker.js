@@ -4,13 +4,10 @@ import { usePermission } from '../../hooks/useCurrentProject.js';
 import { useCurrentDate } from '../../hooks/useCurrentTime.js';
 import { useStartSprint } from '../../hooks/useStartSprint.js';
 import { formatDateRange } from '../../utils/dateFormat.js';
-import Notice from '../common/Notice.js';
 import Screen from '../common/Screen.js';
 import CloseSprintSheet from './CloseSprintSheet.js';
 import SprintActions from './SprintActions.js';
-import SprintCharts from './SprintCharts.js';
-import SprintItemList from './SprintItemList.js';
-import SprintNotice from './SprintNotice.js';
+import SprintDashboard from './SprintDashboard.js';
 
 export default function SprintTracker({ sprint, openSprints, closedSprints }) {
   const { navigate } = useNavigation();
@@ -46,22 +43,17 @@ export default function SprintTracker({ sprint, openSprints, closedSprints }) {
 
   return (
     <Screen
+      isWide
       title={sprint.name}
       subtitle={formatDateRange(sprint.startDate, sprint.endDate)}
       actions={<SprintActions sprint={sprint} onCloseSprint={openCloseSheet} />}
       buttons={canEditSprints ? managerButtons : []}
     >
-      <SprintItemList
+      <SprintDashboard
         sprint={sprint}
-        header={
-          <>
-            <SprintNotice sprint={sprint} activeSprint={activeSprint} currentDate={currentDate} />
-            <SprintCharts sprint={sprint} closedSprints={closedSprints} currentDate={currentDate} />
-            {Boolean(sprint.goal) && (
-              <Notice tone="primary" icon="flag-outline" message={`Goal: ${sprint.goal}`} />
-            )}
-          </>
-        }
+        activeSprint={activeSprint}
+        closedSprints={closedSprints}
+        currentDate={currentDate}
       />
       {isCloseSheetOpen && sprint.status === 'active' && (
         <CloseSprintSheet

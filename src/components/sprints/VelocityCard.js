@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { calculateAverageVelocity } from '../../../domain/sprints.js';
-import BarLegend from '../charts/BarLegend.js';
+import ChartLegend from '../charts/ChartLegend.js';
 import VelocityChart from '../charts/VelocityChart.js';
 import Card from '../common/Card.js';
 import StateMessage from '../common/StateMessage.js';
@@ -31,7 +31,7 @@ export default function VelocityCard({ closedSprints, chartHeight }) {
         ]}
       />
       <VelocityChart closedSprints={closedSprints} height={chartHeight} />
-      <BarLegend valueLabel="Done" backgroundLabel="Committed" />
+      <ChartLegend labelsBySwatch={{ bar: 'Done', backgroundBar: 'Committed' }} />
     </Card>
   );
 }

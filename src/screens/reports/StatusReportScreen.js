@@ -46,7 +46,12 @@ export default function StatusReportScreen() {
   ];
 
   return (
-    <Screen title="Status report" subtitle={describePeriod(period)} buttons={report ? buttons : []}>
+    <Screen
+      isWide
+      title="Status report"
+      subtitle={describePeriod(period)}
+      buttons={report ? buttons : []}
+    >
       <ScrollContent isWide>
         {periods.length > 1 && (
           <SegmentedControl

@@ -13,7 +13,7 @@ export default function SprintTrackerScreen({ route }) {
 
   if (!sprint) {
     return (
-      <Screen title="Sprint">
+      <Screen isWide title="Sprint">
         <QueryBoundary
           queryResult={sprintsResult}
           skeleton={<CardsSkeleton isWide heights={[44, 264, 250]} />}
