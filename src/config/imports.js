@@ -36,7 +36,7 @@ export const BACKLOG_IMPORTER = {
   describeRecord: ({ title, status = 'todo', points, assigneeId }, { getMember }) => ({
     title,
     details: [ITEM_STATUS_DETAILS[status].label, assigneeId && getMember(assigneeId).displayName],
-    figure: points ? formatCount(points, 'pt') : '',
+    figure: points ? formatCount(points, 'point') : '',
   }),
 };
 

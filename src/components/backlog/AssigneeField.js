@@ -2,16 +2,10 @@ import { useFormikContext } from 'formik';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSession } from '../../hooks/useSession.js';
-import Avatar from '../common/Avatar.js';
-import Icon from '../common/Icon.js';
 import SelectField from '../forms/SelectField.js';
+import AssigneeAvatar from './AssigneeAvatar.js';
 
-const AVATAR_SIZE = 28;
-const UNASSIGNED_OPTION = {
-  value: null,
-  label: 'Unassigned',
-  leading: <Icon name="person-circle-outline" size={AVATAR_SIZE} color="textSecondary" />,
-};
+const UNASSIGNED_OPTION = { value: null, label: 'Unassigned', leading: <AssigneeAvatar /> };
 
 export default function AssigneeField() {
   const { userId } = useSession();
@@ -28,7 +22,7 @@ export default function AssigneeField() {
     value: assigneeId,
     label: getMember(assigneeId).displayName,
     description: assigneeId === userId ? 'You' : undefined,
-    leading: <Avatar person={getMember(assigneeId)} size={AVATAR_SIZE} />,
+    leading: <AssigneeAvatar assignee={getMember(assigneeId)} />,
   }));
   return (
     <SelectField

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCsvExport } from '../../hooks/useCsvExport.js';
 import { usePermission } from '../../hooks/useCurrentProject.js';
 import IconButton from '../common/IconButton.js';
 import MenuButton from '../common/MenuButton.js';
 
-export default function BacklogActions({ hasItems, onAddItem }) {
+export default function BacklogActions({ onAddItem, onExport }) {
   const { navigate } = useNavigation();
   const canImport = usePermission('import.run');
-  const { exportBacklog } = useCsvExport();
 
   return (
     <>
@@ -21,7 +19,7 @@ export default function BacklogActions({ hasItems, onAddItem }) {
             icon: 'download-outline',
             onPress: () => navigate('ImportBacklog'),
           },
-          hasItems && { label: 'Export as CSV', icon: 'share-outline', onPress: exportBacklog },
+          onExport && { label: 'Export as CSV', icon: 'share-outline', onPress: onExport },
         ]}
       />
     </>

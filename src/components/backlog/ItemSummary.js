@@ -4,9 +4,9 @@ import { ITEM_STATUS_DETAILS } from '../../config/backlog.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { formatEstimate } from '../../utils/sprintFormat.js';
 import AppText from '../common/AppText.js';
-import Avatar from '../common/Avatar.js';
 import Badge from '../common/Badge.js';
 import ListRow from '../common/ListRow.js';
+import AssigneeAvatar from './AssigneeAvatar.js';
 
 /** An item's title, key, points and assignee. Other props go to the ListRow. */
 export default function ItemSummary({
@@ -48,7 +48,7 @@ export default function ItemSummary({
       trailing={
         <View style={styles.trailing}>
           {hasPointsBadge && <Badge label={item.points || '–'} style={styles.points} />}
-          {assignee && <Avatar person={assignee} size={28} />}
+          <AssigneeAvatar assignee={assignee} />
         </View>
       }
       {...rowProps}

@@ -12,6 +12,8 @@ import Notice from '../common/Notice.js';
 import FormScreen from '../forms/FormScreen.js';
 import TextField from '../forms/TextField.js';
 
+const CONTENT_MAX_WIDTH = 400;
+
 const pasteSchema = object({ text: string().required('Paste some rows, or choose a file.') });
 
 export default function ImportSourceForm({ importer, pastedText, onPaste, onPickFile }) {
@@ -50,7 +52,7 @@ export default function ImportSourceForm({ importer, pastedText, onPaste, onPick
         <AppText role="heading" variant="header" isCentered>
           {importer.heading}
         </AppText>
-        <AppText color="textSecondary" isCentered>
+        <AppText color="textSecondary" isCentered style={styles.introduction}>
           {importer.introduction}
         </AppText>
         <Button
@@ -80,7 +82,8 @@ export default function ImportSourceForm({ importer, pastedText, onPaste, onPick
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 8, paddingTop: 20 },
-  button: { alignSelf: 'stretch', marginTop: 8 },
+  introduction: { maxWidth: CONTENT_MAX_WIDTH },
+  button: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, marginTop: 8 },
   // A long paste scrolls inside the field.
   input: { maxHeight: 220 },
 });

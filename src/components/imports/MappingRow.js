@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
 import ListRow from '../common/ListRow.js';
 
 export default function MappingRow({ setting, onPress }) {
+  const { hasLargeText } = useLayoutClass();
   const { title, options, value, unmatchedHint } = setting;
   const valueLabel = options.find((option) => option.value === value)?.label;
 
@@ -18,7 +20,7 @@ export default function MappingRow({ setting, onPress }) {
           <AppText
             color={value === null ? 'textSecondary' : 'primaryText'}
             numberOfLines={2}
-            style={styles.value}
+            style={hasLargeText ? styles.wrappedValue : styles.value}
           >
             {valueLabel}
           </AppText>
@@ -32,4 +34,7 @@ export default function MappingRow({ setting, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '50%', textAlign: 'right' } });
+const styles = StyleSheet.create({
+  value: { maxWidth: '48%', textAlign: 'right' },
+  wrappedValue: { flexShrink: 1 },
+});

@@ -6,6 +6,7 @@ export default function PreviewRecordRow({ title, details, figure }) {
     <ListRow
       title={title}
       subtitle={details.filter(Boolean).join(' · ')}
+      subtitleLineCount={2}
       trailing={
         <AppText variant="rowTitle" isTabular>
           {figure}

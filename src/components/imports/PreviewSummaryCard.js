@@ -22,7 +22,7 @@ export default function PreviewSummaryCard({ importer, preview: { rows, errors }
       </CardHeader>
       <Figure
         value={formatCount(rows.length, ...importer.recordNouns)}
-        caption={importer.describeTotal(rows, moneyOptions)}
+        caption={`${importer.describeTotal(rows, moneyOptions)} in total`}
       />
     </HeroCard>
   );

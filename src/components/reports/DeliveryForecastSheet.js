@@ -1,8 +1,5 @@
 import { sumNumbers } from '../../../domain/collections.js';
-import {
-  FORECAST_HORIZON_YEARS,
-  MIN_FORECAST_SPRINT_COUNT,
-} from '../../../domain/deliveryForecast.js';
+import { MIN_FORECAST_SPRINT_COUNT } from '../../../domain/deliveryForecast.js';
 import { formatCount } from '../../../domain/text.js';
 import { formatDate } from '../../utils/dateFormat.js';
 import { formatProbability } from '../../utils/reports/forecastText.js';
@@ -13,6 +10,7 @@ import Figure from '../common/Figure.js';
 import Notice from '../common/Notice.js';
 import ProgressBar from '../common/ProgressBar.js';
 import Sheet from '../common/Sheet.js';
+import FinishDateCard from './FinishDateCard.js';
 
 function explainPace({ remainingPoints, velocities }) {
   const averageVelocity = Math.round(sumNumbers(velocities) / velocities.length);
@@ -37,17 +35,6 @@ export default function DeliveryForecastSheet({ forecast, currentDate, onClose }
   const { status, likelyDate, safeDate, endDate, onTimeProbability, unestimatedItemCount } =
     forecast;
 
-  function renderFinishDate(label, date) {
-    return (
-      <Card accessible>
-        <AppText variant="secondary">{label}</AppText>
-        <AppText variant="detailTitle">
-          {date ? formatDate(date, currentDate) : `${FORECAST_HORIZON_YEARS}+ years`}
-        </AppText>
-      </Card>
-    );
-  }
-
   return (
     <Sheet title="Delivery forecast" isPadded onClose={onClose}>
       {status === 'ready' && (
@@ -59,8 +46,8 @@ export default function DeliveryForecastSheet({ forecast, currentDate, onClose }
           />
           <ProgressBar ratio={onTimeProbability} tone={getProbabilityTone(onTimeProbability)} />
           <Columns>
-            {renderFinishDate('At least 50% by', likelyDate)}
-            {renderFinishDate('At least 85% by', safeDate)}
+            <FinishDateCard label="50%+ chance by" date={likelyDate} currentDate={currentDate} />
+            <FinishDateCard label="85%+ chance by" date={safeDate} currentDate={currentDate} />
           </Columns>
         </>
       )}

@@ -4,14 +4,17 @@ import Badge from '../common/Badge.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 
-export default function RiskRow({ risk, timeOptions, onSelect }) {
+export default function RiskRow({ risk, author, timeOptions, onSelect }) {
   const { label, tone } = RISK_SEVERITY_DETAILS[risk.severity];
+  const subtitle = risk.open
+    ? `${author.displayName} · ${formatRelativeTime(risk.createdAt, timeOptions)}`
+    : `Closed · ${formatRelativeTime(risk.updatedAt, timeOptions)}`;
 
   return (
     <ListRow
       title={risk.title}
       titleLineCount={0}
-      subtitle={`${risk.open ? 'Open' : 'Closed'} · ${formatRelativeTime(risk.updatedAt, timeOptions)}`}
+      subtitle={subtitle}
       leading={
         risk.open ? (
           <IconBox icon="warning-outline" tone={tone} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isMilestoneOverdue } from '../../../domain/records/milestone.js';
 import { describeMilestoneState } from '../../config/milestones.js';
 import { formatCalendarDate, formatDate } from '../../utils/dateFormat.js';
@@ -8,7 +8,11 @@ import Card from '../common/Card.js';
 import MilestoneMarker from './MilestoneMarker.js';
 import TimelineRow from './TimelineRow.js';
 
+// The badge wraps below the text when less than this width remains beside it.
+const MIN_TEXT_WIDTH = 130;
+
 export default function MilestoneRow({ milestone, currentDate, onSelect }) {
+  const { fontScale } = useWindowDimensions();
   const { label, icon, tone } = describeMilestoneState(milestone, currentDate);
   const weekday = formatCalendarDate(milestone.dueDate, { weekday: 'short' });
   const titleColor = isMilestoneOverdue(milestone, currentDate) ? 'dangerText' : 'text';
@@ -16,7 +20,7 @@ export default function MilestoneRow({ milestone, currentDate, onSelect }) {
   return (
     <TimelineRow marker={<MilestoneMarker milestone={milestone} icon={icon} tone={tone} />}>
       <Card onPress={onSelect && (() => onSelect(milestone.id))} style={styles.card}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle" color={titleColor}>
             {milestone.title}
           </AppText>
@@ -32,6 +36,5 @@ export default function MilestoneRow({ milestone, currentDate, onSelect }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  // The badge wraps below the text when less than this basis remains beside it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import QuickAddInput from '../../components/backlog/QuickAddInput.js';
 import CardList from '../../components/common/CardList.js';
 import Screen from '../../components/common/Screen.js';
 import { BACKLOG_FILTER_DETAILS } from '../../config/backlog.js';
+import { useCsvExport } from '../../hooks/useCsvExport.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMembers } from '../../hooks/useMembers.js';
@@ -24,6 +25,7 @@ export default function BacklogScreen() {
   const canEditItems = usePermission('backlogItem.write');
   const { openDetail, selectedParams } = useScreenFrame();
   const { getMember } = useMembers(project.id);
+  const { exportBacklog, isExporting } = useCsvExport();
   const [requestedFilter, setFilter] = useRouteState('filter');
   const filter = Object.hasOwn(BACKLOG_FILTER_DETAILS, requestedFilter) ? requestedFilter : 'open';
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
@@ -37,7 +39,8 @@ export default function BacklogScreen() {
   return (
     <Screen
       title="Backlog"
-      actions={<BacklogActions hasItems={hasItems} onAddItem={openNewItem} />}
+      subtitle={isExporting && 'Exporting…'}
+      actions={<BacklogActions onAddItem={openNewItem} onExport={hasItems && exportBacklog} />}
     >
       <CardList
         queryResult={itemsResult}

@@ -2,7 +2,7 @@ import { riskType } from '../../../domain/records/risk.js';
 import ChoiceField from '../../components/forms/ChoiceField.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import TextField from '../../components/forms/TextField.js';
-import { RISK_SEVERITY_DETAILS } from '../../config/risks.js';
+import { RISK_EFFECT_TEXT, RISK_SEVERITY_DETAILS } from '../../config/risks.js';
 import { listOptions } from '../../utils/options.js';
 
 const STATUS_OPTIONS = [
@@ -25,7 +25,7 @@ export default function RiskEditorScreen({ route }) {
       <ChoiceField
         name="severity"
         label="Severity"
-        hint="Medium puts the project at risk. High takes it off track."
+        hint={RISK_EFFECT_TEXT}
         options={listOptions(RISK_SEVERITY_DETAILS)}
       />
       {riskId && <ChoiceField name="open" label="Status" options={STATUS_OPTIONS} />}

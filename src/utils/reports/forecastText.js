@@ -16,14 +16,18 @@ export function formatProbability(probability) {
   return probability < 0.01 ? 'under 1%' : `${Math.round(probability * 100)}%`;
 }
 
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 function describeFinish({ status, likelyDate, safeDate }, currentDate) {
   if (status !== 'ready') return TEXTS_BY_STATUS[status];
   if (!likelyDate) return `Likely over ${FORECAST_HORIZON_YEARS} years away`;
-  const likelyText = `Likely done ${formatDate(likelyDate, currentDate)}`;
+  const likelyText = `Likely done ${preventLineBreaks(formatDate(likelyDate, currentDate))}`;
   if (!safeDate) return `${likelyText} or later`;
   return safeDate === likelyDate
     ? likelyText
-    : `${likelyText} – ${formatDate(safeDate, currentDate)}`;
+    : `${likelyText} – ${preventLineBreaks(formatDate(safeDate, currentDate))}`;
 }
 
 /** `Likely done Feb 19 – Mar 5 · due Mar 12 · 2 items unestimated` */
@@ -32,7 +36,7 @@ export function describeDelivery(forecast, currentDate) {
   const hasUnestimatedItems = status !== 'needsHistory' && unestimatedItemCount > 0;
   return [
     describeFinish(forecast, currentDate),
-    `due ${formatDate(endDate, currentDate)}`.replaceAll(' ', NO_BREAK_SPACE),
+    preventLineBreaks(`due ${formatDate(endDate, currentDate)}`),
     hasUnestimatedItems && `${formatCount(unestimatedItemCount, 'item')} unestimated`,
   ]
     .filter(Boolean)
