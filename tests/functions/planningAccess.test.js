@@ -1,6 +1,6 @@
 import { createRecord } from '../../dev/projectActions.js';
 import { createTestClient } from '../support/clients.js';
-import { createServerMember, createServerTeam, fetchStoredFields } from '../support/serverTeam.js';
+import { createRemovedMember, createServerTeam, fetchStoredFields } from '../support/serverTeam.js';
 import { createPlannedSprint } from '../support/sprints.js';
 
 const SPRINT_INPUT = { sprintId: 'sprint' };
@@ -12,11 +12,7 @@ const IMPORT_INPUT = {
 let team;
 beforeAll(async () => {
   team = { ...(await createServerTeam()), signedOutClient: createTestClient() };
-  team.removedManager = await createServerMember(team, 'manager');
-  await team.manager.callFunction('removeMember', {
-    projectId: team.projectId,
-    memberId: team.removedManager.userId,
-  });
+  team.removedManager = await createRemovedMember(team, 'manager');
   await createPlannedSprint(team);
 });
 

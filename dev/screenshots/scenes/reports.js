@@ -1,14 +1,7 @@
 import { pressButtons } from '../../browser.js';
 import { DEMO_USERS, EMPTY_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
-
-function scrollToText(text) {
-  return (page) =>
-    page
-      .getByText(text)
-      .last()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
+import { scrollToText } from './scrollToText.js';
 
 export const REPORT_SCENES = [
   { name: 'forecast', path: 'overview', prepare: pressButtons(/^Likely done/) },
@@ -36,4 +29,10 @@ export const REPORT_SCENES = [
   { name: 'status-report-announce', path: 'report', prepare: pressButtons('Announce') },
   ...listStateScenes({ name: 'status-report', path: 'report', collectionName: 'reportNotes' }),
   { name: 'status-report-note', path: 'report/notes/week/demo-report-note' },
+  {
+    name: 'status-report-note-delete',
+    path: 'report/notes/week/demo-report-note',
+    prepare: pressButtons('Delete note'),
+    isPhoneOnly: true,
+  },
 ];

@@ -1,9 +1,13 @@
+import { addCalendarDays, getCalendarDate } from '../../../domain/calendar.js';
 import { pressButtons } from '../../browser.js';
 import { DEMO_USERS } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 import { touchChart } from '../touchChart.js';
+import { scrollToText } from './scrollToText.js';
 
 const ITEM_PATH = 'backlog/item/demo-item';
+const PLANNING_PATH = 'sprints/plan/demo-sprint-8';
+const PAST_END_DATE = addCalendarDays(getCalendarDate(new Date(), 'UTC'), -2);
 
 function openFirstEstimate(page) {
   return page
@@ -31,13 +35,37 @@ const BACKLOG_SCENES = [
     prepare: pressButtons('Save'),
     isPhoneOnly: true,
   },
+  {
+    name: 'backlog-item-from-bug',
+    path: ITEM_PATH,
+    fieldOverrides: { 'demo-item': { sourceBugId: 'demo-bug' } },
+    isPhoneOnly: true,
+  },
+  ...listStateScenes({
+    name: 'backlog-item',
+    path: ITEM_PATH,
+    collectionName: 'backlogItems',
+    hasEmptyState: false,
+  }),
   { name: 'backlog-item-stakeholder', path: ITEM_PATH, user: DEMO_USERS.sara },
 ];
 
 export const SPRINT_SCENES = [
   { name: 'sprint', path: 'sprint' },
   { name: 'sprint-touched', path: 'sprint', prepare: touchChart(/^Burndown/) },
-  { name: 'sprint-velocity', path: 'sprint?view=velocity' },
+  { name: 'sprint-velocity', path: 'sprint?view=velocity', isPhoneOnly: true },
+  {
+    name: 'sprint-items',
+    path: 'sprint',
+    prepare: scrollToText(/^This sprint/),
+    isPhoneOnly: true,
+  },
+  {
+    name: 'sprint-overdue',
+    path: 'sprint',
+    fieldOverrides: { 'demo-sprint-7': { endDate: PAST_END_DATE } },
+    isPhoneOnly: true,
+  },
   { name: 'sprint-menu', path: 'sprint', prepare: pressButtons('More actions') },
   { name: 'sprint-close', path: 'sprint', prepare: pressButtons('More actions', 'Close sprint') },
   { name: 'sprint-closed', path: 'sprint/demo-sprint-6' },
@@ -49,8 +77,14 @@ export const SPRINT_SCENES = [
   },
   { name: 'sprint-stakeholder', path: 'sprint', user: DEMO_USERS.sara, isPhoneOnly: true },
   ...listStateScenes({ name: 'sprint', path: 'sprint', collectionName: 'sprints' }),
-  { name: 'sprint-planning', path: 'sprints/plan/demo-sprint-8' },
-  { name: 'sprint-estimate', path: 'sprints/plan/demo-sprint-8', prepare: openFirstEstimate },
+  { name: 'sprint-planning', path: PLANNING_PATH },
+  ...listStateScenes({
+    name: 'sprint-planning',
+    path: PLANNING_PATH,
+    collectionName: 'backlogItems',
+    hasEmptyState: false,
+  }),
+  { name: 'sprint-estimate', path: PLANNING_PATH, prepare: openFirstEstimate },
   { name: 'sprint-new', path: 'sprints/edit' },
   { name: 'sprint-editor', path: 'sprints/edit/demo-sprint-7' },
   {

@@ -8,6 +8,12 @@ export const TIMELINE_SCENES = [
   ...listStateScenes({ name: 'timeline', path: 'timeline', collectionName: 'milestones' }),
   { name: 'milestone-editor', path: 'timeline/edit/demo-milestone' },
   {
+    name: 'milestone-editor-delete',
+    path: 'timeline/edit/demo-milestone',
+    prepare: pressButtons('Delete milestone'),
+    isPhoneOnly: true,
+  },
+  {
     name: 'milestone-editor-invalid',
     path: 'timeline/edit',
     prepare: pressButtons('Save'),
