@@ -24,6 +24,7 @@ export default function DesignEditorScreen({ route }) {
       <TextField
         name="title"
         label="Title"
+        isWrapping
         placeholder="Which screen or flow is this?"
         nextFieldName="specText"
       />

@@ -31,6 +31,7 @@ export default function BugEditorScreen({ route: { params = {} }, navigation }) 
       <TextField
         name="title"
         label="Title"
+        isWrapping
         placeholder="What’s wrong?"
         nextFieldName="steps"
         autoFocus={!params.bugId && !params.title}

@@ -11,7 +11,7 @@ export default function ChecklistEditorScreen({ route }) {
       title="Rename checklist"
       isDeletable={false}
     >
-      <TextField name="title" label="Title" autoFocus submitsForm />
+      <TextField name="title" label="Title" isWrapping autoFocus submitsForm />
     </RecordEditor>
   );
 }

@@ -11,6 +11,7 @@ export default function ChecklistItemEditorScreen({ route }) {
       <TextField
         name="text"
         label="Item"
+        isWrapping
         nextFieldName="note"
         autoFocus={focusedField === 'text'}
       />

@@ -40,6 +40,7 @@ export default function NewChecklistScreen({ route, navigation }) {
           <TextField
             name="title"
             label="Title"
+            isWrapping
             placeholder="Which release or feature is it for?"
             nextFieldName="itemLines"
             autoFocus
