@@ -6,6 +6,7 @@ import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
 import Screen from '../../components/common/Screen.js';
 import FormScreen from '../../components/forms/FormScreen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import SelectField from '../../components/forms/SelectField.js';
 import ChannelNameField from '../../components/messages/ChannelNameField.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
@@ -28,7 +29,7 @@ export default function NewChannelScreen({ navigation }) {
   if (membershipsResult.status !== 'ready') {
     return (
       <Screen title={TITLE}>
-        <QueryBoundary queryResult={membershipsResult} />
+        <QueryBoundary queryResult={membershipsResult} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -4,6 +4,7 @@ import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
 import Screen from '../../components/common/Screen.js';
 import FormScreen from '../../components/forms/FormScreen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import ChannelNameField from '../../components/messages/ChannelNameField.js';
 import { useConversation } from '../../hooks/useConversation.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
@@ -17,7 +18,7 @@ export default function RenameChannelScreen({ route, navigation }) {
   if (queryResult.status !== 'ready') {
     return (
       <Screen title={TITLE}>
-        <QueryBoundary queryResult={queryResult} />
+        <QueryBoundary queryResult={queryResult} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
