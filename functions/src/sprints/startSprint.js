@@ -1,5 +1,6 @@
 import { getCalendarDate } from '../../../domain/calendar.js';
 import { AppError } from '../../../domain/errors.js';
+import { calculateOpenPoints } from '../../../domain/sprints.js';
 import { formatCount, formatUserToken } from '../../../domain/text.js';
 import { authorizeMember } from '../common/access.js';
 import { getProjectRef, requireRecord } from '../common/documents.js';
@@ -34,7 +35,7 @@ async function commitSprintStart({ database, clock }, userId, { projectId, sprin
   const currentDate = getCalendarDate(time, project.timezone);
   const batch = database.batch();
   const context = { batch, projectRef, userId, time };
-  const committedPoints = sprint.totalPoints - sprint.donePoints;
+  const committedPoints = calculateOpenPoints(sprint);
   // Items that are already done leave the sprint, so no later edit of them changes its velocity.
   const movedCounters = await moveSprintItems(context, {
     sprintId,
