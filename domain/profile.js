@@ -4,6 +4,18 @@ import { defineOptionalText, timezoneSchema } from './validation.js';
 
 export const MAX_BIO_LENGTH = 280;
 
+export const INITIAL_PROFILE_FIELDS = {
+  bio: '',
+  phone: '',
+  jobTitle: '',
+  timezone: 'UTC',
+  avatarUrl: null,
+  avatarThumbnailUrl: null,
+  focusOn: false,
+  quietStart: null,
+  quietEnd: null,
+};
+
 /** The fields of the profile editor. firestore.rules enforces the same lengths. */
 export const profileSchema = object({
   displayName: displayNameSchema,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { INITIAL_PROFILE_FIELDS } from '../../domain/profile.js';
 import { runCallable } from '../../functions/src/createFunctions.js';
 import { FUNCTION_DEFINITIONS } from '../../functions/src/definitions.js';
 import { createDevDependencies } from './dependencies.js';
@@ -34,15 +35,7 @@ export function createServerDriver(dependencyOverrides) {
     await dependencies.auth.createUser({ uid: id, email, password });
     await dependencies.database.doc(`users/${id}`).set({
       email,
-      bio: '',
-      phone: '',
-      jobTitle: '',
-      timezone: 'UTC',
-      avatarUrl: null,
-      avatarThumbnailUrl: null,
-      focusOn: false,
-      quietStart: null,
-      quietEnd: null,
+      ...INITIAL_PROFILE_FIELDS,
       lastSeenAt: new Date(),
       createdAt: new Date(),
       ...profileFields,

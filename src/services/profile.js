@@ -1,4 +1,5 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/credentials.js';
+import { INITIAL_PROFILE_FIELDS } from '../../domain/profile.js';
 import { SERVER_TIME } from './database.js';
 
 /** Creates the signed-in user's profile document. */
@@ -6,17 +7,10 @@ export function createProfile({ auth, database, timezone }) {
   const { id, email, displayName } = auth.getCurrentUser();
   const initialName = displayName || email.split('@')[0] || 'New member';
   return database.setDocument(`users/${id}`, {
+    ...INITIAL_PROFILE_FIELDS,
     email,
     displayName: initialName.slice(0, MAX_DISPLAY_NAME_LENGTH),
-    bio: '',
-    phone: '',
-    jobTitle: '',
     timezone,
-    avatarUrl: null,
-    avatarThumbnailUrl: null,
-    focusOn: false,
-    quietStart: null,
-    quietEnd: null,
     lastSeenAt: SERVER_TIME,
     createdAt: SERVER_TIME,
   });

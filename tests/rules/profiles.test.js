@@ -10,6 +10,7 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
+import { INITIAL_PROFILE_FIELDS } from '../../domain/profile.js';
 import { ALL_ACTORS, setUpRulesTest } from '../support/rules.js';
 
 const OWNER = 'engineer';
@@ -44,15 +45,7 @@ function buildProfile(userId) {
   return {
     email: `${userId}@example.com`,
     displayName: 'Zoé Test',
-    bio: '',
-    phone: '',
-    jobTitle: '',
-    timezone: 'UTC',
-    avatarUrl: null,
-    avatarThumbnailUrl: null,
-    focusOn: false,
-    quietStart: null,
-    quietEnd: null,
+    ...INITIAL_PROFILE_FIELDS,
     lastSeenAt: serverTimestamp(),
     createdAt: serverTimestamp(),
   };
