@@ -1,7 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { closePage, createBrowserContext, signInThroughForm } from '../../dev/browser.js';
-import { getSceneUser, openScene } from '../../dev/screenshots/captureScene.js';
+import { closeFirebase, createBrowserContext, signInThroughForm } from '../../dev/browser.js';
+import {
+  acquirePage,
+  closeScene,
+  getSceneUser,
+  openScene,
+} from '../../dev/screenshots/captureScene.js';
 import { SCENES } from '../../dev/screenshots/scenes/index.js';
 
 // One scene per screen. SCAN_ALL_SCENES=1 adds every sheet, dialog and state.
@@ -17,18 +22,21 @@ async function getSignedInContext(browser, user) {
     contextsByUser.set(user, context);
     const page = await context.newPage();
     if (user) await signInThroughForm(page, user);
-    await closePage(page);
+    await closeFirebase(page);
   }
   return contextsByUser.get(user);
 }
 
 for (const scene of SCANNED_SCENES) {
   test(`${scene.name} has no serious accessibility violation`, async ({ browser }) => {
-    const page = await (await getSignedInContext(browser, getSceneUser(scene))).newPage();
+    const page = await acquirePage(await getSignedInContext(browser, getSceneUser(scene)));
     await openScene(page, scene);
 
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    await closePage(page);
+    const { violations } = await new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode()
+      .analyze();
+    await closeScene(page, scene);
 
     const seriousViolations = violations.filter(({ impact }) =>
       ['serious', 'critical'].includes(impact),
