@@ -3,13 +3,13 @@ import { formatRelativeTime } from './dateFormat.js';
 
 const SHORT_COMMIT_LENGTH = 7;
 
-/** `48s`, `3m 24s`, `1h 5m` */
+/** `48s`, `3m 24s`, `1h 5m`. The space is non-breaking. */
 export function formatDuration(seconds) {
   const secondCount = Math.round(seconds);
   const minuteCount = Math.floor(secondCount / 60);
   if (minuteCount === 0) return `${secondCount}s`;
-  if (minuteCount < 60) return `${minuteCount}m ${secondCount % 60}s`;
-  return `${Math.floor(minuteCount / 60)}h ${minuteCount % 60}m`;
+  if (minuteCount < 60) return `${minuteCount}m\u00a0${secondCount % 60}s`;
+  return `${Math.floor(minuteCount / 60)}h\u00a0${minuteCount % 60}m`;
 }
 
 /** `12m ago · 4m 12s`. A running run’s age equals its duration, so only the duration is given. */

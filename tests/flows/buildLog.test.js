@@ -32,7 +32,7 @@ test('search reaches a line far from the loaded ones', async () => {
   expect(await screen.findByLabelText(/^Line 12345: step 12345/)).toBeOnTheScreen();
 });
 
-test('searching a long log without a connection says so', async () => {
+test('searching a long log without a connection shows the offline error', async () => {
   const { device } = renderApp(manager, { path: longLogPath });
   await screen.findByText('Error 1 of 1');
   act(() => device.setIsOnline(false));

@@ -111,7 +111,7 @@ test('a tablet marks the pipeline of the run beside it', async () => {
   expect(screen.getByRole('button', { name: /^web,/ })).toBeSelected();
 });
 
-test('Retry without a connection says so', async () => {
+test('Retry without a connection shows the offline error', async () => {
   const { manager, path } = await createFailedRun();
   const { device } = renderApp(manager, { path });
   await screen.findByRole('button', { name: 'Retry' });
@@ -129,12 +129,12 @@ test('a retry with no address links to the CI, where it must be started', async 
   await screen.findByText('Attempt 2');
   await screen.findByText(/must be started in your CI/);
 
-  await pressButton('Open CI');
+  await pressButton('Open in CI');
 
   expect(device.openUrl).toHaveBeenCalledWith('https://ci.example.test/runs/42');
 });
 
-test('a retry that is still queued after 15 minutes says so and offers Retry', async () => {
+test('a retry that is still queued after 15 minutes times out and can be repeated', async () => {
   const { manager, projectId, runId, path } = await createFailedRun();
   await manager.callFunction('retryBuildRun', { projectId, runId });
   renderApp(manager, { path, clock: { getCurrentTime: () => new Date(Date.now() + 16 * 60_000) } });

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 10, paddingHorizontal: 12 },
   selectedRow: { backgroundColor: colors.terminalBorder },
   errorRow: { backgroundColor: colors.terminalErrorTint },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   match: { color: colors.highlight, textDecorationLine: 'underline' },
   selectedMatch: { color: colors.onHighlight, backgroundColor: colors.highlight },
   omission: { padding: 10, backgroundColor: colors.terminalBorder },

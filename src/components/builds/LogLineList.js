@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getErrorMessage } from '../../config/errorMessages.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { useLogLines } from '../../hooks/useLogLines.js';
 import { TEXT_STYLES } from '../../theme/typography.js';
-import Notice from '../common/Notice.js';
-import QueryBoundary from '../common/QueryBoundary.js';
 import LogLine from './LogLine.js';
+import LogLoadError from './LogLoadError.js';
 import LogSkeleton from './LogSkeleton.js';
 
-const PRECEDING_LINE_COUNT = 3;
 const CHARACTER_WIDTH = TEXT_STYLES.code.fontSize * 0.61;
 // The line number and the row's padding.
 const GUTTER_COLUMN_COUNT = 12;
@@ -32,20 +30,22 @@ export default function LogLineList({
   isWrapped,
 }) {
   const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [topLineNumber, setTopLineNumber] = useState(initialLineNumber - PRECEDING_LINE_COUNT);
+  // With large text, three wrapped lines would push the initial line out of view.
+  const precedingLineCount = useLayoutClass().hasLargeText ? 1 : 3;
+  const [topLineNumber, setTopLineNumber] = useState(initialLineNumber - precedingLineCount);
   const { lines, queryResult, loadEarlierLines, loadLaterLines } = useLogLines(
     run,
     initialLineNumber,
   );
+  const hasLoadFailed = !['ready', 'loading'].includes(queryResult.status);
   if (!lines) {
-    return (
-      <ScrollView nestedScrollEnabled>
-        <QueryBoundary queryResult={queryResult} skeleton={<LogSkeleton />} />
-      </ScrollView>
+    return hasLoadFailed ? (
+      <LogLoadError subject="The log" queryResult={queryResult} />
+    ) : (
+      <LogSkeleton />
     );
   }
 
-  const { status, errorCode, retry } = queryResult;
   const width = isWrapped ? '100%' : calculateUnwrappedWidth(lines, fontScale);
 
   function handleViewableItemsChanged({ viewableItems }) {
@@ -92,13 +92,7 @@ export default function LogLineList({
           />
         </View>
       </ScrollView>
-      {(status === 'offline' || status === 'error') && (
-        <Notice
-          message={`More lines didn’t load. ${getErrorMessage({ code: errorCode ?? status })}`}
-          actionLabel="Try again"
-          onAction={retry}
-        />
-      )}
+      {hasLoadFailed && <LogLoadError subject="More lines" queryResult={queryResult} />}
     </>
   );
 }

@@ -21,11 +21,10 @@ export default function LogTool({ icon, label, isChecked, onPress }) {
 
 const styles = StyleSheet.create({
   tool: {
-    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
+    paddingHorizontal: 8,
   },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useCopyLog } from '../../hooks/useCopyLog.js';
 import { useLogSearch } from '../../hooks/useLogSearch.js';
@@ -8,7 +8,9 @@ import { createThemedStyles, ThemeContext, useTheme } from '../../theme/theme.js
 import Notice from '../common/Notice.js';
 import LogLineList from './LogLineList.js';
 import LogSearchBar from './LogSearchBar.js';
-import LogTool from './LogTool.js';
+import LogToolbar from './LogToolbar.js';
+
+const MIN_LINE_AREA_HEIGHT = 170;
 
 function describeMatchPosition({ matchCount, isSearching, error }, selectedIndex) {
   if (isSearching) return 'Searching…';
@@ -21,7 +23,10 @@ function describeErrorPosition(errorCount, selectedIndex) {
   return errorCount > 0 ? `Error ${selectedIndex + 1} of ${errorCount}` : '';
 }
 
-/** Fills the remaining height. It opens at a failed run's first error, and otherwise at the end. */
+/**
+ * Fills the remaining height. It opens at a failed run's first error, and otherwise at the end. With
+ * `onExpand` it is part of a scrolling screen, where it has a minimum height.
+ */
 export default function LogViewer({
   run,
   searchText,
@@ -31,6 +36,7 @@ export default function LogViewer({
 }) {
   const styles = useStyles();
   const { heroTheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const search = useLogSearch(run, searchText);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [isWrapped, setIsWrapped] = useState(true);
@@ -78,7 +84,9 @@ export default function LogViewer({
             onAction={search.retry}
           />
         )}
-        <View style={styles.lineArea}>
+        <View
+          style={[styles.lineArea, onExpand && { minHeight: MIN_LINE_AREA_HEIGHT * fontScale }]}
+        >
           <View style={styles.lines}>
             <LogLineList
               key={shownLineNumber}
@@ -91,16 +99,12 @@ export default function LogViewer({
             />
           </View>
         </View>
-        <View style={styles.tools}>
-          <LogTool
-            icon={isWrapped ? 'checkbox' : 'square-outline'}
-            label="Wrap"
-            isChecked={isWrapped}
-            onPress={() => setIsWrapped(!isWrapped)}
-          />
-          <LogTool icon="copy-outline" label="Copy" onPress={copyLog} />
-          {onExpand && <LogTool icon="expand-outline" label="Full screen" onPress={onExpand} />}
-        </View>
+        <LogToolbar
+          isWrapped={isWrapped}
+          onWrapChange={setIsWrapped}
+          onCopy={copyLog}
+          onExpand={onExpand}
+        />
       </View>
     </ThemeContext>
   );
@@ -115,13 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.terminalBorder,
     backgroundColor: colors.terminal,
   },
-  lineArea: { flexGrow: 1, minHeight: 170 },
+  lineArea: { flexGrow: 1 },
   // Out of flow, so that the lines never set the height of a scrolling parent.
   lines: { position: 'absolute', top: 6, right: 0, bottom: 0, left: 0 },
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderTopWidth: 1,
-    borderColor: colors.terminalBorder,
-  },
 }));

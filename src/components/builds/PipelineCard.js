@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RUN_STATUS_DETAILS } from '../../config/builds.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import Card from '../common/Card.js';
@@ -7,6 +7,10 @@ import ListRow from '../common/ListRow.js';
 import Touchable from '../common/Touchable.js';
 import RunHistory from './RunHistory.js';
 import RunStatusIcon from './RunStatusIcon.js';
+
+// Below this width in points, at the default text size, the name needs the space of half the bars.
+const FULL_HISTORY_MIN_WIDTH = 360;
+const SHORT_HISTORY_RUN_COUNT = 5;
 
 /** The run that makes the pipeline fail, or else its latest one. */
 function getPrimaryRun({ isFailing, healthRun, recentRuns }) {
@@ -19,7 +23,12 @@ function describeRun(run) {
 }
 
 export default function PipelineCard({ pipeline, isDefault, isSelected, onOpenRun, onOpenRuns }) {
-  const { name, recentRuns } = pipeline;
+  const { width, fontScale } = useWindowDimensions();
+  const { name } = pipeline;
+  const isNarrow = width < FULL_HISTORY_MIN_WIDTH * fontScale;
+  const recentRuns = isNarrow
+    ? pipeline.recentRuns.slice(0, SHORT_HISTORY_RUN_COUNT)
+    : pipeline.recentRuns;
   const run = getPrimaryRun(pipeline);
   const subtitle = isDefault ? `Default · ${describeRun(run)}` : describeRun(run);
   const failedCount = recentRuns.filter(({ status }) => status === 'failed').length;

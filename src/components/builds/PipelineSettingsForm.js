@@ -59,8 +59,8 @@ export default function PipelineSettingsForm({ title, pipeline, isDefault }) {
           <TextField
             name="workflowName"
             label="GitHub workflow"
-            placeholder="The first one that reports"
-            hint="The repository’s other workflows are ignored."
+            placeholder="Optional"
+            hint="If empty, the first workflow that reports is used. Others are ignored."
             autoCapitalize="none"
             autoCorrect={false}
           />

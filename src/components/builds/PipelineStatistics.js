@@ -9,10 +9,19 @@ import CardHeader from '../common/CardHeader.js';
 import Figure from '../common/Figure.js';
 import HeroCard from '../common/HeroCard.js';
 import ProgressBar from '../common/ProgressBar.js';
+import Skeleton from '../common/Skeleton.js';
+import SkeletonBlock from '../common/SkeletonBlock.js';
 
-export default function PipelineStatistics({ pipeline, runs }) {
+export default function PipelineStatistics({ pipeline, runs, isLoading }) {
   const { resultCount, passPercent, typicalSeconds } = calculateRunStatistics(runs);
   const { healthRun, defaultBranch, isFailing } = pipeline;
+  if (isLoading) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={156} />
+      </Skeleton>
+    );
+  }
   if (resultCount === 0) return null;
 
   return (

@@ -9,7 +9,7 @@ export default function RetryNotice({ retryRun, currentTime }) {
 
   const failureMessage = describeRetryFailure(retryRun, currentTime);
   const linkProps = Boolean(retryRun.url) && {
-    actionLabel: 'Open CI',
+    actionLabel: 'Open in CI',
     onAction: () => device.openUrl(retryRun.url),
   };
 

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import Notice from '../common/Notice.js';
-import RowGroup from '../common/RowGroup.js';
 import ScrollContent from '../common/ScrollContent.js';
-import AttemptLink from './AttemptLink.js';
+import AttemptLinks from './AttemptLinks.js';
 import LogViewer from './LogViewer.js';
 import MissingLog from './MissingLog.js';
 import RetryNotice from './RetryNotice.js';
@@ -26,26 +25,7 @@ export default function RunDetails({ run, originalRun, retryRun, isRetryRestrict
           <RunSummaryCard run={run} />
           <RetryNotice retryRun={retryRun ?? run} currentTime={currentTime} />
           {isRetryRestricted && <Notice message="A manager or an engineer can run this again." />}
-          {(originalRun || retryRun) && (
-            <RowGroup>
-              {originalRun && (
-                <AttemptLink
-                  title={`Retry of attempt ${originalRun.attempt}`}
-                  icon="return-up-back"
-                  run={originalRun}
-                  currentTime={currentTime}
-                />
-              )}
-              {retryRun && (
-                <AttemptLink
-                  title={`Retried as attempt ${retryRun.attempt}`}
-                  icon="refresh"
-                  run={retryRun}
-                  currentTime={currentTime}
-                />
-              )}
-            </RowGroup>
-          )}
+          <AttemptLinks originalRun={originalRun} retryRun={retryRun} currentTime={currentTime} />
           <RunSteps steps={run.steps} />
         </>
       )}

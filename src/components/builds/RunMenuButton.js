@@ -14,7 +14,7 @@ export default function RunMenuButton({ pipeline, run }) {
       onPress: () => navigation.navigate('PipelineRuns', { pipelineId: run.pipelineId }),
     },
     run.url && {
-      label: 'Open in your CI',
+      label: 'Open in CI',
       icon: 'open-outline',
       onPress: () => device.openUrl(run.url),
     },

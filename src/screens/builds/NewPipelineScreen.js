@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { newPipelineSchema } from '../../../domain/builds/pipelines.js';
 import PipelineFields from '../../components/builds/PipelineFields.js';
 import WebhookDetails from '../../components/builds/WebhookDetails.js';
+import Notice from '../../components/common/Notice.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
 import Screen from '../../components/common/Screen.js';
@@ -49,6 +50,7 @@ export default function NewPipelineScreen({ navigation }) {
       onSubmit={handleSubmit}
     >
       <PipelineFields isNew />
+      <Notice message="Next, you get a webhook address and a token to enter in your CI." />
     </FormScreen>
   );
 }

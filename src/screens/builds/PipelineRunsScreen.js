@@ -47,7 +47,13 @@ export default function PipelineRunsScreen({ navigation, route }) {
         <CardList
           queryResult={runsResult}
           sections={[{ key: 'runs', title: 'Runs', items: runs }]}
-          header={<PipelineStatistics pipeline={pipeline} runs={runs.slice(0, PAGE_SIZE)} />}
+          header={
+            <PipelineStatistics
+              pipeline={pipeline}
+              runs={runs.slice(0, PAGE_SIZE)}
+              isLoading={runsResult.status === 'loading'}
+            />
+          }
           renderItem={(run) => (
             <RunRow
               run={run}

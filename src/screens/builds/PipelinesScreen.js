@@ -1,6 +1,6 @@
 import PipelineCard from '../../components/builds/PipelineCard.js';
+import PipelinesSkeleton from '../../components/builds/PipelinesSkeleton.js';
 import IconButton from '../../components/common/IconButton.js';
-import ListSkeleton from '../../components/common/ListSkeleton.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
 import ScrollContent from '../../components/common/ScrollContent.js';
@@ -47,7 +47,7 @@ export default function PipelinesScreen() {
       <ScrollContent>
         <QueryBoundary
           queryResult={pipelinesResult}
-          skeleton={<ListSkeleton rowCount={4} />}
+          skeleton={<PipelinesSkeleton />}
           emptyState={emptyState}
         >
           {(pipelines) => (

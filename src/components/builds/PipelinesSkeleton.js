@@ -1,0 +1,18 @@
+import SectionHeader from '../common/SectionHeader.js';
+import Skeleton from '../common/Skeleton.js';
+import SkeletonBlock from '../common/SkeletonBlock.js';
+
+const CARD_COUNT = 4;
+
+export default function PipelinesSkeleton() {
+  return (
+    <>
+      <SectionHeader title="Pipelines" />
+      <Skeleton>
+        {Array.from({ length: CARD_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} height={63} />
+        ))}
+      </Skeleton>
+    </>
+  );
+}
