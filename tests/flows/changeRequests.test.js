@@ -3,6 +3,7 @@ import { createRecord } from '../../dev/projectActions.js';
 import { getChangeRequestThreadId } from '../../domain/conversations.js';
 import { fillField, pressButton, pressDialogButton, renderApp } from '../support/app.js';
 import {
+  createProjectWithChangeRequest,
   createTestChangeRequest,
   decideTestChangeRequest,
   editTestChangeRequest,
@@ -11,13 +12,9 @@ import {
 import { createTestMember, createTestProject, getTestDate } from '../support/clients.js';
 import { fetchSummary, waitForDocuments } from '../support/queries.js';
 
-async function createProjectWithRequest() {
-  const project = await createTestProject();
-  const engineer = await createTestMember(project, 'engineer', 'Mina Engineer');
-  const changeRequest = await createTestChangeRequest(engineer, project.projectId, {
-    costMinor: 250_000,
-  });
-  return { ...project, engineer, changeRequest, path: `change-requests/${changeRequest.id}` };
+async function createOpenRequest() {
+  const project = await createProjectWithChangeRequest({ costMinor: 250_000 });
+  return { ...project, path: `change-requests/${project.changeRequest.id}` };
 }
 
 test('a new proposal shows the forecast before and after its cost', async () => {
@@ -31,14 +28,14 @@ test('a new proposal shows the forecast before and after its cost', async () => 
 
   await pressButton('Propose a change');
   await fillField('Title', 'Add a provider');
-  await fillField('Cost (optional)', '2,500');
+  await fillField('Cost', '2,500');
   await pressButton('Propose');
 
   expect(await screen.findByText('$10,500 · over budget')).toBeOnTheScreen();
   expect(screen.getByText('$8,000')).toBeOnTheScreen();
 });
 
-test('proposing offline says so and keeps the form', async () => {
+test('proposing offline shows the offline error and keeps the form', async () => {
   const { manager } = await createTestProject();
   const { device } = renderApp(manager, { path: 'change-requests/edit' });
   await fillField('Title', 'Add a provider');
@@ -51,19 +48,19 @@ test('proposing offline says so and keeps the form', async () => {
 });
 
 test('the proposer edits an open request', async () => {
-  const { engineer, path } = await createProjectWithRequest();
+  const { engineer, path } = await createOpenRequest();
   renderApp(engineer, { path });
 
   await pressButton('More actions');
   await pressButton('Edit');
-  await fillField('Extra days (optional)', '-3');
+  await fillField('Extra days', '-3');
   await pressButton('Save');
 
   expect(await screen.findByText('−3 days')).toBeOnTheScreen();
 });
 
 test('the proposer withdraws an open request', async () => {
-  const { engineer, path } = await createProjectWithRequest();
+  const { engineer, path } = await createOpenRequest();
   renderApp(engineer, { path });
 
   await pressButton('More actions');
@@ -83,8 +80,8 @@ test('a sole manager’s own request needs another manager', async () => {
   expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });
 
-test('approving offline says so', async () => {
-  const { manager, path } = await createProjectWithRequest();
+test('approving offline shows the offline error', async () => {
+  const { manager, path } = await createOpenRequest();
   const { device } = renderApp(manager, { path });
   await screen.findByRole('button', { name: 'Approve' });
 
@@ -95,7 +92,7 @@ test('approving offline says so', async () => {
 });
 
 test('approving can record the cost as one-time spend', async () => {
-  const { projectId, manager, path } = await createProjectWithRequest();
+  const { projectId, manager, path } = await createOpenRequest();
   renderApp(manager, { path });
 
   await pressButton('Approve');
@@ -108,10 +105,10 @@ test('approving can record the cost as one-time spend', async () => {
 });
 
 test('a request edited during review is decided only after its new version is shown', async () => {
-  const { manager, engineer, changeRequest, path } = await createProjectWithRequest();
+  const { manager, engineer, changeRequest, path } = await createOpenRequest();
   renderApp(manager, { path });
   await pressButton('Approve');
-  await fillField('Reason (optional)', 'Worth it');
+  await fillField('Reason', 'Worth it');
 
   await editTestChangeRequest(engineer, changeRequest, { costMinor: 900_000 });
   await screen.findByRole('alert', { name: /Mina Engineer has just edited this request/ });
@@ -127,7 +124,7 @@ test('a request edited during review is decided only after its new version is sh
 });
 
 test('a manager who is about to decide is told of another manager’s decision', async () => {
-  const project = await createProjectWithRequest();
+  const project = await createOpenRequest();
   renderApp(await createTestMember(project, 'manager'), { path: project.path });
   await pressButton('Reject');
 
@@ -138,11 +135,11 @@ test('a manager who is about to decide is told of another manager’s decision',
   ).toBeOnTheScreen();
 });
 
-test('a typed reason outlasts closing the decision sheet', async () => {
-  const project = await createProjectWithRequest();
+test('a typed reason is restored when the decision sheet reopens', async () => {
+  const project = await createOpenRequest();
   renderApp(project.manager, { path: project.path });
   await pressButton('Reject');
-  await fillField('Reason (optional)', 'Too late for the beta');
+  await fillField('Reason', 'Too late for the beta');
 
   await pressButton('Close');
   await pressButton('Reject');
@@ -151,7 +148,7 @@ test('a typed reason outlasts closing the decision sheet', async () => {
 });
 
 test('a stakeholder’s comment reaches the request’s thread', async () => {
-  const project = await createProjectWithRequest();
+  const project = await createOpenRequest();
   renderApp(await createTestMember(project, 'stakeholder'), { path: project.path });
 
   await fillField('Add a comment', 'Is this a one-time cost?');
@@ -165,7 +162,7 @@ test('a stakeholder’s comment reaches the request’s thread', async () => {
 });
 
 test('a request shared to a channel is a card that follows its status', async () => {
-  const { manager, engineer, changeRequest, path } = await createProjectWithRequest();
+  const { manager, engineer, changeRequest, path } = await createOpenRequest();
   renderApp(engineer, { path });
   await pressButton('More actions');
   await pressButton('Share to a channel');

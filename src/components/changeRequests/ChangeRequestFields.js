@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
+import FieldRow from '../forms/FieldRow.js';
 import MoneyField from '../forms/MoneyField.js';
 import NumericField from '../forms/NumericField.js';
 import TextField from '../forms/TextField.js';
@@ -19,6 +20,7 @@ export default function ChangeRequestFields() {
         name="title"
         label="Title"
         placeholder="What should change?"
+        isWrapping
         nextFieldName="description"
       />
       <TextField
@@ -27,20 +29,24 @@ export default function ChangeRequestFields() {
         placeholder="Why is it worth doing?"
         multiline
       />
-      <MoneyField
-        name="costMinor"
-        label="Cost (optional)"
-        hint="A one-time amount. Use a minus for a saving."
-        currency={currency}
-        nextFieldName="scheduleDays"
-        {...SIGNED_NUMBER_KEYBOARD}
-      />
-      <NumericField
-        name="scheduleDays"
-        label="Extra days (optional)"
-        hint="Use a minus for days saved."
-        {...SIGNED_NUMBER_KEYBOARD}
-      />
+      <FieldRow>
+        <MoneyField
+          name="costMinor"
+          label="Cost"
+          placeholder="Optional"
+          hint="A one-time amount. Use a minus for a saving."
+          currency={currency}
+          nextFieldName="scheduleDays"
+          {...SIGNED_NUMBER_KEYBOARD}
+        />
+        <NumericField
+          name="scheduleDays"
+          label="Extra days"
+          placeholder="Optional"
+          hint="Use a minus for days saved."
+          {...SIGNED_NUMBER_KEYBOARD}
+        />
+      </FieldRow>
     </>
   );
 }

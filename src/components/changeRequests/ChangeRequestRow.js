@@ -19,10 +19,10 @@ export default function ChangeRequestRow({ changeRequest, proposer, timeOptions 
           {impact !== '' && (
             <AppText variant="label" color="textSecondary">{`${impact}\n`}</AppText>
           )}
-          {proposer.displayName} · {formatRelativeTime(changeRequest.updatedAt, timeOptions)}
+          {formatRelativeTime(changeRequest.updatedAt, timeOptions)} · {proposer.displayName}
         </>
       }
-      subtitleLineCount={4}
+      subtitleLineCount={impact === '' ? 1 : 2}
       leading={<IconBox icon={icon} tone={tone} />}
       hasChevron
       isSelected={selectedParams.changeRequestId === changeRequest.id}

@@ -70,7 +70,8 @@ export default function DecisionSheet({ changeRequest, status, onClose }) {
         )}
         <TextField
           name="reason"
-          label="Reason (optional)"
+          label="Reason"
+          placeholder="Optional"
           hint="A decision is final, and the whole project can see it."
           multiline
           onValueChange={saveDraftReason}

@@ -1,14 +1,14 @@
+import { StyleSheet } from 'react-native';
 import { CHANGE_REQUEST_STATUS_DETAILS } from '../../config/changeRequests.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
+import { SPACING } from '../../theme/metrics.js';
 import { formatRelativeTime } from '../../utils/dateFormat.js';
 import AppText from '../common/AppText.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 import RowGroup from '../common/RowGroup.js';
 import SectionHeader from '../common/SectionHeader.js';
-
-const UNLIMITED_LINE_COUNT = 0;
 
 /** Who closed the request, when and why. */
 export default function OutcomeSection({ changeRequest }) {
@@ -23,14 +23,17 @@ export default function OutcomeSection({ changeRequest }) {
       <RowGroup>
         <ListRow
           title={`${label} by ${getMember(decidedBy ?? proposerId).displayName}`}
-          subtitle={decisionReason}
-          subtitleLineCount={UNLIMITED_LINE_COUNT}
+          subtitle={formatRelativeTime(updatedAt, timeOptions)}
           leading={<IconBox icon={icon} tone={tone} />}
-          trailing={
-            <AppText variant="caption">{formatRelativeTime(updatedAt, timeOptions)}</AppText>
-          }
         />
+        {Boolean(decisionReason) && (
+          <AppText selectable style={styles.reason}>
+            {decisionReason}
+          </AppText>
+        )}
       </RowGroup>
     </>
   );
 }
+
+const styles = StyleSheet.create({ reason: { padding: SPACING.card } });

@@ -5,7 +5,7 @@ export const CHANGE_REQUEST_ROUTES = [
     detailPlaceholder: {
       icon: 'git-pull-request-outline',
       title: 'No request selected',
-      message: 'Choose a change request to read and discuss it.',
+      message: 'Choose a request to read and discuss it.',
     },
     getComponent: () => require('../../screens/changeRequests/ChangeRequestsScreen.js').default,
   },

@@ -3,7 +3,6 @@ import ChangeRequestRow from '../../components/changeRequests/ChangeRequestRow.j
 import CardList from '../../components/common/CardList.js';
 import FilterChips from '../../components/common/FilterChips.js';
 import IconButton from '../../components/common/IconButton.js';
-import NoMatches from '../../components/common/NoMatches.js';
 import Screen from '../../components/common/Screen.js';
 import StateMessage from '../../components/common/StateMessage.js';
 import { CHANGE_REQUEST_ICON, CHANGE_REQUEST_STATUS_DETAILS } from '../../config/changeRequests.js';
@@ -31,7 +30,8 @@ export default function ChangeRequestsScreen() {
   const { openDetail } = useScreenFrame();
   const { getMember } = useMembers(project.id);
   const timeOptions = useTimeOptions();
-  const [status, setStatus] = useRouteState('status', 'open');
+  const [routeStatus, setStatus] = useRouteState('status');
+  const status = routeStatus in CHANGE_REQUEST_STATUS_DETAILS ? routeStatus : 'open';
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
   const requestsResult = usePagedQuery(buildChangeRequestsQuery(project.id, status));
 
@@ -47,10 +47,13 @@ export default function ChangeRequestsScreen() {
         onAction={openEditor}
       />
     ) : (
-      <NoMatches
-        isFilter
-        criterion={CHANGE_REQUEST_STATUS_DETAILS[status]?.label ?? status}
-        onClear={() => setStatus('open')}
+      <StateMessage
+        icon={CHANGE_REQUEST_STATUS_DETAILS[status].icon}
+        tone="neutral"
+        title={`No ${status} requests`}
+        message={`A request moves here once it’s ${status}.`}
+        actionLabel="Show open requests"
+        onAction={() => setStatus('open')}
       />
     );
 
