@@ -1,22 +1,24 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
+import { measureColumn } from '../../utils/tableColumns.js';
 import MarkdownText from './MarkdownText.js';
 
 const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8;
-const MAX_COLUMN_CHARACTERS = 18;
 
 function getCellSource(cell) {
   return cell.children[0].content;
 }
 
-/** Rows are laid out separately, so a column's width is estimated from its longest cell. */
-function estimateColumnWidths(rows, fontScale) {
+/** Rows are laid out separately, so every cell of a column gets the same width and growth factor. */
+function listColumnStyles(rows, fontScale) {
   return rows[0].children.map((_, columnIndex) => {
-    const lengths = rows.map((row) => getCellSource(row.children[columnIndex]).length + 1);
-    const characterCount = Math.min(Math.max(...lengths), MAX_COLUMN_CHARACTERS);
-    return characterCount * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING;
+    const { minLength, maxLength } = measureColumn(
+      rows.map((row) => getCellSource(row.children[columnIndex])),
+    );
+    const textWidth = (minLength + 1) * CHARACTER_WIDTH * fontScale;
+    return { width: textWidth + 2 * CELL_PADDING, flexGrow: maxLength };
   });
 }
 
@@ -25,7 +27,7 @@ export default function MarkdownTable({ table }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const rows = table.children.flatMap((section) => section.children);
-  const columnWidths = estimateColumnWidths(rows, fontScale);
+  const columnStyles = listColumnStyles(rows, fontScale);
 
   return (
     <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.fill}>
@@ -33,7 +35,7 @@ export default function MarkdownTable({ table }) {
         {rows.map((row, rowIndex) => (
           <View key={row.key} style={[styles.row, rowIndex === 0 ? styles.head : styles.bodyRow]}>
             {row.children.map((cell, columnIndex) => (
-              <View key={cell.key} style={[styles.cell, { width: columnWidths[columnIndex] }]}>
+              <View key={cell.key} style={[styles.cell, columnStyles[columnIndex]]}>
                 <MarkdownText
                   source={getCellSource(cell)}
                   variant={rowIndex === 0 ? 'label' : 'secondary'}
@@ -61,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   head: { backgroundColor: colors.surfaceMuted },
   bodyRow: { borderTopWidth: 1, borderColor: colors.border },
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: 8 },
+  cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 8 },
 }));
