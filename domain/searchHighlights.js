@@ -4,7 +4,9 @@ import { normalizeText, truncateText } from './text.js';
 
 const EXCERPT_LEADING_LENGTH = 30;
 const EXCERPT_LENGTH = 200;
-const LINE_MARKER_PATTERN = /^ *(?:#{1,6}|>|[-*+](?: \[[ x]\])?) |^[-:| ]{3,}$|^```.*$/gm;
+// A blank line, the marker of a heading, quote or list item, a table's rule, or a code fence.
+const BLOCK_BOUNDARY_PATTERN =
+  /\n\n|^ *(?:#{1,6}|>|\d+\.|[-*+](?: \[[ x]\])?) |^[-:| ]{3,}$|^```.*$/m;
 const LINK_PATTERN = /!?\[([^\]]*)\]\([^)]*\)/g;
 const EMPHASIS_PATTERN = /\b_([^_\n]+)_\b|\*(\w[^*\n]*)\*/g;
 const INLINE_MARKER_PATTERN = /\*\*|~~|`|<!--|-->/g;
@@ -59,16 +61,23 @@ function findExcerptStart(body, matchIndex) {
   return spaceOffset >= 0 ? earliestStart + spaceOffset + 1 : matchIndex;
 }
 
-/** Returns one line of plain text from `body` around the best match of `query`. */
-export function buildExcerpt(body, query) {
-  const start = findExcerptStart(body, findMatchIndex(body, query));
-  const excerpt = truncateText(body.slice(start), EXCERPT_LENGTH)
-    .replace(LINE_MARKER_PATTERN, '')
+function stripInlineMarkdown(text) {
+  return text
     .replace(LINK_PATTERN, '$1')
     .replace(INLINE_MARKER_PATTERN, '')
     .replace(EMPHASIS_PATTERN, '$1$2')
     .replace(/[\s|]+/g, ' ')
     .trim();
+}
+
+/** Returns one line of plain text from `body` around the best match of `query`. */
+export function buildExcerpt(body, query) {
+  const start = findExcerptStart(body, findMatchIndex(body, query));
+  const excerpt = truncateText(body.slice(start), EXCERPT_LENGTH)
+    .split(BLOCK_BOUNDARY_PATTERN)
+    .map(stripInlineMarkdown)
+    .filter(Boolean)
+    .join(' · ');
   const isLineStart = start === 0 || body[start - 1] === '\n';
   return isLineStart ? excerpt : `…${excerpt}`;
 }

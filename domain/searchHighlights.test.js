@@ -52,7 +52,15 @@ describe('buildExcerpt', () => {
     const body =
       '## Steps\n- [ ] _Run_ `drain_all_now` **first**, see [the guide](https://example.com)';
 
-    expect(buildExcerpt(body, 'steps')).toBe('Steps Run drain_all_now first, see the guide');
+    expect(buildExcerpt(body, 'steps')).toBe('Steps · Run drain_all_now first, see the guide');
+  });
+
+  test('separates list items', () => {
+    expect(buildExcerpt('1. Drain\n2. Restart', 'drain')).toBe('Drain · Restart');
+  });
+
+  test('joins the lines of a paragraph', () => {
+    expect(buildExcerpt('Drain the\nqueue', 'drain')).toBe('Drain the queue');
   });
 
   test('omits emphasis asterisks and keeps a multiplication sign', () => {

@@ -4,7 +4,7 @@ import { fillField, pressButton, renderApp } from '../support/app.js';
 import { createTestChangeRequest } from '../support/changeRequests.js';
 import { createTestMember, createTestProject } from '../support/clients.js';
 
-test('the tile says how many open requests need the manager, leaving out their own', async () => {
+test('the tile says how many open requests need the manager, excluding their own', async () => {
   const { projectId, manager } = await createTestProject();
   await createTestChangeRequest(manager, projectId);
   await createTestChangeRequest(

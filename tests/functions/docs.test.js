@@ -1,7 +1,8 @@
 import { createRecord, deleteRecord, updateRecord } from '../../dev/projectActions.js';
-import { createServerDriver } from '../../dev/server/serverDriver.js';
 import { createTestMember, createTestProject } from '../support/clients.js';
-import { fetchRecord, fetchRecords, fetchSummary } from '../support/queries.js';
+import { fetchRecord, fetchSummary } from '../support/queries.js';
+import { driver } from '../support/serverTeam.js';
+import { fetchEventKinds } from '../support/storedRecords.js';
 
 let projectId;
 let manager;
@@ -42,7 +43,7 @@ test.each([
   await expect(creation).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
-test('the listing follows its doc and has no body', async () => {
+test('the listing is a copy of its doc without the body', async () => {
   const doc = await createDoc();
 
   await updateDoc(doc, { title: 'Renamed' });
@@ -86,15 +87,15 @@ test('a rename and a text edit from one revision both apply', async () => {
   });
 });
 
-test('creating and editing the text have events, and renaming has none', async () => {
+test.each([
+  ['a text edit writes an event', { body: 'Edited' }, ['doc.created', 'doc.updated']],
+  ['a rename writes no event', { title: 'Renamed' }, ['doc.created']],
+])('%s', async (description, fields, expectedKinds) => {
   const doc = await createDoc();
-  await updateDoc(doc, { title: 'Renamed' });
-  await updateDoc(doc, { body: 'Edited' });
 
-  const events = await fetchRecords(manager, projectId, 'events');
+  await updateDoc(doc, fields);
 
-  const kinds = events.filter(({ targetId }) => targetId === doc.id).map(({ kind }) => kind);
-  expect(kinds.sort()).toEqual(['doc.created', 'doc.updated']);
+  expect(await fetchEventKinds(projectId, doc.id)).toEqual(expectedKinds);
 });
 
 test('the longest body of three-byte characters is stored', async () => {
@@ -114,10 +115,9 @@ test('changing the type moves the doc between the summary’s counts', async () 
   expect((await fetchSummary(manager, otherProjectId)).docCounts).toEqual({ note: 0, spec: 1 });
 });
 
-test('a project with 2,000 docs takes no more', async () => {
+test('the 2,001st doc is rejected', async () => {
   const { projectId: fullProjectId } = await createTestProject({ manager });
-  const { database } = createServerDriver();
-  await database
+  await driver.database
     .doc(`projects/${fullProjectId}/summaries/overview`)
     .update({ 'recordCounts.docs': 2000 });
 

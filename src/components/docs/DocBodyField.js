@@ -4,6 +4,7 @@ import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/theme.js';
 import { TEXT_STYLES } from '../../theme/typography.js';
 import { MARKDOWN_FORMATS } from '../../utils/markdownFormats.js';
+import AppText from '../common/AppText.js';
 import Divider from '../common/Divider.js';
 import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
@@ -37,6 +38,7 @@ export default function DocBodyField({ isFocused, isExpanded, onFocusChange }) {
 
   return (
     <View style={styles.field}>
+      {!isExpanded && <AppText variant="label">Text</AppText>}
       {Boolean(error) && <Notice tone="danger" message={error} />}
       <View
         style={[

@@ -20,7 +20,7 @@ export default function DocFields() {
   return (
     <ScrollContent style={styles.content}>
       <View style={isBodyExpanded ? styles.hidden : styles.details}>
-        <TextField name="title" label="Title" placeholder="What is this doc about?" />
+        <TextField name="title" label="Title" placeholder="What is this doc about?" isWrapping />
         <ChoiceField name="type" label="Type" options={listOptions(DOC_TYPE_DETAILS)} />
       </View>
       <DocBodyField

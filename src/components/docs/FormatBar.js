@@ -28,7 +28,13 @@ export default function FormatBar({ onFormat }) {
           onPress={() => onFormat(formatName)}
           style={styles.button}
         >
-          {icon ? <Icon name={icon} /> : <AppText variant="header">{letter}</AppText>}
+          {icon ? (
+            <Icon name={icon} />
+          ) : (
+            <AppText variant="header" allowFontScaling={false}>
+              {letter}
+            </AppText>
+          )}
         </Touchable>
       ))}
     </ScrollView>

@@ -9,10 +9,17 @@ import SearchResultRow from './SearchResultRow.js';
 const MAX_RESULT_COUNT = 100;
 
 /** Lists the matches of a useRecordSearch result that satisfy `isIncluded`. */
-export default function SearchResults({ searchResult, isIncluded, onClear }) {
+export default function SearchResults({ searchResult, isIncluded, onClearFilter, onClearSearch }) {
   const isOnline = useSelector(selectIsOnline);
   const { query } = searchResult;
   const matches = searchResult.data.filter(isIncluded);
+
+  const emptyState =
+    searchResult.data.length > 0 ? (
+      <NoMatches isFilter criterion={query} onClear={onClearFilter} />
+    ) : (
+      <NoMatches criterion={query} clearLabel="Start over" onClear={onClearSearch} />
+    );
 
   return (
     <CardList
@@ -28,7 +35,7 @@ export default function SearchResults({ searchResult, isIncluded, onClear }) {
           </AppText>
         )
       }
-      emptyState={<NoMatches criterion={query} clearLabel="Start over" onClear={onClear} />}
+      emptyState={emptyState}
     />
   );
 }

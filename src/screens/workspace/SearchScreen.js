@@ -32,6 +32,7 @@ export default function SearchScreen() {
   const [filter, setFilter] = useRouteState('filter', 'all');
   const searchResult = useRecordSearch(SEARCHED_COLLECTIONS, searchText);
   const isSearching = searchResult.query !== '';
+  const hasNoMatches = searchResult.status === 'ready' && searchResult.data.length === 0;
 
   return (
     <Screen title="Search" subtitle={project.name}>
@@ -41,7 +42,7 @@ export default function SearchScreen() {
         value={searchText}
         onChangeText={setSearchText}
       >
-        {isSearching && (
+        {isSearching && !hasNoMatches && (
           <FilterChips
             label="Kind of result"
             options={listFilterOptions(searchResult)}
@@ -54,7 +55,8 @@ export default function SearchScreen() {
         <SearchResults
           searchResult={searchResult}
           isIncluded={(match) => matchesFilter(match, filter)}
-          onClear={() => setSearchText('')}
+          onClearFilter={() => setFilter('all')}
+          onClearSearch={() => setSearchText('')}
         />
       ) : (
         <ScrollContent>
