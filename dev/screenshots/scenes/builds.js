@@ -1,9 +1,14 @@
+import { addDays } from 'date-fns/addDays';
 import { pressButtons } from '../../browser.js';
 import { DEMO_USERS } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
 const PIPELINE_PATH = 'builds/pipelines/demo-web-checkout';
 const FAILED_RUN_PATH = 'builds/runs/demo-web-checkout_482_1';
+const QUEUED_RETRY_ID = 'demo-nightly-e2e_304_2';
+// Keeps a queued retry from timing out, however long the capture takes.
+const FUTURE_TIME = addDays(new Date(), 1).getTime();
+const SAMPLE_TOKEN = `mp_${'0123456789abcdef'.repeat(3)}`;
 
 async function searchLog(page) {
   await page.getByRole('searchbox').fill('cart/total');
@@ -15,11 +20,27 @@ function waitForRetryButton(page) {
 }
 
 async function openFailingPipeline(page) {
-  await pressButtons(/^nightly-e2e/)(page);
+  await pressButtons(/#311 failed$/)(page);
   await waitForRetryButton(page);
 }
 
-function turnWrapOff(page) {
+function openFirstPipelineRuns(page) {
+  return page
+    .getByRole('button', { name: /^All runs of/ })
+    .first()
+    .click();
+}
+
+/** Answers the call in the browser, so that the demo pipeline keeps its token. */
+async function showRotatedToken(page) {
+  await page.route('**/*rotatePipelineToken', (route) =>
+    route.fulfill({ json: { result: { token: SAMPLE_TOKEN } } }),
+  );
+  await pressButtons('Rotate token', 'Rotate')(page);
+  await page.getByText(SAMPLE_TOKEN, { exact: true }).waitFor();
+}
+
+function disableWrapping(page) {
   return page.getByRole('switch', { name: 'Wrap' }).click();
 }
 
@@ -28,7 +49,7 @@ export const BUILD_SCENES = [
   { name: 'builds-selected', path: 'builds', prepare: openFailingPipeline },
   ...listStateScenes({ name: 'builds', path: 'builds', collectionName: 'pipelines' }),
   { name: 'pipeline-new', path: 'builds/new' },
-  { name: 'pipeline-runs', path: 'builds', prepare: pressButtons(/^All runs of web-checkout/) },
+  { name: 'pipeline-runs', path: 'builds', prepare: openFirstPipelineRuns },
   ...listStateScenes({
     name: 'pipeline-runs',
     path: PIPELINE_PATH,
@@ -36,6 +57,12 @@ export const BUILD_SCENES = [
     hasEmptyState: false,
   }),
   { name: 'pipeline-settings', path: `${PIPELINE_PATH}/settings` },
+  ...listStateScenes({
+    name: 'pipeline-settings',
+    path: `${PIPELINE_PATH}/settings`,
+    collectionName: 'pipelines',
+    hasEmptyState: false,
+  }),
   {
     name: 'pipeline-delete',
     path: `${PIPELINE_PATH}/settings`,
@@ -47,6 +74,13 @@ export const BUILD_SCENES = [
     path: `${PIPELINE_PATH}/webhook`,
     prepare: pressButtons('Rotate token'),
   },
+  { name: 'pipeline-token', path: `${PIPELINE_PATH}/webhook`, prepare: showRotatedToken },
+  ...listStateScenes({
+    name: 'pipeline-webhook',
+    path: `${PIPELINE_PATH}/webhook`,
+    collectionName: 'pipelines',
+    hasEmptyState: false,
+  }),
   { name: 'build-run', path: FAILED_RUN_PATH, prepare: waitForRetryButton },
   { name: 'build-run-menu', path: FAILED_RUN_PATH, prepare: pressButtons('More actions') },
   { name: 'build-run-search', path: FAILED_RUN_PATH, prepare: searchLog },
@@ -59,7 +93,13 @@ export const BUILD_SCENES = [
   },
   { name: 'build-run-running', path: 'builds/runs/demo-payments-api_1207_1', isPhoneOnly: true },
   { name: 'build-run-retried', path: 'builds/runs/demo-web-checkout_477_2', isPhoneOnly: true },
-  { name: 'build-run-not-started', path: 'builds/runs/demo-nightly-e2e_304_2', isPhoneOnly: true },
+  { name: 'build-run-not-started', path: `builds/runs/${QUEUED_RETRY_ID}`, isPhoneOnly: true },
+  {
+    name: 'build-run-manual',
+    path: `builds/runs/${QUEUED_RETRY_ID}`,
+    fieldOverrides: { [QUEUED_RETRY_ID]: { queuedAt: FUTURE_TIME } },
+    isPhoneOnly: true,
+  },
   { name: 'build-run-missing', path: 'builds/runs/unknown', isPhoneOnly: true },
   ...listStateScenes({
     name: 'build-run',
@@ -68,10 +108,16 @@ export const BUILD_SCENES = [
     hasEmptyState: false,
   }),
   { name: 'build-log', path: `${FAILED_RUN_PATH}/log` },
+  ...listStateScenes({
+    name: 'build-log',
+    path: `${FAILED_RUN_PATH}/log`,
+    collectionName: 'buildRuns',
+    hasEmptyState: false,
+  }),
   {
     name: 'build-log-unwrapped',
     path: `${FAILED_RUN_PATH}/log`,
-    prepare: turnWrapOff,
+    prepare: disableWrapping,
     isPhoneOnly: true,
   },
 ];

@@ -2,8 +2,9 @@ import { pressButtons } from '../../browser.js';
 import { DEMO_USERS } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
-const { mina, sara } = DEMO_USERS;
+const { mina, sara, theo } = DEMO_USERS;
 const path = 'change-requests/demo-change-request';
+const EDITOR_PATH = 'change-requests/edit/demo-change-request';
 
 export const CHANGE_REQUEST_SCENES = [
   { name: 'change-requests', path: 'change-requests' },
@@ -12,7 +13,19 @@ export const CHANGE_REQUEST_SCENES = [
     path: 'change-requests',
     collectionName: 'changeRequests',
   }),
-  { name: 'change-request', path: 'change-requests', prepare: pressButtons(/second payment/) },
+  { name: 'change-requests-approved', path: 'change-requests?status=approved', isPhoneOnly: true },
+  {
+    name: 'change-requests-withdrawn',
+    path: 'change-requests?status=withdrawn',
+    isPhoneOnly: true,
+  },
+  { name: 'change-request', path: 'change-requests', prepare: pressButtons(/\+5 days/) },
+  ...listStateScenes({
+    name: 'change-request',
+    path,
+    collectionName: 'changeRequests',
+    hasEmptyState: false,
+  }),
   { name: 'change-request-approve', path, prepare: pressButtons('Approve') },
   { name: 'change-request-reject', path, prepare: pressButtons('Reject') },
   { name: 'change-request-stakeholder', path, user: sara, isPhoneOnly: true },
@@ -29,8 +42,21 @@ export const CHANGE_REQUEST_SCENES = [
     prepare: pressButtons('More actions', 'Withdraw'),
   },
   { name: 'change-request-own', path: `${path}-own`, isPhoneOnly: true },
+  {
+    name: 'change-request-sole-manager',
+    path: `${path}-own`,
+    fieldOverrides: { [theo.id]: { role: 'engineer' } },
+    isPhoneOnly: true,
+  },
   { name: 'change-request-approved', path: `${path}-approved` },
   { name: 'change-request-missing', path: 'change-requests/unknown', isPhoneOnly: true },
   { name: 'change-request-new', path: 'change-requests/edit' },
-  { name: 'change-request-editor', path: 'change-requests/edit/demo-change-request', user: mina },
+  { name: 'change-request-editor', path: EDITOR_PATH, user: mina },
+  { name: 'change-request-editor-locked', path: EDITOR_PATH, isPhoneOnly: true },
+  ...listStateScenes({
+    name: 'change-request-editor',
+    path: EDITOR_PATH,
+    collectionName: 'changeRequests',
+    hasEmptyState: false,
+  }).map((scene) => ({ ...scene, user: mina })),
 ];

@@ -1,7 +1,15 @@
 import { pressButtons } from '../../browser.js';
 import { listStateScenes } from '../stateScenes.js';
 
+const DOC_PATH = 'docs/demo-doc';
 const EDITOR_PATH = 'docs/edit/demo-doc';
+
+function openFirstRunbook(page) {
+  return page
+    .getByRole('button', { name: /Runbook · / })
+    .first()
+    .click();
+}
 
 async function openDiscardDialog(page) {
   await page.getByLabel('Title', { exact: true }).fill('Payment outages');
@@ -27,17 +35,24 @@ export const DOC_SCENES = [
   { name: 'docs', path: 'docs' },
   { name: 'docs-search', path: 'docs?query=refund' },
   ...listStateScenes({ name: 'docs', path: 'docs', collectionName: 'docListings' }),
-  { name: 'doc', path: 'docs', prepare: pressButtons(/Payment outage runbook/) },
+  { name: 'doc', path: 'docs', prepare: openFirstRunbook },
+  ...listStateScenes({ name: 'doc', path: DOC_PATH, collectionName: 'docs', hasEmptyState: false }),
   { name: 'doc-spec', path: 'docs/demo-doc-spec' },
-  { name: 'doc-menu', path: 'docs/demo-doc', prepare: pressButtons('More actions') },
+  { name: 'doc-menu', path: DOC_PATH, prepare: pressButtons('More actions') },
   {
     name: 'doc-delete',
-    path: 'docs/demo-doc',
+    path: DOC_PATH,
     prepare: pressButtons('More actions', 'Delete doc'),
   },
   { name: 'doc-missing', path: 'docs/unknown', isPhoneOnly: true },
   { name: 'doc-new', path: 'docs/edit' },
   { name: 'doc-editor', path: EDITOR_PATH },
+  ...listStateScenes({
+    name: 'doc-editor',
+    path: EDITOR_PATH,
+    collectionName: 'docs',
+    hasEmptyState: false,
+  }),
   { name: 'doc-editor-preview', path: EDITOR_PATH, prepare: pressButtons('Preview') },
   { name: 'doc-editor-discard', path: EDITOR_PATH, prepare: openDiscardDialog },
   { name: 'doc-editor-conflict', path: EDITOR_PATH, prepare: openConflictSheet },
