@@ -30,8 +30,7 @@ service cloud.firestore {
     }
 
     function hasExactFields(data, fields) {
-      return data.keys().hasAll(fields)
-        && data.keys().hasOnly(fields);
+      return data.keys().toSet() == fields.toSet();
     }
 
     function changesOnly(fields) {

@@ -9,6 +9,8 @@ import path from 'node:path';
 const CONDITION_PATTERN =
   /(?<!function get.*\n)^( *(?:allow [a-z, ]+: if|return|&&) )([^;]+?)(?=\n\s*&& |;)/gm;
 
+// No test can notice this one: without it, reading the uid of a null `auth` denies the request too.
+const REDUNDANT_CONDITION = 'request.auth != null';
 const TESTS_DIRECTORY = 'tests/rules';
 
 const rules = readFileSync('firestore.rules', 'utf8');
@@ -19,6 +21,7 @@ function listMutants() {
   return [...rules.matchAll(CONDITION_PATTERN)].map(
     ({ 0: match, 1: prefix, 2: condition, index }) => ({
       condition: condition.replace(/\s+/g, ' '),
+      collectionName: [...rules.slice(0, index).matchAll(/match \/(\w+)/g)].at(-1)[1],
       lineNumber: rules.slice(0, index + prefix.length).split('\n').length,
       text: `${rules.slice(0, index)}${prefix}true${rules.slice(index + match.length)}`,
     }),
@@ -47,9 +50,10 @@ function findFailingTest(files) {
   return failedTests[0]?.fullName;
 }
 
-/** Adjacent conditions usually fail the same file, so the file that failed last runs first. */
-function findCatchingTest() {
-  for (const file of testFiles) {
+/** Runs the collection's own test file first, and then the one that failed last. */
+function findCatchingTest(collectionName) {
+  const ownFiles = testFiles.filter((file) => file.includes(collectionName));
+  for (const file of new Set([...ownFiles, ...testFiles])) {
     const testTitle = findFailingTest([file]);
     if (testTitle) {
       testFiles = [...new Set([file, ...testFiles])];
@@ -62,13 +66,15 @@ function findCatchingTest() {
 writeFileSync(rulesFile, rules);
 if (findFailingTest(testFiles)) throw new Error('The rules tests fail on the unchanged rules.');
 
-const mutants = listMutants().filter(
-  ({ lineNumber }) =>
-    requestedLineNumbers.length === 0 || requestedLineNumbers.includes(lineNumber),
-);
-for (const { condition, lineNumber, text } of mutants) {
+const mutants = listMutants()
+  .filter(({ condition }) => condition !== REDUNDANT_CONDITION)
+  .filter(
+    ({ lineNumber }) =>
+      requestedLineNumbers.length === 0 || requestedLineNumbers.includes(lineNumber),
+  );
+for (const { condition, collectionName, lineNumber, text } of mutants) {
   writeFileSync(rulesFile, text);
-  const testTitle = findCatchingTest();
+  const testTitle = findCatchingTest(collectionName);
   console.log(
     `line ${lineNumber}: ${condition}\n  ${testTitle ? `caught by: ${testTitle}` : 'SURVIVED'}`,
   );

@@ -2,18 +2,16 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
   collectionGroup,
-  deleteDoc,
   doc,
-  getDoc,
   getDocs,
   query,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { ALL_ACTORS, MEMBER_ACTORS, setUpRulesTest } from '../support/rules.js';
+import { MEMBER_ACTORS, OPERATIONS, setUpRulesTest, WRITE_OPERATIONS } from '../support/rules.js';
 
-const { seedDocuments, getFirestoreAs } = setUpRulesTest();
+const { seedDocuments, getFirestoreAs, listAllowedActors, listActorsAllowedTo } = setUpRulesTest();
 
 const MEMBER_READABLE_PATHS = [
   'backlogItems',
@@ -45,35 +43,10 @@ const SERVER_ONLY_PATHS = [
   'projects/alpha/pendingJobs',
   'projects/alpha/pipelineSecrets',
   'deletedProjects',
+  'users/manager/pushReceipts',
   'users/manager/rateLimits',
   'users/manager/locks',
 ];
-
-const OPERATIONS = {
-  get: (firestore, path, id) => getDoc(doc(firestore, path, id)),
-  list: (firestore, path) => getDocs(collection(firestore, path)),
-  create: (firestore, path) => setDoc(doc(firestore, path, 'new'), { projectId: 'alpha' }),
-  update: (firestore, path, id) => updateDoc(doc(firestore, path, id), { title: 'Changed' }),
-  delete: (firestore, path, id) => deleteDoc(doc(firestore, path, id)),
-};
-const WRITE_OPERATIONS = ['create', 'update', 'delete'];
-
-async function listAllowedActors(sendRequest) {
-  const allowedActors = [];
-  for (const actor of ALL_ACTORS) {
-    try {
-      await sendRequest(getFirestoreAs(actor));
-      allowedActors.push(actor);
-    } catch (error) {
-      if (error.code !== 'permission-denied') throw error;
-    }
-  }
-  return allowedActors;
-}
-
-function listActorsAllowedTo(operation, path, id = 'existing') {
-  return listAllowedActors((firestore) => OPERATIONS[operation](firestore, path, id));
-}
 
 beforeAll(() => {
   const paths = [...MEMBER_READABLE_PATHS, ...SERVER_ONLY_PATHS, 'invites'];
@@ -86,17 +59,17 @@ beforeAll(() => {
 
 describe.each(MEMBER_READABLE_PATHS)('%s', (path) => {
   test.each(['get', 'list'])('only members can %s', async (operation) => {
-    expect(await listActorsAllowedTo(operation, path)).toEqual(MEMBER_ACTORS);
+    expect(await listActorsAllowedTo(operation, path, 'existing')).toEqual(MEMBER_ACTORS);
   });
 
   test.each(WRITE_OPERATIONS)('no client can %s', async (operation) => {
-    expect(await listActorsAllowedTo(operation, path)).toEqual([]);
+    expect(await listActorsAllowedTo(operation, path, 'existing')).toEqual([]);
   });
 });
 
 describe.each([...SERVER_ONLY_PATHS, 'invites'])('%s', (path) => {
   test.each(Object.keys(OPERATIONS))('no client can %s', async (operation) => {
-    expect(await listActorsAllowedTo(operation, path)).toEqual([]);
+    expect(await listActorsAllowedTo(operation, path, 'existing')).toEqual([]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { parseConversationId } from '../../domain/conversations.js';
 import { buildMessageFields } from '../../domain/messages.js';
-import { ALL_ACTORS, MEMBER_ACTORS, setUpRulesTest } from './rules.js';
+import { MEMBER_ACTORS, setUpRulesTest } from './rules.js';
 
 export const CONVERSATION_IDS = {
   announcements: 'alpha~announcement~all',
@@ -28,21 +28,7 @@ export function setUpConversationRulesTest() {
   ]);
   beforeAll(() => context.seedDocuments(Object.fromEntries(conversations)));
 
-  /** Returns the actors for whom the rules allow `operation(firestore, actor)`. */
-  async function listAllowedActors(operation) {
-    const allowedActors = [];
-    for (const actor of ALL_ACTORS) {
-      try {
-        await operation(context.getFirestoreAs(actor), actor);
-        allowedActors.push(actor);
-      } catch (error) {
-        if (error.code !== 'permission-denied') throw error;
-      }
-    }
-    return allowedActors;
-  }
-
-  return { ...context, listAllowedActors };
+  return context;
 }
 
 export function buildTestMessage(conversationId, authorId, fields) {

@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
 
 export const MEMBER_ACTORS = ['manager', 'engineer', 'stakeholder'];
 export const OUTSIDER_ACTORS = ['signedOut', 'nonMember', 'removedMember', 'deletedUser'];
 export const ALL_ACTORS = [...MEMBER_ACTORS, ...OUTSIDER_ACTORS];
+
+export const OPERATIONS = {
+  get: (firestore, path, id) => getDoc(doc(firestore, path, id)),
+  list: (firestore, path) => getDocs(collection(firestore, path)),
+  create: (firestore, path) => setDoc(doc(firestore, path, 'new'), { projectId: 'alpha' }),
+  update: (firestore, path, id) => updateDoc(doc(firestore, path, id), { title: 'Changed' }),
+  delete: (firestore, path, id) => deleteDoc(doc(firestore, path, id)),
+};
+export const WRITE_OPERATIONS = ['create', 'update', 'delete'];
 
 export function loadRules(firebaseProjectId) {
   return initializeTestEnvironment({
@@ -48,6 +57,26 @@ export function setUpRulesTest() {
     return firestoreByActor.get(actor);
   }
 
+  /** Returns the actors for whom the rules allow `operation(firestore, actor)`. */
+  async function listAllowedActors(operation) {
+    const allowedActors = [];
+    for (const actor of ALL_ACTORS) {
+      try {
+        await operation(getFirestoreAs(actor), actor);
+        allowedActors.push(actor);
+      } catch (error) {
+        if (error.code !== 'permission-denied') throw error;
+      }
+    }
+    return allowedActors;
+  }
+
+  function listActorsAllowedTo(operationName, collectionPath, documentId) {
+    return listAllowedActors((firestore) =>
+      OPERATIONS[operationName](firestore, collectionPath, documentId),
+    );
+  }
+
   beforeAll(async () => {
     environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
     const defineMembership = (projectId, userId, role) => ({
@@ -67,5 +96,5 @@ export function setUpRulesTest() {
   });
   afterAll(() => environment.cleanup());
 
-  return { seedDocuments, getFirestoreAs };
+  return { seedDocuments, getFirestoreAs, listAllowedActors, listActorsAllowedTo };
 }
