@@ -65,6 +65,22 @@ describe('budget', () => {
     expect(await screen.findByRole('button', { name: /^Budget: \$750 of/ })).toBeOnTheScreen();
   });
 
+  test.each([
+    [600_000, 'Forecast over budget'],
+    [1_000_001, 'Over budget'],
+  ])('%i spent of 1,000,000 by day 50 of 100 reads "%s"', async (amountMinor, expectedText) => {
+    const { projectId, manager } = await createTestProject();
+    await createRecord(manager, projectId, 'spend', {
+      date: getTestDate(),
+      amountMinor,
+      category: 'Hosting',
+    });
+
+    renderApp(manager, { path: 'budget' });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('a stakeholder has no control to add or edit spend', async () => {
     const project = await createTestProject();
     await createRecord(project.manager, project.projectId, 'spend', {

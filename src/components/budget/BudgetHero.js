@@ -24,11 +24,17 @@ export default function BudgetHero({ summary, currentDate }) {
     currentDate,
   });
   const spentText = formatRoundedMoney(summary.spentMinor, moneyOptions);
+  const { label, icon, tone } = BUDGET_STATUSES[status];
+  const isOnlyForecastOver = status === 'red' && summary.spentMinor <= project.budgetTotalMinor;
 
   return (
     <HeroCard>
       <CardHeader label="Spent">
-        <Badge {...BUDGET_STATUSES[status]} />
+        <Badge
+          label={isOnlyForecastOver ? 'Forecast over budget' : label}
+          icon={icon}
+          tone={tone}
+        />
       </CardHeader>
       <Figure
         variant={spentText.length > MAX_HERO_TEXT_LENGTH ? 'tileFigure' : 'heroFigure'}
@@ -37,7 +43,7 @@ export default function BudgetHero({ summary, currentDate }) {
       <ProgressBar
         ratio={summary.spentMinor / project.budgetTotalMinor}
         projectedRatio={forecastMinor / project.budgetTotalMinor}
-        tone={BUDGET_STATUSES[status].tone}
+        tone={tone}
         style={styles.bar}
       />
       <StatRow
