@@ -8,9 +8,8 @@ const SPEND_PATH = 'budget/edit/demo-spend';
 
 // The list mounts a row only once it is near the viewport.
 async function scrollToEntries(page) {
-  await scrollToText('Projected')(page);
-  await scrollToText(/Staging cluster/)(page);
-  await scrollToText(/Refund/)(page);
+  await scrollToText('Accessibility audit')(page);
+  await scrollToText('Outage credit')(page);
 }
 
 async function chooseNewCategory(page) {

@@ -18,7 +18,7 @@ const SPEND_FILE = {
   text: `Date;Description;Category;Amount
 02/03/2026;Staging cluster;Hosting;-3.120,40
 05/03/2026;Accessibility audit;Contractors;-6.400,00
-09/03/2026;Device testing refund;Licences;180,00
+09/03/2026;Device testing refund;Licenses;180,00
 11/03/2026;Workshop in Berlin;Travel;-940,00 €`,
 };
 

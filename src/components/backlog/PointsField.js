@@ -1,25 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { COMMON_ESTIMATES } from '../../config/backlog.js';
-import { SPACING } from '../../theme/metrics.js';
-import FilterChips from '../common/FilterChips.js';
+import Chip from '../common/Chip.js';
 import { useFormField } from '../forms/FieldFrame.js';
 import NumericField from '../forms/NumericField.js';
-
-const ESTIMATE_OPTIONS = COMMON_ESTIMATES.map((value) => ({ value, label: String(value) }));
 
 export default function PointsField() {
   const { value, setValue } = useFormField('points');
   return (
     <View style={styles.field}>
       <NumericField name="points" label="Points" />
-      <FilterChips
-        label="Common estimates"
-        options={ESTIMATE_OPTIONS}
-        value={value}
-        onChange={setValue}
-      />
+      <View role="radiogroup" aria-label="Common estimates" style={styles.chips}>
+        {COMMON_ESTIMATES.map((points) => (
+          <Chip
+            key={points}
+            label={String(points)}
+            isSelected={points === value}
+            onPress={() => setValue(points)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: SPACING.gap } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  // This gap fits the six chips on a 320-point screen.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, marginBottom: -4 },
+});

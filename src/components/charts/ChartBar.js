@@ -5,7 +5,7 @@ import { estimateLabelWidth } from './scales.js';
 
 export const BACKGROUND_BAR_OPACITY = 0.3;
 const CORNER_RADIUS = 5;
-const VALUE_LABEL_HEIGHT = 18;
+const VALUE_LABEL_HEIGHT = 16;
 
 /** One bar of a BarChart, centered on `x`. A negative value has no height. */
 export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, G, Line } from 'react-native-svg';
+import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
 import { countDaysBetween } from '../../../domain/calendar.js';
 import { clampNumber } from '../../../domain/numbers.js';
 import { describeMilestoneState } from '../../config/milestones.js';
@@ -11,6 +11,7 @@ import { createLinearScale } from './scales.js';
 
 const HEIGHT = 44;
 const TRACK_Y = 12;
+const TRACK_SHAPE = { x: 0, y: TRACK_Y - 3, height: 6, rx: 3 };
 const DOT_RADIUS = 7;
 
 /** The project's dates as a line with a dot per milestone. Decorative: the list below has the same data. */
@@ -32,22 +33,10 @@ export default function MilestoneTrack({
       <Svg width="100%" height={HEIGHT}>
         {width > 0 && (
           <G strokeLinecap="round">
-            <Line
-              x1={getX(startDate)}
-              x2={getX(endDate)}
-              y1={TRACK_Y}
-              y2={TRACK_Y}
-              stroke={colors.surfaceMuted}
-              strokeWidth={6}
-            />
-            <Line
-              x1={getX(startDate)}
-              x2={currentX}
-              y1={TRACK_Y}
-              y2={TRACK_Y}
-              stroke={colors.primary}
-              strokeWidth={6}
-            />
+            <Rect {...TRACK_SHAPE} width={getX(endDate)} fill={colors.surfaceMuted} />
+            {currentDate >= startDate && (
+              <Rect {...TRACK_SHAPE} width={currentX} fill={colors.primary} />
+            )}
             {isTodayInRange && (
               <Line
                 x1={currentX}

@@ -20,7 +20,7 @@ function explainPace({ remainingPoints, velocities }) {
 const EXPLAINERS_BY_STATUS = {
   ready: explainPace,
   needsHistory: ({ velocities }) =>
-    `A forecast needs more history: ${MIN_FORECAST_SPRINT_COUNT} closed sprints, to see how fast the team goes. This project has ${velocities.length || 'none'} so far.`,
+    `A forecast needs ${MIN_FORECAST_SPRINT_COUNT} closed sprints to see how fast the team goes. This project has ${velocities.length || 'none'} so far.`,
   noPointsLeft: () => 'Every estimated item is done, so there is nothing left to forecast.',
   noVelocity: ({ velocities }) =>
     `The last ${velocities.length} sprints finished no points, so there is no pace to forecast from.`,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { countItems, OPEN_ITEM_STATUSES } from '../../../domain/records/backlogItem.js';
 import { calculateAverageVelocity, calculateOpenPoints } from '../../../domain/sprints.js';
 import { formatCount } from '../../../domain/text.js';
@@ -36,20 +36,26 @@ export default function CapacityCard({ sprint, closedSprints }) {
   const load = velocity === null ? null : describeLoad(points, velocity);
 
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <CardHeader label="Planned">{load && <Badge {...load} />}</CardHeader>
-      <Figure
-        value={formatCount(points, 'point')}
-        caption={`in ${formatCount(itemCount, 'item')}`}
-      />
-      {load && <ProgressBar ratio={points / velocity} tone={load.tone} style={styles.bar} />}
-      <AppText variant="secondary">
-        {load
-          ? `Recent velocity is ${formatCount(velocity, 'point')} a sprint`
-          : 'Velocity shows here once a sprint has closed'}
-      </AppText>
+      <View>
+        <Figure
+          value={formatCount(points, 'point')}
+          caption={`in ${formatCount(itemCount, 'item')}`}
+        />
+        {load && <ProgressBar ratio={points / velocity} tone={load.tone} style={styles.bar} />}
+        <AppText variant="secondary">
+          {load
+            ? `Recent velocity is ${formatCount(velocity, 'point')} a sprint`
+            : 'Velocity shows here once a sprint has closed'}
+        </AppText>
+      </View>
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({ bar: { marginTop: 6, marginBottom: 9 } });
+const styles = StyleSheet.create({
+  // Matches the height of a chart beside it.
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  bar: { marginTop: 6, marginBottom: 9 },
+});

@@ -7,7 +7,7 @@ export default function SprintFields({ status }) {
   const { startDate } = useFormikContext().values;
   return (
     <>
-      <TextField name="name" label="Name" nextFieldName="goal" />
+      <TextField name="name" label="Name" isWrapping nextFieldName="goal" />
       <TextField name="goal" label="Goal" placeholder="Optional" multiline />
       <FieldRow>
         <DateField name="startDate" label="Start date" isDisabled={status !== 'planned'} />

@@ -7,10 +7,9 @@ import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 
 function describePoints(sprint) {
-  const { status, totalPoints, donePoints, completedPoints } = sprint;
-  if (status === 'closed') return `${formatCount(completedPoints, 'point')} done`;
-  if (status === 'active') return `${donePoints} of ${formatCount(totalPoints, 'point')}`;
-  return formatCount(calculateOpenPoints(sprint), 'point');
+  if (sprint.status === 'closed') return formatCount(sprint.completedPoints, 'point');
+  const pointsText = formatCount(calculateOpenPoints(sprint), 'point');
+  return sprint.status === 'active' ? `${pointsText} left` : pointsText;
 }
 
 export default function SprintRow({ sprint, onSelect }) {

@@ -21,7 +21,7 @@ export default function SpendEditorScreen({ route }) {
       <AmountFields autoFocus={!spendId} />
       <CategoryField />
       <DateField name="date" label="Date" maxDate={currentDate} />
-      <TextField name="note" label="Note" placeholder="Optional" />
+      <TextField name="note" label="Note" placeholder="Optional" isWrapping />
       <SwitchField
         name="isOneTime"
         label="One-time"

@@ -2,9 +2,8 @@ import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
 import ScrollContent from '../../components/common/ScrollContent.js';
 import SegmentedControl from '../../components/common/SegmentedControl.js';
-import Skeleton from '../../components/common/Skeleton.js';
-import SkeletonBlock from '../../components/common/SkeletonBlock.js';
 import ReportBody from '../../components/reports/ReportBody.js';
+import ReportSkeleton from '../../components/reports/ReportSkeleton.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useReportSharing } from '../../hooks/useReportSharing.js';
@@ -17,14 +16,6 @@ const PERIOD_LABELS = {
   currentSprint: 'This sprint',
   lastSprint: 'Last sprint',
 };
-
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={218} />
-    <SkeletonBlock height={128} />
-    <SkeletonBlock height={128} />
-  </Skeleton>
-);
 
 export default function StatusReportScreen() {
   const { getMember } = useMembers(useCurrentProject().id);
@@ -60,7 +51,7 @@ export default function StatusReportScreen() {
             onChange={setPeriodKind}
           />
         )}
-        <QueryBoundary queryResult={reportResult} skeleton={SKELETON}>
+        <QueryBoundary queryResult={reportResult} skeleton={<ReportSkeleton />}>
           <ReportBody report={report} noteAuthor={noteAuthor} />
         </QueryBoundary>
       </ScrollContent>

@@ -38,6 +38,7 @@ export default function RisksScreen({ navigation }) {
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
   const risksResult = usePagedQuery(buildRisksQuery(project.id, filter === 'open'));
 
+  const hasRisks = !summary || getRecordCount(summary, 'risks') > 0;
   const hasOpenRisks = filter === 'open' && risksResult.data?.length > 0;
   const openRiskEditor = canEditRisks
     ? (riskId) => navigation.navigate('RiskEditor', { riskId })
@@ -64,12 +65,14 @@ export default function RisksScreen({ navigation }) {
       <CardList
         queryResult={risksResult}
         header={
-          <FilterChips
-            label="Status"
-            options={listFilterOptions(summary)}
-            value={filter}
-            onChange={setFilter}
-          />
+          hasRisks && (
+            <FilterChips
+              label="Status"
+              options={listFilterOptions(summary)}
+              value={filter}
+              onChange={setFilter}
+            />
+          )
         }
         renderItem={(risk) => (
           <RiskRow

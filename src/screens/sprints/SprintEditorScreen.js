@@ -1,7 +1,7 @@
 import { sprintType } from '../../../domain/records/sprint.js';
 import { suggestNextSprint } from '../../../domain/sprints.js';
-import CardsSkeleton from '../../components/common/CardsSkeleton.js';
 import Screen from '../../components/common/Screen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import SprintFields from '../../components/sprints/SprintFields.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
@@ -28,7 +28,7 @@ export default function SprintEditorScreen({ route, navigation }) {
   if (!sprintId && sprintsResult.status === 'loading') {
     return (
       <Screen title="New sprint">
-        <CardsSkeleton heights={[72, 128, 72, 72]} />
+        <FormSkeleton />
       </Screen>
     );
   }

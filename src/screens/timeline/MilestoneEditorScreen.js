@@ -14,7 +14,7 @@ export default function MilestoneEditorScreen({ route }) {
 
   return (
     <RecordEditor recordType={milestoneType} recordId={milestoneId} noun="milestone">
-      <TextField name="title" label="Title" autoFocus={!milestoneId} />
+      <TextField name="title" label="Title" isWrapping autoFocus={!milestoneId} />
       <DateField name="dueDate" label="Due date" hint="It counts as overdue from the day after." />
       <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
     </RecordEditor>
