@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { isolateTextParts } from '../../utils/textDirection.js';
 import AppText from './AppText.js';
 import Badge from './Badge.js';
 
@@ -8,7 +9,7 @@ export default function Byline({ badge: { label, icon, tone }, text }) {
     <View style={styles.row}>
       <Badge label={label} icon={icon} tone={tone} />
       <AppText variant="secondary" style={styles.text}>
-        {text}
+        {isolateTextParts(text)}
       </AppText>
     </View>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { CONTROL_HEIGHT, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
+import { isolateTextParts } from '../../utils/textDirection.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
@@ -48,7 +49,7 @@ export default function ListRow({
           </AppText>
           {Boolean(subtitle) && (
             <AppText variant="secondary" numberOfLines={subtitleLineCount * lineCountFactor}>
-              {subtitle}
+              {isolateTextParts(subtitle)}
             </AppText>
           )}
         </View>
