@@ -68,8 +68,14 @@ export default function CardList({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={contentInsets}
-      ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
+      contentContainerStyle={[styles.content, contentInsets]}
+      ListHeaderComponent={
+        <View style={styles.block}>
+          {header}
+          {/* Adds a gap only if the header renders something. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={
         <QueryBoundary queryResult={queryResult} skeleton={<ListSkeleton />}>
           {emptyState}
@@ -86,7 +92,8 @@ export default function CardList({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  block: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+  content: { flexGrow: 1 },
+  block: { gap: SPACING.gap },
   sectionHeader: { paddingBottom: SPACING.gap },
   row: {
     overflow: 'hidden',

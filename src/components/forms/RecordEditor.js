@@ -10,6 +10,7 @@ import QueryBoundary from '../common/QueryBoundary.js';
 import RoleRestrictedScreen from '../common/RoleRestrictedScreen.js';
 import Screen from '../common/Screen.js';
 import FormScreen from './FormScreen.js';
+import FormSkeleton from './FormSkeleton.js';
 import LiveFieldSync from './LiveFieldSync.js';
 
 /**
@@ -57,7 +58,7 @@ export default function RecordEditor({
   if (recordId && !openedRecord) {
     return (
       <Screen title={title}>
-        <QueryBoundary queryResult={recordResult} />
+        <QueryBoundary queryResult={recordResult} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
