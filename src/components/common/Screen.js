@@ -3,9 +3,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useBottomInset } from '../../hooks/useContentInsets.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { selectIsOnline } from '../../store/slices/connection.js';
-import { SPACING } from '../../theme/metrics.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import Button from './Button.js';
 import ButtonBar from './ButtonBar.js';
@@ -16,7 +17,7 @@ import ScreenHeader from './ScreenHeader.js';
 /**
  * The frame of every screen: safe area, header, banners and keyboard avoidance.
  * `actions` are header elements. `buttons` are Button props (falsy entries are skipped), shown in a
- * bottom bar, or in the header of a tablet's detail pane. That header aligns with the content's
+ * bottom bar, or on a tablet in landscape in the header. A header can align with the content's
  * edges, so a screen whose content is `isWide` passes the same prop here.
  */
 export default function Screen({
@@ -32,9 +33,11 @@ export default function Screen({
   const { pane } = useScreenFrame();
   const isOnline = useSelector(selectIsOnline);
   const isDetailPane = pane === 'detail';
+  const hasHeaderButtons = useLayoutClass().hasTwoPanes && pane !== 'list';
+  const buttonStyle = hasHeaderButtons && styles.headerButton;
   const buttonElements = buttons
     .filter(Boolean)
-    .map((button) => <Button key={button.label} {...button} />);
+    .map((button) => <Button key={button.label} style={buttonStyle} {...button} />);
   const hasButtons = buttonElements.length > 0;
 
   return (
@@ -50,7 +53,7 @@ export default function Screen({
           actions={
             <>
               {actions}
-              {hasButtons && isDetailPane && (
+              {hasButtons && hasHeaderButtons && (
                 <View style={styles.headerButtons}>{buttonElements}</View>
               )}
             </>
@@ -59,7 +62,7 @@ export default function Screen({
         {!isOnline && !isDetailPane && <ConnectionBanner />}
         {!isDetailPane && <RejectedChangesBanner />}
         <View style={styles.content}>{children}</View>
-        {hasButtons && !isDetailPane && <ButtonBar>{buttonElements}</ButtonBar>}
+        {hasButtons && !hasHeaderButtons && <ButtonBar>{buttonElements}</ButtonBar>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -68,5 +71,6 @@ export default function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
+  headerButton: { minHeight: MIN_TOUCH_SIZE },
   headerButtons: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap },
 }));

@@ -5,6 +5,7 @@ import { useMeasuredWidth } from '../../hooks/useMeasuredWidth.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { MaxFontScaleContext } from '../../theme/fontScale.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
+import { isolateTextParts } from '../../utils/textDirection.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -19,14 +20,16 @@ export default function ScreenHeader({ title, subtitle, titleElement, actions, i
   const isCentered = Boolean(goBack);
   const leadingVariant = pane === 'detail' ? 'detailTitle' : 'tabTitle';
   const { paddingHorizontal: contentPadding } = useContentInsets({ isWide });
-  const marginHorizontal = pane === 'detail' ? contentPadding - SPACING.gutter : 0;
+  const isAlignedWithContent = pane === 'detail' || !isCentered;
+  const marginHorizontal = isAlignedWithContent ? contentPadding - SPACING.gutter : 0;
+  // Matching the actions centers the title. A detail pane has no room to match its buttons.
+  const backWidth = pane === 'detail' ? Math.min(actionsWidth, 2 * MIN_TOUCH_SIZE) : actionsWidth;
 
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View style={[styles.header, { marginHorizontal }]}>
         {goBack && (
-          // Matches the width of the actions, which keeps the title centered.
-          <View style={{ minWidth: Math.min(actionsWidth, 2 * MIN_TOUCH_SIZE) }}>
+          <View style={{ minWidth: backWidth }}>
             <IconButton icon="chevron-back" label="Back" onPress={goBack} />
           </View>
         )}
@@ -44,7 +47,7 @@ export default function ScreenHeader({ title, subtitle, titleElement, actions, i
           )}
           {Boolean(subtitle) && (
             <AppText variant="caption" isCentered={isCentered} numberOfLines={lineCount}>
-              {subtitle}
+              {isolateTextParts(subtitle)}
             </AppText>
           )}
         </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -32,9 +33,10 @@ export default function FormScreen({
   children,
   ...formProps
 }) {
+  const navigation = useNavigation();
   const contentInsets = useContentInsets();
   const { bottom } = useSafeAreaInsets();
-  const { hasTabBar } = useScreenFrame();
+  const { hasTabBar, goBack } = useScreenFrame();
   // The keyboard covers whatever is below the button bar, so the bar rises by that much less.
   const heightBelowButtons = bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0);
   const requestConfirmation = useConfirmation();
@@ -65,6 +67,8 @@ export default function FormScreen({
       {deletion && (
         <IconButton icon="trash-outline" size={22} label={deletion.label} onPress={handleDelete} />
       )}
+      {/* The first screen of a detail pane has no Back button. */}
+      {!goBack && <IconButton icon="close" label="Close form" onPress={navigation.goBack} />}
     </>
   );
 
