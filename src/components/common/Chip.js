@@ -4,12 +4,12 @@ import { createThemedStyles } from '../../theme/theme.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
-export default function Chip({ label, isSelected, onPress }) {
+export default function Chip({ label, isSelected, ...props }) {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable role="radio" aria-checked={isSelected} style={styles.target} {...props}>
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+        <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={1}>
           {label}
         </AppText>
       </View>
@@ -21,6 +21,7 @@ const useStyles = createThemedStyles((colors) => ({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 280,
     alignItems: 'center',
     paddingHorizontal: 13,
     paddingVertical: 7,

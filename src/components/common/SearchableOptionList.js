@@ -8,11 +8,16 @@ import NoMatches from './NoMatches.js';
 import OptionRow from './OptionRow.js';
 import SearchInput from './SearchInput.js';
 
+/** Lists the selected option first, where it is in view. */
 export default function SearchableOptionList({ options, value, onSelect }) {
   const { bottom } = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const searchTerm = normalizeText(searchText.trim());
-  const matchingOptions = options.filter(({ label, description = '', keywords = '' }) =>
+  const orderedOptions = [
+    ...options.filter((option) => option.value === value),
+    ...options.filter((option) => option.value !== value),
+  ];
+  const matchingOptions = orderedOptions.filter(({ label, description = '', keywords = '' }) =>
     normalizeText(`${label} ${description} ${keywords}`).includes(searchTerm),
   );
 
@@ -34,10 +39,13 @@ export default function SearchableOptionList({ options, value, onSelect }) {
         ListEmptyComponent={<NoMatches criterion={searchText} onClear={() => setSearchText('')} />}
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + SPACING.gutter }}
+        contentContainerStyle={[styles.rows, { paddingBottom: bottom + SPACING.gutter }]}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ search: { marginHorizontal: SPACING.card, marginBottom: 6 } });
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.gutter, marginBottom: 6 },
+  rows: { paddingHorizontal: SPACING.gutter - SPACING.card },
+});
