@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../components/common/AppText.js';
 import Icon from '../components/common/Icon.js';
 import Tab from '../components/common/Tab.js';
@@ -6,9 +6,12 @@ import { RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { formatBadgeCount } from '../utils/badgeCount.js';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 // Like the platforms' own tab bars, the labels keep their size; iOS enlarges one on a long press.
 export default function TabBarButton({ tab, badgeCount = 0, isSelected, ...tabProps }) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const color = isSelected ? 'text' : 'textSecondary';
 
   return (
@@ -38,7 +41,12 @@ export default function TabBarButton({ tab, badgeCount = 0, isSelected, ...tabPr
           </View>
         )}
       </View>
-      <AppText variant="tabLabel" color={color} allowFontScaling={false}>
+      <AppText
+        variant="tabLabel"
+        color={color}
+        allowFontScaling={false}
+        style={isNarrow && styles.narrowLabel}
+      >
         {tab.label}
       </AppText>
     </Tab>
@@ -47,6 +55,7 @@ export default function TabBarButton({ tab, badgeCount = 0, isSelected, ...tabPr
 
 const useStyles = createThemedStyles((colors) => ({
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  narrowLabel: { fontSize: 10 },
   badgeAnchor: { position: 'absolute', top: -4, left: 15, width: 40, alignItems: 'flex-start' },
   badge: {
     minWidth: 18,

@@ -85,6 +85,7 @@ export function createHeroColors(colors) {
     text: colors.heroText,
     textSecondary: colors.heroTextSecondary,
     primary: '#6FA0FF',
+    primaryTint: '#213A6B',
     warning: DARK_COLORS.warningText,
     danger: DARK_COLORS.dangerText,
   };

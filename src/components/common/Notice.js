@@ -21,21 +21,23 @@ export default function Notice({ message, tone = 'neutral', icon, actionLabel, o
         size={18}
         color={text}
       />
-      <AppText
-        role={isError ? 'alert' : undefined}
-        variant="secondary"
-        color={text}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {onAction && (
-        <TextButton
-          label={actionLabel}
-          color={tone === 'neutral' ? 'primaryText' : text}
-          onPress={onAction}
-        />
-      )}
+      <View style={styles.content}>
+        <AppText
+          role={isError ? 'alert' : undefined}
+          variant="secondary"
+          color={text}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {onAction && (
+          <TextButton
+            label={actionLabel}
+            color={tone === 'neutral' ? 'primaryText' : text}
+            onPress={onAction}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADII.control,
   },
-  message: { flex: 1, paddingVertical: 11 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  message: { flexGrow: 1, flexBasis: '60%', minWidth: 0, paddingVertical: 11 },
 });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import AppText from './AppText.js';
@@ -7,6 +8,9 @@ import Tab from './Tab.js';
 /** Switches between views. `options` are `{ value, label }`. */
 export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
+  // Equal widths would break the words of large text.
+  const flexBasis = useLayoutClass().hasLargeText ? 'auto' : 0;
+
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option, index) => {
@@ -18,7 +22,7 @@ export default function SegmentedControl({ options, value, onChange }) {
             tabCount={options.length}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { flexBasis }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} isCentered>
@@ -35,10 +39,11 @@ export default function SegmentedControl({ options, value, onChange }) {
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

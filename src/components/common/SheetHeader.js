@@ -41,5 +41,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: 4,
     paddingVertical: 2,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, marginVertical: SPACING.gap },
 }));

@@ -13,7 +13,7 @@ export default function Touchable({ role = 'button', disabled, onPress, style, .
       role={role}
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -14,7 +14,7 @@ export default function FieldFrame({ label, labelAction, hint, error, children }
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <AppText variant="label" style={styles.text}>
+        <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
         {labelAction && <View style={styles.labelAction}>{labelAction}</View>}
@@ -23,7 +23,7 @@ export default function FieldFrame({ label, labelAction, hint, error, children }
       {Boolean(error) && (
         <View style={styles.errorRow}>
           <Icon name="alert-circle" size={16} color="dangerText" style={styles.errorIcon} />
-          <AppText role="alert" variant="secondary" color="dangerText" style={styles.text}>
+          <AppText role="alert" variant="secondary" color="dangerText" style={styles.errorText}>
             {error}
           </AppText>
         </View>
@@ -33,11 +33,15 @@ export default function FieldFrame({ label, labelAction, hint, error, children }
   );
 }
 
+// The action's touch target overlaps the gaps around the label instead of making it taller.
+const ACTION_OVERLAP = 13;
+
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'center' },
-  labelAction: { marginVertical: -13 },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: ACTION_OVERLAP },
+  label: { flexGrow: 1, flexShrink: 1 },
+  labelAction: { marginVertical: -ACTION_OVERLAP },
   errorRow: { flexDirection: 'row', gap: 5 },
   errorIcon: { marginTop: 1 },
-  text: { flex: 1 },
+  errorText: { flex: 1 },
 });

@@ -17,7 +17,7 @@ function renderForm(initialValues, onSubmit = () => {}) {
   render(
     <Form schema={SCHEMA} initialValues={initialValues} onSubmit={onSubmit}>
       <TextField name="title" label="Title" />
-      <TextField name="note" label="Note" />
+      <TextField name="note" label="Note" isWrapping />
       <FormError />
       <SubmitButton label="Save" />
     </Form>,
@@ -70,6 +70,14 @@ test('an invalid input has its error as its accessibility hint', async () => {
   await pressSave();
 
   expect(screen.getByLabelText('Title')).toHaveProp('accessibilityHint', 'Enter a title.');
+});
+
+test('a wrapping field replaces a pasted line break with a space', async () => {
+  renderForm(VALID_VALUES);
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), 'After\r\nlaunch'));
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('After launch');
 });
 
 test('a failed submit is announced', async () => {

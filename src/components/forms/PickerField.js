@@ -28,10 +28,10 @@ export default function PickerField({
         aria-expanded={isOpen}
         disabled={isDisabled}
         onPress={() => setIsOpen(true)}
-        style={[styles.box, error && styles.invalid]}
+        style={[styles.box, isDisabled && styles.locked, error && styles.invalid]}
       >
         {leading}
-        <AppText color={valueText ? 'text' : 'textSecondary'} style={styles.value}>
+        <AppText color={valueText && !isDisabled ? 'text' : 'textSecondary'} style={styles.value}>
           {valueText ?? placeholder}
         </AppText>
         <Icon name={isDisabled ? 'lock-closed-outline' : icon} size={18} color="textSecondary" />

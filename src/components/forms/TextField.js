@@ -10,7 +10,8 @@ import { useSubmitForm } from './useSubmitForm.js';
 
 /**
  * The return key moves to `nextFieldName` if given, submits if `submitsForm`, and otherwise closes
- * the keyboard. Other props go to the TextInput.
+ * the keyboard. An `isWrapping` field holds one line of text and grows to show all of it. Other props
+ * go to the TextInput.
  */
 export default function TextField({
   name,
@@ -22,6 +23,7 @@ export default function TextField({
   nextFieldName,
   submitsForm,
   multiline,
+  isWrapping,
   onValueChange,
   style,
   ...inputProps
@@ -35,7 +37,8 @@ export default function TextField({
   const inputsByName = use(InputRegistryContext);
   const [isFocused, setIsFocused] = useState(false);
 
-  function handleChangeText(text) {
+  function handleChangeText(inputText) {
+    const text = isWrapping ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
     setValue(text);
     onValueChange?.(text);
   }
@@ -65,9 +68,14 @@ export default function TextField({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          multiline={multiline}
+          multiline={multiline || isWrapping}
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            multiline && styles.multiline,
+            isWrapping && styles.wrapping,
+            style,
+          ]}
           {...returnKeyProps}
           {...inputProps}
         />

@@ -21,6 +21,8 @@ export const useInputStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineColor: colors.primary,
   },
+  // Not faded like other disabled controls, because its value must stay readable.
+  locked: { opacity: 1, borderColor: colors.border, backgroundColor: colors.surfaceMuted },
   invalid: { borderColor: colors.dangerText, outlineColor: colors.dangerText },
   input: {
     ...INPUT_TEXT_STYLE,
@@ -31,5 +33,6 @@ export const useInputStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
+  wrapping: { alignSelf: 'center' },
   value: { flex: 1, minWidth: 0, paddingVertical: 8 },
 }));
