@@ -24,7 +24,12 @@ export function calculateHealth({ project, summary, currentDate }) {
 
   const causes = [];
   if (defaultPipeline?.isFailing) {
-    causes.push({ kind: 'failingPipeline', status: 'red', pipelineName: defaultPipeline.name });
+    causes.push({
+      kind: 'failingPipeline',
+      status: 'red',
+      pipelineId: summary.defaultPipelineId,
+      pipelineName: defaultPipeline.name,
+    });
   }
   if (highRiskCount > 0) {
     causes.push({ kind: 'highRisks', status: 'red', count: highRiskCount });

@@ -21,7 +21,8 @@ function describeForecast({ forecastMinor, budgetTotalMinor }) {
 const HEALTH_CAUSES = {
   failingPipeline: {
     icon: 'hammer-outline',
-    routeName: 'Pipelines',
+    routeName: 'PipelineRuns',
+    getRouteParams: ({ pipelineId }) => ({ pipelineId }),
     getText: ({ pipelineName }) => `${pipelineName} is failing`,
   },
   highRisks: {
@@ -42,8 +43,8 @@ const HEALTH_CAUSES = {
   },
 };
 
-/** Returns `{ text, icon, routeName }` for a cause from calculateHealth. */
+/** Returns `{ text, icon, routeName, routeParams }` for a cause from calculateHealth. */
 export function describeHealthCause(cause) {
-  const { getText, ...presentation } = HEALTH_CAUSES[cause.kind];
-  return { ...presentation, text: getText(cause) };
+  const { getText, getRouteParams, ...presentation } = HEALTH_CAUSES[cause.kind];
+  return { ...presentation, text: getText(cause), routeParams: getRouteParams?.(cause) };
 }

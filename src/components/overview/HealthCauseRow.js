@@ -9,12 +9,16 @@ import Touchable from '../common/Touchable.js';
 
 export default function HealthCauseRow({ cause }) {
   const navigation = useNavigation();
-  const { text, icon, routeName } = describeHealthCause(cause);
+  const { text, icon, routeName, routeParams } = describeHealthCause(cause);
 
   return (
-    <Touchable aria-label={text} onPress={() => navigation.navigate(routeName)} style={styles.row}>
+    <Touchable
+      aria-label={text}
+      onPress={() => navigation.navigate(routeName, routeParams)}
+      style={styles.row}
+    >
       <Icon name={icon} size={17} color={TONES[HEALTH_STATUSES[cause.status].tone].text} />
-      <AppText numberOfLines={2} style={styles.text}>
+      <AppText numberOfLines={3} style={styles.text}>
         {text}
       </AppText>
       <Icon name="chevron-forward" size={16} color="textSecondary" />
