@@ -1,5 +1,5 @@
 import { pressButtons } from '../../browser.js';
-import { NO_PROJECT_USER } from '../../demo/users.js';
+import { EMPTY_PROJECT_USER, NO_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
 async function openRedProject(page) {
@@ -14,7 +14,13 @@ export const OVERVIEW_SCENES = [
   { name: 'overview', path: 'overview' },
   { name: 'overview-off-track', path: 'overview', prepare: openRedProject },
   { name: 'overview-menu', path: 'overview', prepare: pressButtons('Project menu') },
-  ...listStateScenes({ name: 'overview', path: 'overview', collectionName: 'summaries' }),
+  ...listStateScenes({
+    name: 'overview',
+    path: 'overview',
+    collectionName: 'summaries',
+    hasEmptyState: false,
+  }),
+  { name: 'overview-empty', path: 'overview', user: EMPTY_PROJECT_USER },
   { name: 'project-picker', path: 'overview', prepare: pressButtons(/switch project/) },
   { name: 'empty-dashboard', path: 'overview', user: NO_PROJECT_USER },
   { name: 'access-lost', path: 'risks?projectId=unknown', isPhoneOnly: true },

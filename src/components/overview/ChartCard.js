@@ -4,10 +4,10 @@ import Card from '../common/Card.js';
 import Touchable from '../common/Touchable.js';
 
 /** A card that opens a screen. Its optional `chart` is a control, so it lies outside the button. */
-export default function ChartCard({ chart, style, ...buttonProps }) {
+export default function ChartCard({ chart, style, buttonStyle, ...buttonProps }) {
   return (
-    <Card style={styles.card}>
-      <Touchable style={[styles.button, style]} {...buttonProps} />
+    <Card style={[styles.card, style]}>
+      <Touchable style={[styles.button, buttonStyle]} {...buttonProps} />
       {chart && <View style={styles.chart}>{chart}</View>}
     </Card>
   );

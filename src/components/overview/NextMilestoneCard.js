@@ -6,7 +6,7 @@ import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
 import RowGroup from '../common/RowGroup.js';
 
-export default function NextMilestoneCard({ milestones, currentDate }) {
+export default function NextMilestoneCard({ milestones, currentDate, style }) {
   const navigation = useNavigation();
   const openTimeline = () => navigation.navigate('Timeline');
 
@@ -27,7 +27,7 @@ export default function NextMilestoneCard({ milestones, currentDate }) {
   }
 
   return (
-    <RowGroup>
+    <RowGroup style={style}>
       {milestones.map(renderMilestone)}
       {milestones.length === 0 && (
         <ListRow

@@ -38,12 +38,14 @@ export default function OverviewCards({ summary, activeSprint, nextMilestones })
       sprint={activeSprint}
       currentDate={currentDate}
       chartHeight={TABLET_CHART_HEIGHT}
+      style={hasTwoPanes && styles.fullHeight}
     />,
     <BudgetCard
       key="budget"
       summary={summary}
       currentDate={currentDate}
       chartHeight={TABLET_CHART_HEIGHT}
+      style={hasTwoPanes && styles.fullHeight}
     />,
   ];
   return (
@@ -52,7 +54,11 @@ export default function OverviewCards({ summary, activeSprint, nextMilestones })
         <ProgressCard summary={summary} currentDate={currentDate} style={styles.fullHeight} />
         <>
           <SignalTiles summary={summary} />
-          <NextMilestoneCard milestones={nextMilestones} currentDate={currentDate} />
+          <NextMilestoneCard
+            milestones={nextMilestones}
+            currentDate={currentDate}
+            style={styles.fullHeight}
+          />
         </>
       </Columns>
       <SetupCard summary={summary} />

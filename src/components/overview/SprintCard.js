@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { calculateBurndown } from '../../../domain/burndown.js';
 import { truncateText } from '../../../domain/text.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { describeDaysLeft, describeIdealGap } from '../../utils/sprintFormat.js';
+import { isolateTextParts } from '../../utils/textDirection.js';
 import BurndownChart from '../charts/BurndownChart.js';
 import BurndownSparkline from '../charts/BurndownSparkline.js';
 import AppText from '../common/AppText.js';
@@ -16,14 +18,15 @@ import ChartCard from './ChartCard.js';
 // A longer name would push the days left out of the label.
 const MAX_NAME_LENGTH = 24;
 
-/** Shows the full burndown if `chartHeight` is given, and otherwise a sparkline. */
-export default function SprintCard({ sprint, currentDate, chartHeight }) {
+/** Shows the full burndown if `chartHeight` is given, and otherwise a sparkline where it fits. */
+export default function SprintCard({ sprint, currentDate, chartHeight, style }) {
   const navigation = useNavigation();
+  const { hasLargeText } = useLayoutClass();
   const openTracker = () => navigation.navigate('SprintTracker');
 
   if (!sprint) {
     return (
-      <RowGroup>
+      <RowGroup style={style}>
         <ListRow
           title="No sprint under way"
           subtitle="Sprints and velocity"
@@ -36,24 +39,23 @@ export default function SprintCard({ sprint, currentDate, chartHeight }) {
   }
 
   const burndown = calculateBurndown(sprint, currentDate);
+  const label = `${truncateText(sprint.name, MAX_NAME_LENGTH)} · ${describeDaysLeft(sprint.endDate, currentDate)}`;
   return (
     <ChartCard
       chart={chartHeight && <BurndownChart burndown={burndown} height={chartHeight} />}
       onPress={openTracker}
-      style={styles.summary}
+      style={style}
+      buttonStyle={styles.summary}
     >
       <View style={styles.text}>
-        <AppText variant="sectionLabel">
-          {truncateText(sprint.name, MAX_NAME_LENGTH)} ·{' '}
-          {describeDaysLeft(sprint.endDate, currentDate)}
-        </AppText>
+        <AppText variant="sectionLabel">{isolateTextParts(label)}</AppText>
         <Figure
           value={burndown.remainingPoints}
           caption={burndown.remainingPoints === 1 ? 'point left' : 'points left'}
         />
         <AppText variant="secondary">{describeIdealGap(burndown.pointsAboveIdeal)}</AppText>
       </View>
-      {chartHeight ? (
+      {chartHeight || hasLargeText ? (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       ) : (
         <BurndownSparkline burndown={burndown} style={styles.sparkline} />

@@ -1,8 +1,8 @@
-import CardsSkeleton from '../../components/common/CardsSkeleton.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
 import OverviewActions from '../../components/overview/OverviewActions.js';
 import OverviewCards from '../../components/overview/OverviewCards.js';
+import OverviewSkeleton from '../../components/overview/OverviewSkeleton.js';
 import ProjectTitleButton from '../../components/overview/ProjectTitleButton.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { combineQueryResults, useLiveQueries } from '../../hooks/useLiveQuery.js';
@@ -21,11 +21,8 @@ export default function OverviewScreen() {
   );
 
   return (
-    <Screen titleElement={<ProjectTitleButton />} actions={<OverviewActions />}>
-      <QueryBoundary
-        queryResult={overviewResult}
-        skeleton={<CardsSkeleton isWide heights={[218, 76, 98, 98, 62]} />}
-      >
+    <Screen isWide titleElement={<ProjectTitleButton />} actions={<OverviewActions />}>
+      <QueryBoundary queryResult={overviewResult} skeleton={<OverviewSkeleton />}>
         {([summary, [activeSprint], nextMilestones]) => (
           <OverviewCards
             summary={summary}
