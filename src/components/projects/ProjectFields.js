@@ -1,37 +1,15 @@
-import currencies from 'currency-codes/data.js';
 import { useFormikContext } from 'formik';
-import { getFractionDigits } from '../../../domain/money.js';
 import { resolveKeyPrefix } from '../../../domain/project.js';
 import DateField from '../forms/DateField.js';
 import FieldRow from '../forms/FieldRow.js';
 import MoneyField from '../forms/MoneyField.js';
-import SelectField from '../forms/SelectField.js';
 import TextField from '../forms/TextField.js';
 import TimezoneField from '../forms/TimezoneField.js';
-
-// ISO 4217 lists metals and test codes under countries named "Zz…", and accounting units with 4 digits.
-const CURRENCY_OPTIONS = currencies
-  .filter(({ countries, digits }) => !countries[0].startsWith('Zz') && digits <= 3)
-  .map(({ code, currency, countries }) => ({
-    value: code,
-    label: code,
-    description: currency,
-    keywords: countries.join(' '),
-  }));
+import CurrencyField from './CurrencyField.js';
 
 export default function ProjectFields({ isNew, isCurrencyLocked }) {
-  const { values, setValues } = useFormikContext();
+  const { values } = useFormikContext();
   const keyPrefix = resolveKeyPrefix(values).toUpperCase();
-
-  // Keeps the budget's figure when the new currency has another number of decimals.
-  function handleCurrencySelect(currency) {
-    const scale = 10 ** (getFractionDigits(currency) - getFractionDigits(values.currency));
-    setValues({
-      ...values,
-      currency,
-      budgetTotalMinor: values.budgetTotalMinor && Math.round(values.budgetTotalMinor * scale),
-    });
-  }
 
   return (
     <>
@@ -43,14 +21,7 @@ export default function ProjectFields({ isNew, isCurrencyLocked }) {
       </FieldRow>
       <FieldRow>
         <MoneyField name="budgetTotalMinor" label="Budget" currency={values.currency} />
-        <SelectField
-          name="currency"
-          label="Currency"
-          options={CURRENCY_OPTIONS}
-          isDisabled={isCurrencyLocked}
-          hint={isCurrencyLocked && 'Fixed once there is spend.'}
-          onSelect={handleCurrencySelect}
-        />
+        <CurrencyField isLocked={isCurrencyLocked} />
       </FieldRow>
       <TimezoneField hint="Decides when a day ends for the whole team." />
       <TextField
