@@ -1,4 +1,7 @@
+import { truncateText } from '../../domain/text.js';
 import { useRouteState } from './useRouteState.js';
+
+const MAX_LABEL_LENGTH = 40;
 
 const SCOPE_OPTIONS = [
   { value: 'all', label: 'Everything' },
@@ -22,6 +25,7 @@ export function useInboxFilter(projects, { hasScope }) {
   // The user can have left the selected project.
   const project = projects.find(({ id }) => id === selectedProjectId);
   const isRecipientOnly = hasScope && scope === 'mine';
+  const labelParts = [isRecipientOnly && 'For me', project?.name];
 
   const scopeGroup = { title: 'Show', options: SCOPE_OPTIONS, value: scope, setValue: setScope };
   const projectGroup = {
@@ -39,7 +43,7 @@ export function useInboxFilter(projects, { hasScope }) {
   return {
     projectId: project?.id,
     isRecipientOnly,
-    label: [isRecipientOnly && 'For me', project?.name].filter(Boolean).join(' · '),
+    label: truncateText(labelParts.filter(Boolean).join(' · '), MAX_LABEL_LENGTH),
     optionGroups: [hasScope && scopeGroup, projects.length > 1 && projectGroup].filter(Boolean),
     clearFilter,
   };

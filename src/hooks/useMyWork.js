@@ -33,9 +33,9 @@ export function useMyWork(projectId) {
   );
   const recordResults = [...changeRequestResults, ...itemResults];
 
-  const decisions = listRecords(changeRequestResults).filter(
-    ({ proposerId }) => proposerId !== userId,
-  );
+  const decisions = listRecords(changeRequestResults)
+    .filter(({ proposerId }) => proposerId !== userId)
+    .sort((first, second) => second.createdAt - first.createdAt);
   const mentions = useUnreadMentions().filter(isInScope);
   const items = listRecords(itemResults);
   const queryResult = combineQueryResults([membershipsResult, ...recordResults]);
