@@ -20,7 +20,7 @@ export default function ProfileCard({ profile }) {
           <AppText variant="detailTitle" numberOfLines={2}>
             {profile.displayName}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {profile.email}
           </AppText>
           <AppText variant="label" color="primaryText">

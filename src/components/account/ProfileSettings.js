@@ -2,16 +2,16 @@ import { useProfile } from '../../hooks/useProfile.js';
 import QueryBoundary from '../common/QueryBoundary.js';
 import SectionHeader from '../common/SectionHeader.js';
 import Skeleton from '../common/Skeleton.js';
-import SkeletonBlock from '../common/SkeletonBlock.js';
+import SkeletonCard from '../common/SkeletonCard.js';
 import FocusSettings from '../push/FocusSettings.js';
 import NotificationSettings from '../push/NotificationSettings.js';
 import ProfileCard from './ProfileCard.js';
 
 const SKELETON = (
   <Skeleton>
-    <SkeletonBlock height={102} />
-    <SkeletonBlock height={174} />
-    <SkeletonBlock height={64} />
+    <SkeletonCard height={102} />
+    <SkeletonCard height={174} />
+    <SkeletonCard height={64} />
   </Skeleton>
 );
 

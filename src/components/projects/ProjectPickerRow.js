@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateProgressPercent } from '../../../domain/summary.js';
 import { describeHealthCause, HEALTH_STATUSES } from '../../config/health.js';
 import AppText from '../common/AppText.js';
@@ -22,18 +22,21 @@ export default function ProjectPickerRow({ project, summary, health, isCurrent, 
       subtitleLineCount={2}
       leading={<IconBox icon={icon} tone={tone} />}
       trailing={
-        <>
+        <View style={styles.trailing}>
           {progressPercent !== null && (
             <AppText variant="label" isTabular>
               {progressPercent}%
             </AppText>
           )}
           <Icon name="checkmark" color="primaryText" style={!isCurrent && styles.hidden} />
-        </>
+        </View>
       }
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ hidden: { opacity: 0 } });
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  hidden: { opacity: 0 },
+});

@@ -45,7 +45,7 @@ export default function ProjectScope({ projectId, tabTitle, children }) {
 
   const hasNoMembership = membershipsResult.status === 'ready' && !membership;
   return (
-    <Screen title={tabTitle}>
+    <Screen title={tabTitle} isWide={Boolean(tabTitle)}>
       {hasNoMembership && tabTitle ? (
         <NoProjects />
       ) : (

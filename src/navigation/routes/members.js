@@ -4,8 +4,8 @@ export const MEMBER_ROUTES = [
     path: 'members',
     detailPlaceholder: {
       icon: 'people-outline',
-      title: 'Select a member',
-      message: 'Their profile, local time and role show here.',
+      title: 'No member selected',
+      message: 'Choose a member to see their profile.',
     },
     getComponent: () => require('../../screens/members/MembersScreen.js').default,
   },

@@ -14,6 +14,7 @@ import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
 import SectionHeader from '../../components/common/SectionHeader.js';
 import FormScreen from '../../components/forms/FormScreen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import PasswordField from '../../components/forms/PasswordField.js';
 import { ACCOUNT_DELETION_SUMMARY } from '../../config/accountDeletion.js';
 import { PROVIDER_DETAILS } from '../../config/identityProviders.js';
@@ -66,7 +67,7 @@ export default function DeleteAccountScreen() {
   if (!initialValues) {
     return (
       <Screen title={TITLE}>
-        <QueryBoundary queryResult={projectsResult} />
+        <QueryBoundary queryResult={projectsResult} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import ProfileForm from '../../components/account/ProfileForm.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import { useProfile } from '../../hooks/useProfile.js';
 
 const TITLE = 'Edit profile';
@@ -11,7 +12,7 @@ export default function ProfileEditorScreen() {
 
   return (
     <Screen title={TITLE}>
-      <QueryBoundary queryResult={profileResult} />
+      <QueryBoundary queryResult={profileResult} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }
