@@ -89,7 +89,7 @@ describe('checklists', () => {
     await screen.findByRole('checkbox');
 
     await pressButton('More actions');
-    await pressButton('Duplicate');
+    await pressButton('Duplicate checklist');
     await pressButton('Create checklist');
 
     expect(await screen.findByRole('checkbox', { checked: false })).toHaveTextContent(

@@ -30,7 +30,7 @@ export const QA_SCENES = [
   {
     name: 'checklist-duplicate',
     path: CHECKLIST_PATH,
-    prepare: pressButtons('More actions', 'Duplicate'),
+    prepare: pressButtons('More actions', 'Duplicate checklist'),
   },
   { name: 'checklist-new', path: 'checklists/new' },
   { name: 'checklist-editor', path: 'checklists/edit/demo-checklist' },
@@ -48,6 +48,12 @@ export const QA_SCENES = [
 
   { name: 'bugs', path: BUGS_PATH },
   ...listStateScenes({ name: 'bugs', path: BUGS_PATH, collectionName: 'bugs' }),
+  {
+    name: 'bugs-stakeholder',
+    path: `${BUGS_PATH}&status=fixed`,
+    user: DEMO_USERS.sara,
+    isPhoneOnly: true,
+  },
   { name: 'bug', path: BUGS_PATH, prepare: openFirstRow },
   ...listStateScenes({ name: 'bug', path: BUG_PATH, collectionName: 'bugs', hasEmptyState: false }),
   { name: 'bug-fixed', path: 'bugs/demo-fixed-bug', isPhoneOnly: true },

@@ -52,7 +52,7 @@ export default function BugDetails({ bug, backlogItemResult }) {
 
 const useStyles = createThemedStyles((colors) => ({
   photoCard: { padding: 0, overflow: 'hidden' },
-  photo: { height: 260 },
+  photo: { aspectRatio: 3 / 2 },
   badge: {
     position: 'absolute',
     top: SPACING.gap,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { BUG_SEVERITY_DETAILS, BUG_STATUS_DETAILS } from '../../config/bugs.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
-import { formatRelativeTime } from '../../utils/dateFormat.js';
+import { formatAttribution } from '../../utils/attribution.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
 
@@ -12,8 +12,7 @@ export default function BugHeader({ bug }) {
   const statusDetails = BUG_STATUS_DETAILS[bug.status];
 
   function formatChange(changeLabel, userId, time) {
-    const { displayName } = getMember(userId);
-    return `${changeLabel} by ${displayName} · ${formatRelativeTime(time, timeOptions)}`;
+    return `${changeLabel} by ${formatAttribution(getMember(userId), time, timeOptions)}`;
   }
 
   return (

@@ -40,6 +40,7 @@ export default function BugList({ bugCounts }) {
   const status = Object.hasOwn(BUG_STATUS_DETAILS, requestedStatus) ? requestedStatus : 'open';
   const bugsResult = usePagedQuery(buildBugsQuery(project.id, status));
 
+  const hasNoBugs = bugCounts && Object.values(bugCounts).every((count) => count === 0);
   const statusOptions = listOptions(BUG_STATUS_DETAILS).map((option) => ({
     ...option,
     count: bugCounts?.[option.value],
@@ -50,7 +51,9 @@ export default function BugList({ bugCounts }) {
       queryResult={bugsResult}
       sections={groupBySeverity(bugsResult.data ?? [])}
       header={
-        <FilterChips label="Status" options={statusOptions} value={status} onChange={setStatus} />
+        !hasNoBugs && (
+          <FilterChips label="Status" options={statusOptions} value={status} onChange={setStatus} />
+        )
       }
       renderItem={(bug) => (
         <BugRow

@@ -1,5 +1,5 @@
 import { BUG_SEVERITY_DETAILS, BUG_STATUS_DETAILS } from '../../config/bugs.js';
-import { formatRelativeTime } from '../../utils/dateFormat.js';
+import { formatAttribution } from '../../utils/attribution.js';
 import Icon from '../common/Icon.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
@@ -12,7 +12,7 @@ export default function BugRow({ bug, reporter, timeOptions, ...rowProps }) {
     <ListRow
       title={bug.title}
       titleLineCount={3}
-      subtitle={`${reporter.displayName} · ${formatRelativeTime(bug.createdAt, timeOptions)}`}
+      subtitle={formatAttribution(reporter, bug.createdAt, timeOptions)}
       leading={<IconBox icon="bug-outline" tone={tone} />}
       trailing={bug.photoId && <Icon name="image-outline" size={18} color="textSecondary" />}
       hasChevron

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { buildNewItems } from '../../../domain/checklists.js';
 import { checklistItemType } from '../../../domain/records/checklistItem.js';
+import { formatCount } from '../../../domain/text.js';
 import { getErrorMessage } from '../../config/errorMessages.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useRecordMutations } from '../../hooks/useRecordMutations.js';
-import ButtonBar from '../common/ButtonBar.js';
+import { useToast } from '../../hooks/useToast.js';
+import BottomBar from '../common/BottomBar.js';
 import Notice from '../common/Notice.js';
 import ComposerField from '../messages/ComposerField.js';
 
 /** Adds one item per typed or pasted line after `items`. */
 export default function ChecklistComposer({ checklist, items }) {
+  const showToast = useToast();
   const { createRecord } = useRecordMutations(checklistItemType);
   const [draft, saveDraft] = useDraft(`checklistItems/${checklist.projectId}/${checklist.id}`);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -22,17 +25,20 @@ export default function ChecklistComposer({ checklist, items }) {
 
   function handleSubmit() {
     try {
-      for (const fields of buildNewItems(itemLines, items)) {
-        createRecord({ ...fields, checklistId: checklist.id });
-      }
+      const newItems = buildNewItems(itemLines, items);
+      if (newItems.length === 0) return;
+      newItems.forEach((fields) => createRecord({ ...fields, checklistId: checklist.id }));
       saveDraft('');
+      // The new items can be below the visible part of the list.
+      showToast({ message: `${formatCount(newItems.length, 'item')} added` });
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }
   }
 
   return (
-    <ButtonBar notice={errorMessage && <Notice tone="danger" message={errorMessage} />}>
+    <BottomBar>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <ComposerField
         aria-label="New items"
         placeholder="Add an item, or paste a list"
@@ -46,6 +52,6 @@ export default function ChecklistComposer({ checklist, items }) {
         canSubmit={itemLines.trim() !== ''}
         onSubmit={handleSubmit}
       />
-    </ButtonBar>
+    </BottomBar>
   );
 }

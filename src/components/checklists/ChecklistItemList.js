@@ -3,7 +3,7 @@ import { checklistItemType } from '../../../domain/records/checklistItem.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useRecordMutations } from '../../hooks/useRecordMutations.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
-import { formatRelativeTime } from '../../utils/dateFormat.js';
+import { formatAttribution } from '../../utils/attribution.js';
 import { playSelectionHaptic } from '../../utils/haptics.js';
 import CardList from '../common/CardList.js';
 import Notice from '../common/Notice.js';
@@ -33,10 +33,6 @@ export default function ChecklistItemList({ checklist, itemsResult, linkedItemId
     updateRecord(item, { checked: !item.checked });
   }
 
-  function formatCheckedCaption({ checkedBy, checkedAt }) {
-    return `${getMember(checkedBy).displayName} · ${formatRelativeTime(checkedAt, timeOptions)}`;
-  }
-
   return (
     <>
       <CardList
@@ -51,7 +47,10 @@ export default function ChecklistItemList({ checklist, itemsResult, linkedItemId
         renderItem={(item) => (
           <ChecklistItemRow
             item={item}
-            checkedCaption={item.checked && formatCheckedCaption(item)}
+            checkedCaption={
+              item.checked &&
+              formatAttribution(getMember(item.checkedBy), item.checkedAt, timeOptions)
+            }
             isEditable={isEditable}
             onToggle={() => handleToggle(item)}
             onOpenMenu={() => setSelectedItem(item)}

@@ -26,8 +26,8 @@ export default function ChecklistMenu({ checklist, items }) {
     <MenuButton
       title={checklist.title}
       items={[
-        { label: 'Rename', icon: 'create-outline', onPress: openChecklistEditor },
-        items && { label: 'Duplicate', icon: 'copy-outline', onPress: openDuplicateForm },
+        { label: 'Rename checklist', icon: 'create-outline', onPress: openChecklistEditor },
+        items && { label: 'Duplicate checklist', icon: 'copy-outline', onPress: openDuplicateForm },
         deleteMenuItem,
       ]}
     />

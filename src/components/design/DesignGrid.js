@@ -17,10 +17,11 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 /** A virtualized grid, so only the thumbnails near the viewport are loaded. */
 export default function DesignGrid({ queryResult, emptyState }) {
   const { pane, openDetail, selectedParams } = useScreenFrame();
-  const { isTablet } = useLayoutClass();
+  const { isTablet, hasLargeText } = useLayoutClass();
   const { paddingHorizontal, paddingBottom } = useContentInsets({ isWide: true });
   const timeOptions = useTimeOptions();
-  const columnCount = isTablet && pane === 'single' ? 3 : 2;
+  const maxColumnCount = isTablet && pane === 'single' ? 3 : 2;
+  const columnCount = hasLargeText ? maxColumnCount - 1 : maxColumnCount;
 
   function renderTile({ item }) {
     return (
@@ -43,7 +44,11 @@ export default function DesignGrid({ queryResult, emptyState }) {
       keyExtractor={({ id }) => id}
       onEndReached={queryResult.loadMore}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      contentContainerStyle={{ paddingHorizontal: paddingHorizontal - CELL_PADDING, paddingBottom }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: paddingHorizontal - CELL_PADDING,
+        paddingBottom,
+      }}
       ListEmptyComponent={
         <QueryBoundary
           queryResult={queryResult}

@@ -10,7 +10,8 @@ import DesignSpec from './DesignSpec.js';
 export default function DesignPreview({ designItem }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isTablet } = useLayoutClass();
+  const { isTablet, hasLargeText } = useLayoutClass();
+  const bottomSpecStyle = hasLargeText ? styles.tallBottomSpec : styles.bottomSpec;
   const { imageId, title } = designItem;
 
   return (
@@ -20,7 +21,7 @@ export default function DesignPreview({ designItem }) {
         label={title}
         onExpand={() => navigation.navigate('ImageViewer', { imageId, title })}
       />
-      <View style={[styles.spec, isTablet ? styles.sideSpec : styles.bottomSpec]}>
+      <View style={[styles.spec, isTablet ? styles.sideSpec : bottomSpecStyle]}>
         <DesignSpec designItem={designItem} />
       </View>
     </View>
@@ -39,6 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   spec: { backgroundColor: colors.surface },
-  sideSpec: { width: 280 },
+  sideSpec: { width: 280, borderLeftWidth: 1, borderColor: colors.border },
   bottomSpec: { maxHeight: '30%' },
+  tallBottomSpec: { maxHeight: '50%' },
 }));

@@ -4,7 +4,7 @@ import { useMembers } from '../../hooks/useMembers.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { SPACING } from '../../theme/metrics.js';
-import { formatRelativeTime } from '../../utils/dateFormat.js';
+import { formatAttribution } from '../../utils/attribution.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
 
@@ -16,11 +16,13 @@ export default function DesignSpec({ designItem }) {
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
-      <AppText variant="header">{designItem.title}</AppText>
+      <AppText role="heading" variant="header">
+        {designItem.title}
+      </AppText>
       <View style={styles.byline}>
         <Avatar person={author} size={26} />
         <AppText variant="secondary" style={styles.bylineText}>
-          {author.displayName} · {formatRelativeTime(designItem.updatedAt, timeOptions)}
+          {formatAttribution(author, designItem.updatedAt, timeOptions)}
         </AppText>
       </View>
       {designItem.specText ? (

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useZoom } from '../../hooks/useZoom.js';
+import { MaxFontScaleContext } from '../../theme/fontScale.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import { calculateZoomBounds } from '../../utils/zoom.js';
 import ZoomControls from './ZoomControls.js';
 
 const UNMEASURED_VIEWPORT = { width: 1, height: 1 };
+const MAX_TOOLBAR_FONT_SCALE = 1.25;
 const PAN_STEP = 160;
 const PAN_ACTIONS = [
   { name: 'panUp', label: 'Pan up', delta: { x: 0, y: PAN_STEP } },
@@ -56,8 +58,10 @@ export default function ZoomableImage({ dataUrl, label, children }) {
         </View>
       </GestureDetector>
       <View style={styles.toolbar}>
-        <ZoomControls scale={scale} maxScale={bounds.maxScale} onZoom={zoomToScale} />
-        {children}
+        <MaxFontScaleContext value={MAX_TOOLBAR_FONT_SCALE}>
+          <ZoomControls scale={scale} maxScale={bounds.maxScale} onZoom={zoomToScale} />
+          {children}
+        </MaxFontScaleContext>
       </View>
     </View>
   );

@@ -1,0 +1,7 @@
+import { formatRelativeTime } from './dateFormat.js';
+import { isolateTextParts } from './textDirection.js';
+
+/** `Ana Ruiz · 2h ago` */
+export function formatAttribution({ displayName }, time, timeOptions) {
+  return isolateTextParts(`${displayName} · ${formatRelativeTime(time, timeOptions)}`);
+}
