@@ -46,6 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    overflow: 'hidden',
     paddingLeft: SPACING.card,
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.surfaceMuted,

@@ -10,7 +10,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { setConversationMuted } from '../../services/readMarks.js';
 import MenuButton from '../common/MenuButton.js';
 
-function useChannelItems({ id: conversationId, projectId, title, isArchived }, role) {
+function useChannelItems({ id: conversationId, projectId, isArchived }, role) {
   const navigation = useNavigation();
   const services = useServices();
   const { userId } = useSession();
@@ -27,7 +27,7 @@ function useChannelItems({ id: conversationId, projectId, title, isArchived }, r
     const isConfirmed =
       isArchived ||
       (await requestConfirmation({
-        title: `Archive ${title}?`,
+        title: 'Archive this channel?',
         message: 'Everyone can still read it, but nobody can post until it’s restored.',
         confirmLabel: 'Archive',
       }));

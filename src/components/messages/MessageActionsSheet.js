@@ -84,7 +84,7 @@ export default function MessageActionsSheet({
         <ReactionPicker selectedEmojis={selectedEmojis} onChange={handleReactionChange} />
       )}
       {reactionGroups.map(({ emoji, userIds }) => (
-        <AppText key={emoji} variant="secondary" style={styles.line}>
+        <AppText key={emoji} variant="secondary" numberOfLines={2} style={styles.line}>
           {emoji} {userIds.map((id) => getMember(id).displayName).join(', ')}
         </AppText>
       ))}

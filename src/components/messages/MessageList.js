@@ -65,7 +65,7 @@ export default function MessageList({
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal, paddingTop }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingTop }}
         ListHeaderComponent={
           header && (
             <>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatCount } from '../../../domain/text.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import { formatTimeOrDay } from '../../utils/dateFormat.js';
@@ -22,6 +23,8 @@ export default function StreamRow({
   onPress,
 }) {
   const styles = useStyles();
+  const { hasLargeText } = useLayoutClass();
+  const lineCount = hasLargeText ? 2 : 1;
   const timeLabel = time && formatTimeOrDay(time, timeOptions);
   const labelParts = [
     title,
@@ -32,6 +35,7 @@ export default function StreamRow({
     isDraft ? `Draft: ${preview}` : preview,
     timeLabel,
   ];
+  const timeElement = timeLabel && <AppText variant="caption">{timeLabel}</AppText>;
 
   return (
     <Touchable
@@ -43,14 +47,19 @@ export default function StreamRow({
       {leading}
       <View style={styles.text}>
         <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.text}>
             {title}
             {Boolean(caption) && <AppText variant="secondary"> · {caption}</AppText>}
           </AppText>
-          <AppText variant="caption">{timeLabel}</AppText>
+          {!hasLargeText && timeElement}
         </View>
         <View style={styles.line}>
-          <AppText variant="secondary" numberOfLines={1} style={styles.text}>
+          <AppText
+            variant="secondary"
+            color={unreadCount && !isMuted ? 'text' : 'textSecondary'}
+            numberOfLines={lineCount}
+            style={styles.text}
+          >
             {isDraft && (
               <AppText variant="secondary" color="dangerText">
                 {'Draft: '}
@@ -60,6 +69,7 @@ export default function StreamRow({
           </AppText>
           {unreadCount && <UnreadBadge unreadCount={unreadCount} />}
         </View>
+        {hasLargeText && timeElement}
       </View>
     </Touchable>
   );

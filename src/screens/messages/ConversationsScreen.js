@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { formatCount } from '../../../domain/text.js';
 import CardList from '../../components/common/CardList.js';
 import IconButton from '../../components/common/IconButton.js';
@@ -25,7 +24,7 @@ export default function ConversationsScreen() {
   const { queryResult, sections } = useConversationList(filter);
   const timeOptions = useTimeOptions();
   const markAllRead = useMarkAllRead();
-  const [showsArchived, setShowsArchived] = useState(false);
+  const [showsArchived, setShowsArchived] = useRouteState('showsArchived', false);
   const archivedLabel = formatCount(sections.archived.length, 'archived channel');
 
   function renderItem({ conversation, unreadCount }) {

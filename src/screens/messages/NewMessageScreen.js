@@ -15,9 +15,11 @@ import { useTeammates } from '../../hooks/useTeammates.js';
 
 export default function NewMessageScreen({ navigation }) {
   const { queryResult, teammates } = useTeammates();
-  const canCreateChannel = useOwnMemberships().data?.some(({ role }) =>
-    hasPermission(role, 'channel.write'),
-  );
+  const memberships = useOwnMemberships().data ?? [];
+  const canCreateChannel = memberships.some(({ role }) => hasPermission(role, 'channel.write'));
+  const managedProjectId = memberships.find(({ role }) =>
+    hasPermission(role, 'member.manage'),
+  )?.projectId;
   const [searchText, setSearchText] = useState('');
 
   const header = (
@@ -42,6 +44,10 @@ export default function NewMessageScreen({ navigation }) {
       icon="people-outline"
       title="No teammates yet"
       message="You can message anyone who joins one of your projects."
+      actionLabel="Invite people"
+      onAction={
+        managedProjectId && (() => navigation.navigate('Invite', { projectId: managedProjectId }))
+      }
     />
   );
 
