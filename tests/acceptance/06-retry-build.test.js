@@ -28,7 +28,7 @@ test('Retry queues a new run that links to the failed one', async () => {
 test('a stakeholder sees no Retry', async () => {
   await openFailedRunAs('stakeholder');
 
-  await screen.findByText('A manager or an engineer can run this again.');
+  await screen.findByText('Only managers and engineers retry builds.');
 
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
