@@ -32,9 +32,9 @@ export function useReportSharing(report, noteAuthor) {
 
   async function postAnnouncement() {
     const isConfirmed = await requestConfirmation({
-      title: 'Post this report?',
+      title: 'Announce this report?',
       message: 'It goes to Announcements as a message, and everyone in the project is notified.',
-      confirmLabel: 'Post',
+      confirmLabel: 'Announce',
     });
     if (!isConfirmed) return;
 

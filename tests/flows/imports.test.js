@@ -44,7 +44,7 @@ test('the corrections made in the preview reach the server', async () => {
 test('the preview names a problem’s row and column', async () => {
   await openFile('import/backlog', { text: 'Title;Estimate\nCards;3\nRefunds;abc' });
 
-  await pressControl('tab', 'Problems 1');
+  await pressControl('tab', 'Problems · 1');
 
   expect(await screen.findByText('Row 3 · Estimate')).toBeOnTheScreen();
 });

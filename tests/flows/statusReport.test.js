@@ -116,7 +116,7 @@ test('Announce posts the report to the announcements', async () => {
   renderApp(manager, { path: 'report' });
 
   await pressButton('Announce');
-  await pressDialogButton('Post');
+  await pressDialogButton('Announce');
 
   const [message] = await waitForDocuments(manager, {
     collectionPath: getMessagesPath(getAnnouncementsId(projectId)),

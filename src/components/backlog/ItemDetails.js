@@ -62,7 +62,7 @@ export default function ItemDetails({ item }) {
         )}
       </RowGroup>
       {item.sourceBugId && <SourceBugLink bugId={item.sourceBugId} />}
-      <Notice message="Managers and engineers can edit items." />
+      <Notice message="Only managers and engineers edit items." />
     </ScrollContent>
   );
 }

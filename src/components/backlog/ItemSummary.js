@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatItemKey } from '../../../domain/project.js';
 import { ITEM_STATUS_DETAILS } from '../../config/backlog.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { formatEstimate } from '../../utils/sprintFormat.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
@@ -17,6 +18,7 @@ export default function ItemSummary({
   ...rowProps
 }) {
   const itemKey = formatItemKey(useCurrentProject(), item);
+  const { hasLargeText } = useLayoutClass();
   const assignee = item.assigneeId && getMember(item.assigneeId);
   const isBlocked = item.isBlocked && item.status !== 'done';
   const spokenParts = [
@@ -46,7 +48,7 @@ export default function ItemSummary({
         </>
       }
       trailing={
-        <View style={styles.trailing}>
+        <View style={[styles.trailing, hasLargeText && styles.wrappedTrailing]}>
           {hasPointsBadge && <Badge label={item.points || '–'} style={styles.points} />}
           <AssigneeAvatar assignee={assignee} />
         </View>
@@ -58,5 +60,6 @@ export default function ItemSummary({
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrappedTrailing: { flexBasis: '100%' },
   points: { minWidth: 26, justifyContent: 'center' },
 });

@@ -38,7 +38,7 @@ function listViewOptions({ errors, warnings }) {
   return [
     { value: 'mapping', label: 'Mapping' },
     { value: 'rows', label: 'Rows' },
-    { value: 'problems', label: problemCount > 0 ? `Problems ${problemCount}` : 'Problems' },
+    { value: 'problems', label: problemCount > 0 ? `Problems · ${problemCount}` : 'Problems' },
   ];
 }
 

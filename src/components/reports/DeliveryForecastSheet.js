@@ -4,7 +4,6 @@ import { formatCount } from '../../../domain/text.js';
 import { formatDate } from '../../utils/dateFormat.js';
 import { formatProbability } from '../../utils/reports/forecastText.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
 import Columns from '../common/Columns.js';
 import Figure from '../common/Figure.js';
 import Notice from '../common/Notice.js';
