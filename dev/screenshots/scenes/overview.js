@@ -22,6 +22,13 @@ export const OVERVIEW_SCENES = [
   }),
   { name: 'overview-empty', path: 'overview', user: EMPTY_PROJECT_USER },
   { name: 'project-picker', path: 'overview', prepare: pressButtons(/switch project/) },
+  {
+    name: 'project-picker-loading',
+    path: 'overview',
+    fault: { collectionName: 'summaries', state: 'loading' },
+    prepare: pressButtons(/switch project/),
+    isPhoneOnly: true,
+  },
   { name: 'empty-dashboard', path: 'overview', user: NO_PROJECT_USER },
   { name: 'access-lost', path: 'risks?projectId=unknown', isPhoneOnly: true },
   { name: 'new-project', path: 'projects/new' },

@@ -33,6 +33,7 @@ export default function SprintCard({ sprint, currentDate, chartHeight, style }) 
           leading={<IconBox icon="trending-down" />}
           hasChevron
           onPress={openTracker}
+          style={styles.emptyRow}
         />
       </RowGroup>
     );
@@ -65,6 +66,7 @@ export default function SprintCard({ sprint, currentDate, chartHeight, style }) 
 }
 
 const styles = StyleSheet.create({
+  emptyRow: { flexGrow: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 5, gap: 2 },
   sparkline: { flex: 4 },

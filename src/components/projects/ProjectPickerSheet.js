@@ -1,43 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { getCalendarDate } from '../../../domain/calendar.js';
-import { calculateHealth, compareHealthStatuses } from '../../../domain/health.js';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
-import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useLiveQueries } from '../../hooks/useLiveQuery.js';
-import { useOwnProjects } from '../../hooks/useOwnProjects.js';
+import { useProjectHealths } from '../../hooks/useProjectHealths.js';
 import { useSwitchProject } from '../../hooks/useSwitchProject.js';
-import { buildSummaryQuery } from '../../services/queries/projects.js';
+import { SPACING } from '../../theme/metrics.js';
 import Divider from '../common/Divider.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
+import ListSkeleton from '../common/ListSkeleton.js';
 import Sheet from '../common/Sheet.js';
 import ProjectPickerRow from './ProjectPickerRow.js';
-
-/** Returns each of the user's projects with its summary and health once loaded, worst health first. */
-function useProjectHealths() {
-  const projects = useOwnProjects();
-  const summaryResults = useLiveQueries(projects.map(({ id }) => buildSummaryQuery(id)));
-  const currentTime = useCurrentTime();
-
-  const entries = projects.map((project, index) => {
-    const summary = summaryResults[index].data;
-    const currentDate = getCalendarDate(currentTime, project.timezone);
-    return {
-      project,
-      summary,
-      health: summary && calculateHealth({ project, summary, currentDate }),
-    };
-  });
-  return entries.sort((first, second) =>
-    compareHealthStatuses(first.health?.status ?? 'green', second.health?.status ?? 'green'),
-  );
-}
 
 export default function ProjectPickerSheet({ tabName, onClose }) {
   const navigation = useNavigation();
   const currentProject = useCurrentProject();
   const switchProject = useSwitchProject();
-  const entries = useProjectHealths();
+  const { entries, loadingCount } = useProjectHealths();
 
   function handleSelect(projectId) {
     onClose();
@@ -51,6 +29,11 @@ export default function ProjectPickerSheet({ tabName, onClose }) {
 
   return (
     <Sheet title="Projects" onClose={onClose}>
+      {loadingCount > 0 && (
+        <View style={styles.skeleton}>
+          <ListSkeleton rowCount={loadingCount} />
+        </View>
+      )}
       {entries.map((entry) => (
         <ProjectPickerRow
           key={entry.project.id}
@@ -73,3 +56,7 @@ export default function ProjectPickerSheet({ tabName, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
+});
