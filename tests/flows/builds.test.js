@@ -111,6 +111,15 @@ test('a tablet marks the pipeline of the run beside it', async () => {
   expect(screen.getByRole('button', { name: /^web,/ })).toBeSelected();
 });
 
+test('a tablet opens a pipeline’s run from the Workspace', async () => {
+  const { manager } = await createFailedRun();
+  renderApp(manager, { path: 'workspace', windowSize: WINDOW_SIZES.tabletLandscape });
+
+  await pressButton(/^web,/);
+
+  expect(await screen.findByRole('heading', { name: 'web #42' })).toBeOnTheScreen();
+});
+
 test('Retry without a connection shows the offline error', async () => {
   const { manager, path } = await createFailedRun();
   const { device } = renderApp(manager, { path });

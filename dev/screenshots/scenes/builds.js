@@ -88,7 +88,7 @@ export const BUILD_SCENES = [
     name: 'build-run-stakeholder',
     path: FAILED_RUN_PATH,
     user: DEMO_USERS.sara,
-    prepare: (page) => page.getByText(/can run this again/).waitFor(),
+    prepare: (page) => page.getByText(/^Only managers and engineers/).waitFor(),
     isPhoneOnly: true,
   },
   { name: 'build-run-running', path: 'builds/runs/demo-payments-api_1207_1', isPhoneOnly: true },

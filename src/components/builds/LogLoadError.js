@@ -1,17 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../config/errorMessages.js';
 import Notice from '../common/Notice.js';
 
-/** Says why `subject` did not load. It is a notice, since a full state does not fit the log pane. */
-export default function LogLoadError({ subject, queryResult: { status, errorCode, retry } }) {
+/** Reports that `subject` did not load. QueryBoundary's states are too tall for the log pane. */
+export default function LogLoadError({ subject, queryResult: { status, retry } }) {
+  const noticeProps =
+    status === 'offline'
+      ? { icon: 'cloud-offline-outline', message: `${subject} will load when you’re back online.` }
+      : {
+          tone: 'danger',
+          message: `${subject} didn’t load.`,
+          actionLabel: 'Try again',
+          onAction: retry,
+        };
+
   return (
     <View style={styles.frame}>
-      <Notice
-        tone={status === 'error' ? 'danger' : 'neutral'}
-        message={`${subject} didn’t load. ${getErrorMessage({ code: errorCode ?? status })}`}
-        actionLabel="Try again"
-        onAction={retry}
-      />
+      <Notice {...noticeProps} />
     </View>
   );
 }

@@ -80,6 +80,7 @@ export default function PipelineSettingsForm({ title, pipeline, isDefault }) {
             placeholder="https://…/runs/{runId}/retry"
             hint="Retry posts here, with the CI’s run id in place of {runId}. Keep secrets out of the address."
             inputMode="url"
+            isWrapping
             autoCapitalize="none"
             autoCorrect={false}
             nextFieldName="retryAuthorization"

@@ -10,7 +10,7 @@ import Figure from '../common/Figure.js';
 import HeroCard from '../common/HeroCard.js';
 import ProgressBar from '../common/ProgressBar.js';
 import Skeleton from '../common/Skeleton.js';
-import SkeletonBlock from '../common/SkeletonBlock.js';
+import SkeletonCard from '../common/SkeletonCard.js';
 
 export default function PipelineStatistics({ pipeline, runs, isLoading }) {
   const { resultCount, passPercent, typicalSeconds } = calculateRunStatistics(runs);
@@ -18,7 +18,7 @@ export default function PipelineStatistics({ pipeline, runs, isLoading }) {
   if (isLoading) {
     return (
       <Skeleton>
-        <SkeletonBlock height={156} />
+        <SkeletonCard height={156} />
       </Skeleton>
     );
   }

@@ -1,6 +1,6 @@
 import SectionHeader from '../common/SectionHeader.js';
 import Skeleton from '../common/Skeleton.js';
-import SkeletonBlock from '../common/SkeletonBlock.js';
+import SkeletonCard from '../common/SkeletonCard.js';
 
 const CARD_COUNT = 4;
 
@@ -10,7 +10,7 @@ export default function PipelinesSkeleton() {
       <SectionHeader title="Pipelines" />
       <Skeleton>
         {Array.from({ length: CARD_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} height={63} />
+          <SkeletonCard key={index} height={63} />
         ))}
       </Skeleton>
     </>

@@ -7,8 +7,7 @@ import AttemptLinks from './AttemptLinks.js';
 import LogViewer from './LogViewer.js';
 import MissingLog from './MissingLog.js';
 import RetryNotice from './RetryNotice.js';
-import RunSteps from './RunSteps.js';
-import RunSummaryCard from './RunSummaryCard.js';
+import RunCards from './RunCards.js';
 
 /** `originalRun` and `retryRun` are the previous and next attempts, if they exist. */
 export default function RunDetails({ run, originalRun, retryRun, isRetryRestricted, currentTime }) {
@@ -21,13 +20,11 @@ export default function RunDetails({ run, originalRun, retryRun, isRetryRestrict
   return (
     <ScrollContent isWide>
       {areCardsShown && (
-        <>
-          <RunSummaryCard run={run} />
+        <RunCards run={run}>
           <RetryNotice retryRun={retryRun ?? run} currentTime={currentTime} />
-          {isRetryRestricted && <Notice message="A manager or an engineer can run this again." />}
+          {isRetryRestricted && <Notice message="Only managers and engineers retry builds." />}
           <AttemptLinks originalRun={originalRun} retryRun={retryRun} currentTime={currentTime} />
-          <RunSteps steps={run.steps} />
-        </>
+        </RunCards>
       )}
       {run.log ? (
         <LogViewer

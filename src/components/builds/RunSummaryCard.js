@@ -10,7 +10,7 @@ import Icon from '../common/Icon.js';
 
 const LIVE_DURATION_INTERVAL_MS = 1000;
 
-export default function RunSummaryCard({ run }) {
+export default function RunSummaryCard({ run, style }) {
   const currentTime = useCurrentTime(
     run.status === 'running' ? LIVE_DURATION_INTERVAL_MS : undefined,
   );
@@ -22,7 +22,7 @@ export default function RunSummaryCard({ run }) {
   ].filter(({ value }) => value);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <Byline
         badge={RUN_STATUS_DETAILS[getDisplayStatus(run, currentTime)]}
         text={formatRunTiming(run, timeOptions)}

@@ -1,14 +1,14 @@
 import { countFailingPipelines, getRecordCount } from '../../../domain/summary.js';
 import { formatCount } from '../../../domain/text.js';
 import { DOC_ICON } from '../../config/docs.js';
-import Columns from '../common/Columns.js';
 import ChangeRequestsTile from './ChangeRequestsTile.js';
+import TileGrid from './TileGrid.js';
 import WorkspaceTile from './WorkspaceTile.js';
 
 function describeBuilds(summary) {
   const pipelineCount = Object.keys(summary.pipelines).length;
   const failingCount = countFailingPipelines(summary);
-  if (pipelineCount === 0) return { figure: 'No pipelines', tone: 'neutral' };
+  if (pipelineCount === 0) return { figure: 'No pipelines', tone: 'primary' };
   if (failingCount === 0) return { figure: 'None failing', tone: 'primary' };
   return {
     figure: `${failingCount} of ${pipelineCount} failing`,
@@ -26,7 +26,7 @@ export default function WorkspaceTiles({ summary }) {
   return (
     <>
       <ChangeRequestsTile summary={summary} />
-      <Columns>
+      <TileGrid>
         <WorkspaceTile
           title="Builds"
           icon="hammer-outline"
@@ -40,8 +40,6 @@ export default function WorkspaceTiles({ summary }) {
           routeName="Designs"
           figure={formatFigure(getRecordCount(summary, 'designItems'), 'mockup')}
         />
-      </Columns>
-      <Columns>
         <WorkspaceTile
           title="Docs"
           icon={DOC_ICON}
@@ -56,7 +54,7 @@ export default function WorkspaceTiles({ summary }) {
           routeName="Qa"
           figure={formatFigure(summary.bugCounts?.open ?? 0, 'open bug')}
         />
-      </Columns>
+      </TileGrid>
     </>
   );
 }

@@ -1,19 +1,18 @@
-import Columns from '../common/Columns.js';
 import Skeleton from '../common/Skeleton.js';
-import SkeletonBlock from '../common/SkeletonBlock.js';
+import SkeletonCard from '../common/SkeletonCard.js';
+import TileGrid from './TileGrid.js';
+
+const TILE_COUNT = 4;
 
 export default function WorkspaceTilesSkeleton() {
-  const tileRow = (
-    <Columns>
-      <SkeletonBlock height={116} />
-      <SkeletonBlock height={116} />
-    </Columns>
-  );
   return (
     <Skeleton>
-      <SkeletonBlock height={70} />
-      {tileRow}
-      {tileRow}
+      <SkeletonCard height={70} />
+      <TileGrid>
+        {Array.from({ length: TILE_COUNT }, (_, index) => (
+          <SkeletonCard key={index} height={116} />
+        ))}
+      </TileGrid>
     </Skeleton>
   );
 }

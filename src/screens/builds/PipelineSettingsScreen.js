@@ -2,6 +2,7 @@ import PipelineSettingsForm from '../../components/builds/PipelineSettingsForm.j
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
 import Screen from '../../components/common/Screen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { combineQueryResults, useLiveQueries } from '../../hooks/useLiveQuery.js';
 import { buildPipelineQuery } from '../../services/queries/builds.js';
@@ -23,7 +24,7 @@ export default function PipelineSettingsScreen({ route }) {
   if (settingsResult.status !== 'ready') {
     return (
       <Screen title={TITLE}>
-        <QueryBoundary queryResult={settingsResult} />
+        <QueryBoundary queryResult={settingsResult} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
