@@ -52,7 +52,7 @@ test('the proposer edits an open request', async () => {
   renderApp(engineer, { path });
 
   await pressButton('More actions');
-  await pressButton('Edit');
+  await pressButton('Edit request');
   await fillField('Extra days', '-3');
   await pressButton('Save');
 
@@ -64,7 +64,7 @@ test('the proposer withdraws an open request', async () => {
   renderApp(engineer, { path });
 
   await pressButton('More actions');
-  await pressButton('Withdraw');
+  await pressButton('Withdraw request');
   await pressDialogButton('Withdraw');
 
   expect(await screen.findByText('Withdrawn by Mina Engineer')).toBeOnTheScreen();

@@ -39,7 +39,7 @@ export const CHANGE_REQUEST_SCENES = [
     name: 'change-request-withdraw',
     path,
     user: mina,
-    prepare: pressButtons('More actions', 'Withdraw'),
+    prepare: pressButtons('More actions', 'Withdraw request'),
   },
   { name: 'change-request-own', path: `${path}-own`, isPhoneOnly: true },
   {

@@ -6,7 +6,7 @@ const EDITOR_PATH = 'docs/edit/demo-doc';
 
 function openFirstRunbook(page) {
   return page
-    .getByRole('button', { name: /Runbook · / })
+    .getByRole('button', { name: /Runbook/ })
     .first()
     .click();
 }

@@ -10,7 +10,7 @@ import Badge from '../common/Badge.js';
 import Card from '../common/Card.js';
 import CardHeader from '../common/CardHeader.js';
 import Skeleton from '../common/Skeleton.js';
-import SkeletonBlock from '../common/SkeletonBlock.js';
+import SkeletonCard from '../common/SkeletonCard.js';
 
 /** A live summary of a request, for a message. It needs no current project. */
 export default function ChangeRequestCard({ projectId, changeRequestId }) {
@@ -26,7 +26,7 @@ export default function ChangeRequestCard({ projectId, changeRequestId }) {
   if (status === 'loading') {
     return (
       <Skeleton>
-        <SkeletonBlock height={118} />
+        <SkeletonCard height={118} />
       </Skeleton>
     );
   }

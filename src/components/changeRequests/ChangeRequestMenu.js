@@ -56,12 +56,12 @@ export default function ChangeRequestMenu({ changeRequest }) {
             onPress: () => setIsSharing(true),
           },
           canEdit && {
-            label: 'Edit',
+            label: 'Edit request',
             icon: 'create-outline',
             onPress: () => navigation.navigate('ChangeRequestEditor', { changeRequestId }),
           },
           canEdit && {
-            label: 'Withdraw',
+            label: 'Withdraw request',
             icon: 'arrow-undo-outline',
             isDestructive: true,
             onPress: handleWithdraw,

@@ -65,7 +65,7 @@ export default function DecisionSheet({ changeRequest, status, onClose }) {
           <SwitchField
             name="recordsSpend"
             label="Record the cost as spend"
-            hint="Adds a one-time entry to the budget, dated today."
+            hint="Adds a one-time entry, dated today."
           />
         )}
         <TextField

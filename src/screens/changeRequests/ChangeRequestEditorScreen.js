@@ -6,6 +6,7 @@ import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.j
 import Screen from '../../components/common/Screen.js';
 import StateMessage from '../../components/common/StateMessage.js';
 import FormScreen from '../../components/forms/FormScreen.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useAssertOnline } from '../../hooks/useOnlineAction.js';
@@ -35,7 +36,7 @@ export default function ChangeRequestEditorScreen({ route, navigation }) {
   if (changeRequestId && !openedRequest) {
     return (
       <Screen title={title}>
-        <QueryBoundary queryResult={requestResult}>
+        <QueryBoundary queryResult={requestResult} skeleton={<FormSkeleton />}>
           <StateMessage
             icon="lock-closed-outline"
             tone="neutral"

@@ -2,6 +2,7 @@ import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
 import Screen from '../../components/common/Screen.js';
 import DocEditor from '../../components/docs/DocEditor.js';
+import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import { usePermission } from '../../hooks/useCurrentProject.js';
 import { useDoc } from '../../hooks/useDoc.js';
 
@@ -18,7 +19,7 @@ export default function DocEditorScreen({ route }) {
   }
   return (
     <Screen title={title}>
-      <QueryBoundary queryResult={docResult} />
+      <QueryBoundary queryResult={docResult} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }
