@@ -17,22 +17,16 @@ function getTestTime(second) {
   return new Date(Date.UTC(2027, 0, 2, 0, 0, second));
 }
 
-/** Creates one message per second, with the second as its body, and returns their events. */
-function createMessages(seconds, fields) {
+/** Creates one message at each of `seconds`, and returns their events. */
+function createMessages(seconds) {
   return Promise.all(
     seconds.map((second) =>
       server.createMessage({
         ...team,
-        ...fields,
-        body: `${second}`,
         createdAt: getTestTime(second),
       }),
     ),
   );
-}
-
-function runTriggersTwice(events) {
-  return Promise.all([...events, ...events].map(server.runMessageTrigger));
 }
 
 describe('unread counts', () => {
@@ -58,7 +52,7 @@ describe('unread counts', () => {
   });
 
   test('count each message once when handlers run twice and concurrently', async () => {
-    await runTriggersTwice(await createMessages([1, 2]));
+    await server.runTriggersTwice(await createMessages([1, 2]));
 
     expect(await fetchReaderCounts()).toMatchObject([{ count: 2 }]);
   });
@@ -116,38 +110,4 @@ describe('unread counts', () => {
 
     expect(await fetchReaderCounts()).toEqual([]);
   });
-});
-
-describe('the preview', () => {
-  async function fetchPreview() {
-    return (await server.fetchConversation(team.conversationId)).lastMessage.preview;
-  }
-
-  test('is the latest message when handlers run twice and concurrently', async () => {
-    await runTriggersTwice(await createMessages([2, 1]));
-
-    expect(await fetchPreview()).toBe('2');
-  });
-
-  test('follows an edit', async () => {
-    await server.deliverUpdate(await server.deliverMessage(team), buildBodyFields('Edited'));
-
-    expect(await fetchPreview()).toBe('Edited');
-  });
-
-  test('returns to the previous message after a deletion', async () => {
-    await server.deliverMessage({ ...team, body: 'First' });
-
-    await server.deliverUpdate(await server.deliverMessage(team), DELETED_MESSAGE_FIELDS);
-
-    expect(await fetchPreview()).toBe('First');
-  });
-});
-
-test('a reply count counts each reply once when handlers run twice and concurrently', async () => {
-  const parent = await server.deliverMessage(team);
-
-  await runTriggersTwice(await createMessages([1, 2], { replyToId: parent.id }));
-
-  expect((await parent.get()).get('replyCount')).toBe(2);
 });

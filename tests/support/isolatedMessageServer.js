@@ -58,6 +58,11 @@ export function createIsolatedMessageServer() {
     return handleMessageWrite(dependencies, event);
   }
 
+  /** Runs the trigger twice for each event, all concurrently. */
+  function runTriggersTwice(events) {
+    return Promise.all([...events, ...events].map(runMessageTrigger));
+  }
+
   /** Creates a message, runs its trigger and returns its reference. */
   async function deliverMessage(fields) {
     const event = await createMessage(fields);
@@ -87,6 +92,7 @@ export function createIsolatedMessageServer() {
     writeMessage,
     createMessage,
     runMessageTrigger,
+    runTriggersTwice,
     deliverMessage,
     deliverUpdate,
     deliverReadMark,
