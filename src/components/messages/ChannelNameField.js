@@ -7,7 +7,7 @@ export default function ChannelNameField() {
       submitsForm
       name="title"
       label="Name"
-      placeholder="design, release, support…"
+      placeholder="design, release…"
       hint="Everyone in the project can read the channel."
       autoCapitalize="none"
     />

@@ -94,5 +94,5 @@ export default function MessageActionsSheet({
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
+  line: { paddingHorizontal: SPACING.card, marginBottom: SPACING.gap },
 });
