@@ -35,6 +35,7 @@ export default function AvatarField() {
           variant="secondary"
           isLoading={isEncoding}
           onPress={handlePick}
+          style={styles.pickButton}
         />
         {values.avatarUrl && (
           <TextButton
@@ -51,5 +52,6 @@ export default function AvatarField() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  pickButton: { maxWidth: '100%' },
   buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
 });
