@@ -1,4 +1,4 @@
-import { buildBodyFields, DELETED_MESSAGE_FIELDS } from '../../domain/messages.js';
+import { DELETED_MESSAGE_FIELDS } from '../../domain/messages.js';
 import { formatUserToken } from '../../domain/text.js';
 import { createIsolatedMessageServer } from '../support/isolatedMessageServer.js';
 
