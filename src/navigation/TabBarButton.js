@@ -1,17 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../components/common/AppText.js';
 import Icon from '../components/common/Icon.js';
 import Tab from '../components/common/Tab.js';
+import { useLayoutClass } from '../hooks/useLayoutClass.js';
 import { RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { formatBadgeCount } from '../utils/badgeCount.js';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 // Like the platforms' own tab bars, the labels keep their size; iOS enlarges one on a long press.
 export default function TabBarButton({ tab, badgeCount = 0, isSelected, ...tabProps }) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useLayoutClass();
   const color = isSelected ? 'text' : 'textSecondary';
 
   return (

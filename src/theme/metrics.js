@@ -6,6 +6,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 56;
 
 export const LARGE_TEXT_MIN_SCALE = 1.5;
+export const REGULAR_PHONE_MIN_WIDTH = 360;
 export const TABLET_MIN_WIDTH = 600;
 export const TWO_PANE_MIN_WIDTH = 900;
 export const LIST_PANE_WIDTH = 380;

@@ -18,7 +18,7 @@ export default function Chip({ label, isSelected, ...props }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 5 },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 280,

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { selectLastReceivedAt } from '../../store/slices/queries.js';
 import { createThemedStyles } from '../../theme/theme.js';
@@ -10,6 +11,8 @@ import Icon from './Icon.js';
 export default function ConnectionBanner() {
   const styles = useStyles();
   const timeOptions = useTimeOptions();
+  const { hasLargeText, isNarrow } = useLayoutClass();
+  const hasRoomForTime = !(hasLargeText && isNarrow);
   const lastReceivedAt = useSelector(selectLastReceivedAt);
 
   return (
@@ -18,7 +21,7 @@ export default function ConnectionBanner() {
       <AppText variant="label" color="heroText">
         Offline
       </AppText>
-      {lastReceivedAt > 0 && (
+      {lastReceivedAt > 0 && hasRoomForTime && (
         <AppText variant="secondary" color="heroText">
           · updated {formatTimeOrDay(lastReceivedAt, timeOptions)}
         </AppText>

@@ -15,9 +15,11 @@ const MAX_FONT_SCALE = 1.25;
 
 export default function ScreenHeader({ title, subtitle, titleElement, actions, isWide }) {
   const { pane, goBack } = useScreenFrame();
-  const lineCount = useLayoutClass().hasLargeText ? 2 : 1;
+  const { hasLargeText, isNarrow } = useLayoutClass();
   const [actionsWidth, handleActionsLayout] = useMeasuredWidth();
   const isCentered = Boolean(goBack);
+  const lineCount = hasLargeText ? 2 : 1;
+  const maxFontScale = isNarrow && !isCentered ? 1 : MAX_FONT_SCALE;
   const leadingVariant = pane === 'detail' ? 'detailTitle' : 'tabTitle';
   const { paddingHorizontal: contentPadding } = useContentInsets({ isWide });
   const isAlignedWithContent = pane === 'detail' || !isCentered;
@@ -26,7 +28,7 @@ export default function ScreenHeader({ title, subtitle, titleElement, actions, i
   const backWidth = pane === 'detail' ? Math.min(actionsWidth, 2 * MIN_TOUCH_SIZE) : actionsWidth;
 
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <MaxFontScaleContext value={maxFontScale}>
       <View style={[styles.header, { marginHorizontal }]}>
         {goBack && (
           <View style={{ minWidth: backWidth }}>

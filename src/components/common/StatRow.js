@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import AppText from './AppText.js';
 
 /** A wrapping row of small figures: `{ label, value }`. `isCompact` puts each below its label. */
 export default function StatRow({ stats, isCompact }) {
+  const { hasLargeText } = useLayoutClass();
+
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
@@ -11,7 +14,7 @@ export default function StatRow({ stats, isCompact }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.stat, isCompact && styles.compactStat]}
+          style={[styles.stat, isCompact && styles.compactStat, hasLargeText && styles.largeStat]}
         >
           <AppText variant={isCompact ? 'rowTitle' : 'detailTitle'}>{value}</AppText>
           <AppText variant="secondary">{label}</AppText>
@@ -24,5 +27,6 @@ export default function StatRow({ stats, isCompact }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stat: { flexGrow: 1 },
+  largeStat: { flexGrow: 0, minWidth: '45%' },
   compactStat: { flexDirection: 'column-reverse' },
 });

@@ -1,5 +1,6 @@
 import { useField } from 'formik';
 import { StyleSheet, View } from 'react-native';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
@@ -11,18 +12,22 @@ export function useFormField(name) {
 
 /** The label above a control, and its error or hint beneath. */
 export default function FieldFrame({ label, labelAction, hint, error, children }) {
+  const { hasLargeText } = useLayoutClass();
+
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
         <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
-        {labelAction && <View style={styles.labelAction}>{labelAction}</View>}
+        {labelAction && (
+          <View style={!hasLargeText && styles.overlappingAction}>{labelAction}</View>
+        )}
       </View>
       {children}
       {Boolean(error) && (
         <View style={styles.errorRow}>
-          <Icon name="alert-circle" size={16} color="dangerText" style={styles.errorIcon} />
+          <Icon name="alert-circle" size={16} color="dangerText" />
           <AppText role="alert" variant="secondary" color="dangerText" style={styles.errorText}>
             {error}
           </AppText>
@@ -33,15 +38,12 @@ export default function FieldFrame({ label, labelAction, hint, error, children }
   );
 }
 
-// The action's touch target overlaps the gaps around the label instead of making it taller.
-const ACTION_OVERLAP = 13;
-
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: ACTION_OVERLAP },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   label: { flexGrow: 1, flexShrink: 1 },
-  labelAction: { marginVertical: -ACTION_OVERLAP },
-  errorRow: { flexDirection: 'row', gap: 5 },
-  errorIcon: { marginTop: 1 },
+  // The action's touch target overlaps the gaps around the label instead of making it taller.
+  overlappingAction: { marginVertical: -13 },
+  errorRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   errorText: { flex: 1 },
 });
