@@ -35,7 +35,8 @@ function renderList(node, children) {
 }
 
 function renderCode(node) {
-  return <MarkdownCode key={node.key} code={node.content.trimEnd()} />;
+  const language = node.sourceInfo.match(/[\w+#-]+/)?.[0];
+  return <MarkdownCode key={node.key} code={node.content.trimEnd()} language={language} />;
 }
 
 function renderNothing() {

@@ -5,36 +5,42 @@ import { createThemedStyles } from '../../theme/theme.js';
 import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
 
-export default function MarkdownCode({ code }) {
+export default function MarkdownCode({ code, language }) {
   const styles = useStyles();
   const copyText = useCopyText();
 
   return (
     <View style={styles.block}>
+      <View style={styles.header}>
+        <AppText variant="sectionLabel" color="terminalTextSecondary" style={styles.language}>
+          {language ?? 'Code'}
+        </AppText>
+        <IconButton
+          icon="copy-outline"
+          label="Copy code"
+          size={17}
+          color="terminalTextSecondary"
+          onPress={() => copyText(code)}
+        />
+      </View>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
         <AppText selectable variant="code" color="terminalText">
           {code}
         </AppText>
       </ScrollView>
-      <IconButton
-        icon="copy-outline"
-        label="Copy code"
-        size={17}
-        color="terminalTextSecondary"
-        onPress={() => copyText(code)}
-      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   block: {
-    flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.terminalBorder,
     backgroundColor: colors.terminal,
   },
-  content: { padding: 12 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
+  language: { flex: 1 },
+  content: { paddingHorizontal: 12, paddingBottom: 12 },
 }));

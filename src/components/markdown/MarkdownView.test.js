@@ -61,6 +61,15 @@ test('shows front matter as written and not as a heading', () => {
   expect(screen.getByText('title: Outage\nweight: 20')).not.toHaveProp('role', 'heading');
 });
 
+test.each([
+  ['```sh title="Deploy"\nls\n```', 'sh'],
+  ['    ls', 'Code'],
+])('labels the code block %j as %s', (source, expectedLabel) => {
+  renderMarkdown(source);
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
 test('keeps HTML inside a code block', () => {
   renderMarkdown('```html\n<script src="a.js"></script>\n```');
 
