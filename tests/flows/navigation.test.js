@@ -37,6 +37,15 @@ describe('two panes', () => {
     expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Release/);
   });
 
+  test('a form in the detail pane closes back to the placeholder', async () => {
+    renderApp(manager, { path: 'members', windowSize: WINDOW_SIZES.tabletLandscape });
+    await pressButton('Invite people');
+
+    await pressButton('Close form');
+
+    expect(await screen.findByRole('heading', { name: 'No member selected' })).toBeOnTheScreen();
+  });
+
   test('rotation to landscape keeps the selection', async () => {
     await renderDocList(WINDOW_SIZES.tabletPortrait);
     await pressButton('Outage');
