@@ -81,5 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 4,
   },
   text: { flexGrow: 1, flexBasis: '45%' },
-  largeText: { flexBasis: '70%' },
+  largeText: { flexShrink: 1, flexBasis: 200 },
 }));
