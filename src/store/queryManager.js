@@ -44,7 +44,9 @@ export function createQueryManager({ services, store, cache }) {
     const cachedResult = descriptor.isCacheOnly
       ? cache.loadCollection(descriptor.collectionPath)
       : cache.loadResult(subscription.cacheKey);
-    cachedResult.then((result) => store.dispatch(restoreCachedResult({ queryKey, ...result })));
+    subscription.cacheRestoration = cachedResult.then((result) =>
+      store.dispatch(restoreCachedResult({ queryKey, ...result })),
+    );
     if (descriptor.isCacheOnly) return;
 
     subscription.stopListener = services.database.subscribeToQuery(
@@ -82,9 +84,16 @@ export function createQueryManager({ services, store, cache }) {
     };
   }
 
+  /** Opens the query ahead of its first use. Resolves once its cached result is in the store. */
+  async function preloadQuery(descriptor) {
+    const releaseQuery = retainQuery(descriptor);
+    await subscriptions.get(getQueryKey(descriptor)).cacheRestoration;
+    releaseQuery();
+  }
+
   function closeAllQueries() {
     [...subscriptions.keys()].forEach(closeSubscription);
   }
 
-  return { retainQuery, retryQuery: startListener, closeAllQueries };
+  return { retainQuery, preloadQuery, retryQuery: startListener, closeAllQueries };
 }

@@ -1,6 +1,7 @@
 import { createQueryCache } from '../services/queryCache.js';
 import { QUEUE_SENDERS } from '../services/queueSenders.js';
 import { getUserPrefix, USERS_PREFIX } from '../services/versionedStorage.js';
+import { preloadOverview } from './preloadOverview.js';
 import { createQueryManager } from './queryManager.js';
 import { startQueuePruner } from './queuePruner.js';
 import { startQueueWorker } from './queueWorker.js';
@@ -31,6 +32,7 @@ export async function startSession({ services, store, versionedStorage, userId }
     queryManager.closeAllQueries,
     cache.closeCache,
   ];
+  await preloadOverview(context);
   let isSignOutRequested = false;
 
   function stopSession() {

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createRecord, deleteRecord } from '../../dev/projectActions.js';
+import { buildSummaryQuery } from '../../src/services/queries/projects.js';
 import { buildRisksQuery } from '../../src/services/queries/risks.js';
+import { createAppStore } from '../../src/store/index.js';
+import { createQueryResultSelector } from '../../src/store/queryResult.js';
+import { startRuntime } from '../../src/store/runtime.js';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/app.js';
 import { createTestProject } from '../support/clients.js';
 import { waitForDocuments } from '../support/queries.js';
@@ -31,6 +35,28 @@ test('a cold start offline shows both cached projects under the banner', async (
 
   expect(await screen.findByRole('radio', { name: 'Alpha' })).toBeOnTheScreen();
   expect(await screen.findByRole('radio', { name: 'Beta' })).toBeOnTheScreen();
+});
+
+test('the cached overview is in the store before the first screen renders', async () => {
+  const { projectId, manager } = await createTestProject();
+  const services = renderApp(manager);
+  await screen.findByText('No items yet');
+  await screen.unmountAsync();
+  const store = createAppStore();
+  const selectSummary = createQueryResultSelector(buildSummaryQuery(projectId));
+
+  const summaryResult = await new Promise((resolve) => {
+    const stopRuntime = startRuntime({
+      services: { ...services, ...createUnreachableServices(services) },
+      store,
+      onSessionChange() {
+        resolve(selectSummary(store.getState()));
+        stopRuntime();
+      },
+    });
+  });
+
+  expect(summaryResult).toMatchObject({ status: 'ready', data: { totalPoints: 0 } });
 });
 
 test('a screen with nothing cached says so offline', async () => {
