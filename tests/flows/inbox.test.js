@@ -13,7 +13,7 @@ import {
 } from '../support/app.js';
 import { createTestChangeRequest } from '../support/changeRequests.js';
 import { createTestProject } from '../support/clients.js';
-import { runAsEmulatorOwner } from '../support/emulatorOwner.js';
+import { runAsEmulatorOwner } from '../support/mockTokenClient.js';
 import { createTestChannel, postMessage } from '../support/messages.js';
 import { waitForDocuments } from '../support/queries.js';
 

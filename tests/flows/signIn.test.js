@@ -9,7 +9,7 @@ import {
   createUniqueEmail,
   TEST_PASSWORD,
 } from '../support/clients.js';
-import { runAsEmulatorOwner } from '../support/emulatorOwner.js';
+import { runAsEmulatorOwner } from '../support/mockTokenClient.js';
 import { waitForDocuments } from '../support/queries.js';
 import { submitSignInForm } from '../support/signIn.js';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { memoryEagerGarbageCollector, memoryLocalCache, setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
 import { connectToEmulators } from '../../dev/emulatorClient.js';
 import { addMember } from '../../dev/projectActions.js';
 import { addCalendarDays, getCalendarDate } from '../../domain/calendar.js';
 import { createProfile } from '../../src/services/profile.js';
-import { addEmulatorRecovery } from './emulatorRecovery.js';
+import { addEmulatorRecovery, createRecoverySettings } from './emulatorRecovery.js';
 
 export const TEST_PASSWORD = 'correct-horse-7';
 
@@ -24,10 +24,7 @@ export function createTestClient() {
   const { firebaseApp, services } = connectToEmulators({
     persistence: inMemoryPersistence,
     appName: randomUUID(),
-    // A renewed listener must keep no document or resume token from the one that lost a write.
-    firestoreSettings: {
-      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
-    },
+    firestoreSettings: createRecoverySettings(),
   });
   openFirebaseApps.push(firebaseApp);
   return { ...services, database: addEmulatorRecovery(services.database) };

@@ -1,8 +1,14 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
 
 const RENEWAL_INTERVAL_MS = 5000;
 const MAX_FETCH_ATTEMPTS = 40;
 const FETCH_RETRY_DELAY_MS = 300;
+
+/** Firestore settings under which a renewed listener keeps no resume token from one that lost a write. */
+export function createRecoverySettings() {
+  return { localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }) };
+}
 
 function isSameJson(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);

@@ -1,13 +1,10 @@
 import { initializeApp, deleteApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig.js';
 import { AppError } from '../../domain/errors.js';
-import { createDatabaseService } from '../../src/services/database.js';
 import { createAppStore } from '../../src/store/index.js';
 import { startRuntime } from '../../src/store/runtime.js';
-import { addEmulatorRecovery } from './emulatorRecovery.js';
 import { createFakeDevice } from './fakeDevice.js';
 import { createFakeStorage } from './fakeStorage.js';
+import { connectWithMockToken } from './mockTokenClient.js';
 
 /**
  * Runs the app's store, storage and queues for `client`'s user, with no screens. When
@@ -15,12 +12,7 @@ import { createFakeStorage } from './fakeStorage.js';
  */
 export async function startFaultyDevice({ firebaseProjectId, client, shouldLoseReply }) {
   const { userId } = client;
-  const firebaseApp = initializeApp({ projectId: firebaseProjectId }, userId);
-  const firestore = getFirestore(firebaseApp);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
-    mockUserToken: { sub: userId },
-  });
-  const database = addEmulatorRecovery(createDatabaseService(firestore));
+  const { database, closeClient } = connectWithMockToken(firebaseProjectId, { sub: userId });
 
   function addReplyLoss(sendRequest) {
     return async (...args) => {
@@ -59,7 +51,7 @@ export async function startFaultyDevice({ firebaseProjectId, client, shouldLoseR
 
   function stopDevice() {
     stopRuntime();
-    return deleteApp(firebaseApp);
+    return closeClient();
   }
 
   await restartRuntime();

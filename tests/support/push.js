@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PUSH_DELIVERIES_COLLECTION } from '../../dev/server/fakeServerPushGateway.js';
-import { runAsEmulatorOwner } from './emulatorOwner.js';
+import { runAsEmulatorOwner } from './mockTokenClient.js';
 import { waitForDocuments } from './queries.js';
 
 /** Waits on a collection that the rules close to clients. */
