@@ -28,9 +28,9 @@ function defineNodeProject(displayName, directories) {
   };
 }
 
-function defineAppProject(displayName, platform, directories) {
+function defineAppProject(platform, directories) {
   return {
-    ...defineNodeProject(displayName, directories),
+    ...defineNodeProject(platform, directories),
     preset: `jest-expo/${platform}`,
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [
@@ -51,14 +51,13 @@ export default {
   workerIdleMemoryLimit: '2GB',
   projects: [
     defineNodeProject('node', ['domain', 'functions/src', 'dev', 'tests/repository']),
-    defineAppProject('components', 'ios', ['src']),
+
     {
       ...defineNodeProject('backend', ['tests/rules', 'tests/functions']),
       setupFilesAfterEnv: ['<rootDir>/tests/support/setupIndexes.js', ...CLIENT_SETUP_FILES],
     },
-    defineAppProject('ios', 'ios', ['tests/acceptance', 'tests/flows']),
-    defineAppProject('android', 'android', ['tests/acceptance']),
-    defineAppProject('screens-ios', 'ios', ['tests/screens']),
-    defineAppProject('screens-android', 'android', ['tests/screens']),
+    // One project per platform, because each project compiles React Native for itself.
+    defineAppProject('ios', ['src', 'tests/acceptance', 'tests/flows', 'tests/screens']),
+    defineAppProject('android', ['tests/acceptance', 'tests/screens']),
   ],
 };

@@ -31,6 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// React captures a stack for each element that it creates, and Jest raises their depth to 100.
+Error.stackTraceLimit = 15;
+
 // The Functions emulator starts a process for a function's first request, which can take seconds.
 configure({ asyncUtilTimeout: 30_000 });
 
