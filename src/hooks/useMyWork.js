@@ -6,7 +6,7 @@ import { useOwnMemberships } from './useOwnProjects.js';
 import { useSession } from './useSession.js';
 import { useUnreadMentions } from './useUnreadMentions.js';
 
-export const MAX_RECORDS_PER_PROJECT = 50;
+export const MAX_RECORDS_PER_PROJECT = 25;
 
 function listRecords(results) {
   return results.flatMap(({ data }) => data ?? []);
