@@ -164,8 +164,8 @@ service cloud.firestore {
       match /{collectionName}/{recordId} {
         allow read: if isMember(projectId)
           && collectionName in ['backlogItems', 'bugs', 'buildRuns', 'changeRequests',
-            'checklistItems', 'checklists', 'designItems', 'docListings', 'docs', 'events',
-            'formerMembers', 'images', 'memberships', 'milestones', 'pipelines', 'reportNotes',
+            'checklistItems', 'checklists', 'designItems', 'directories', 'docListings', 'docs',
+            'events', 'images', 'memberships', 'milestones', 'pipelines', 'reportNotes',
             'risks', 'spend', 'sprints', 'summaries'];
       }
 

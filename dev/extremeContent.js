@@ -13,12 +13,16 @@ const EXTREME_VALUES = {
   spentMinor: NINE_DIGIT_AMOUNT_MINOR / 2,
 };
 
+function mapValues(source, mapValue) {
+  return Object.fromEntries(
+    Object.entries(source).map(([name, value]) => [name, mapValue(value, name)]),
+  );
+}
+
 /** Gives a document long names with emoji and right-to-left text, and nine-digit amounts. */
 export function applyExtremeContent(document) {
-  return Object.fromEntries(
-    Object.entries(document).map(([name, value]) => [
-      name,
-      value && (EXTREME_VALUES[name] ?? value),
-    ]),
-  );
+  if (document.people) {
+    return { ...document, people: mapValues(document.people, applyExtremeContent) };
+  }
+  return mapValues(document, (value, name) => value && (EXTREME_VALUES[name] ?? value));
 }

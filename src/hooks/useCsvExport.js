@@ -1,11 +1,12 @@
 import { getCalendarDate } from '../../domain/calendar.js';
 import { formatBacklogCsv, formatSpendCsv } from '../../domain/csv/exportCsv.js';
+import { listDirectoryPeople } from '../../domain/memberDirectory.js';
 import {
   buildBacklogExportQuery,
   buildSpendExportQuery,
   buildSprintExportQuery,
 } from '../services/queries/exports.js';
-import { buildFormerMembersQuery, buildMembersQuery } from '../services/queries/projects.js';
+import { buildMemberDirectoryQuery } from '../services/queries/members.js';
 import { useCurrentProject } from './useCurrentProject.js';
 import { useOnlineAction } from './useOnlineAction.js';
 import { useServices } from './useServices.js';
@@ -21,13 +22,12 @@ export function useCsvExport() {
   }
 
   const [exportBacklog, isExportingBacklog] = useOnlineAction(async () => {
-    const [items, sprints, currentMembers, formerMembers] = await Promise.all([
+    const [items, sprints, [directory]] = await Promise.all([
       database.fetchDocuments(buildBacklogExportQuery(project.id)),
       database.fetchDocuments(buildSprintExportQuery(project.id)),
-      database.fetchDocuments(buildMembersQuery(project.id)),
-      database.fetchDocuments(buildFormerMembersQuery(project.id)),
+      database.fetchDocuments(buildMemberDirectoryQuery(project.id)),
     ]);
-    const members = [...currentMembers, ...formerMembers];
+    const members = listDirectoryPeople(directory);
     await shareExport('backlog', formatBacklogCsv(items, { project, members, sprints }));
   });
 

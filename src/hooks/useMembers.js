@@ -1,37 +1,35 @@
 import { useMemo } from 'react';
+import { listDirectoryPeople } from '../../domain/memberDirectory.js';
 import { DELETED_USER, UNLOADED_USER } from '../config/users.js';
-import { buildFormerMembersQuery, buildMembersQuery } from '../services/queries/projects.js';
+import { buildMemberDirectoryQuery } from '../services/queries/members.js';
 import { useLiveQueries } from './useLiveQuery.js';
 
-function indexByUserId(results) {
-  return new Map(
-    results.flatMap(({ data }) => data ?? []).map((member) => [member.userId, member]),
-  );
+function indexByUserId(people) {
+  return new Map(people.map((person) => [person.userId, person]));
 }
 
 /**
- * Returns the current `members` of the given projects by name, and `getMember(userId)`, which also
- * resolves former members and deleted accounts.
+ * Returns the current `members` of the given projects by name, `getMember(userId)`, which also
+ * resolves former members and deleted accounts, and each project's entry in `queryResults`.
  */
 export function useMembers(...projectIds) {
-  const memberResults = useLiveQueries(projectIds.map(buildMembersQuery));
-  const formerMemberResults = useLiveQueries(projectIds.map(buildFormerMembersQuery));
+  const queryResults = useLiveQueries(projectIds.map(buildMemberDirectoryQuery));
 
   return useMemo(() => {
-    const isLoaded = [...memberResults, ...formerMemberResults].every(
-      ({ status }) => status === 'ready',
-    );
-    const membersById = indexByUserId(memberResults);
-    const formerMembersById = indexByUserId(formerMemberResults);
+    const isLoaded = queryResults.every(({ status }) => status === 'ready');
+    const people = queryResults.flatMap(({ data }) => (data ? listDirectoryPeople(data) : []));
+    const peopleById = indexByUserId(people);
+    const membersById = indexByUserId(people.filter(({ role }) => role));
     return {
+      queryResults,
       isLoaded,
       members: [...membersById.values()].sort((first, second) =>
         first.displayName.localeCompare(second.displayName),
       ),
       getMember: (userId) =>
         membersById.get(userId) ??
-        formerMembersById.get(userId) ??
+        peopleById.get(userId) ??
         (isLoaded ? DELETED_USER : UNLOADED_USER),
     };
-  }, [memberResults, formerMemberResults]);
+  }, [queryResults]);
 }

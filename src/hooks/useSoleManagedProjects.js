@@ -1,5 +1,7 @@
+import { listDirectoryMembers } from '../../domain/memberDirectory.js';
 import { isSoleManager } from '../../domain/members.js';
-import { buildMembersQuery, buildProjectQuery } from '../services/queries/projects.js';
+import { buildMemberDirectoryQuery } from '../services/queries/members.js';
+import { buildProjectQuery } from '../services/queries/projects.js';
 import { combineQueryResults, useLiveQueries } from './useLiveQuery.js';
 import { useOwnMemberships } from './useOwnProjects.js';
 import { useSession } from './useSession.js';
@@ -12,13 +14,13 @@ export function useSoleManagedProjects() {
     .filter(({ role }) => role === 'manager')
     .map(({ projectId }) => projectId);
   const projectResults = useLiveQueries(managedIds.map(buildProjectQuery));
-  const memberResults = useLiveQueries(managedIds.map(buildMembersQuery));
+  const directoryResults = useLiveQueries(managedIds.map(buildMemberDirectoryQuery));
 
-  const result = combineQueryResults([membershipsResult, ...projectResults, ...memberResults]);
+  const result = combineQueryResults([membershipsResult, ...projectResults, ...directoryResults]);
   if (result.status !== 'ready') return result;
 
   const projects = projectResults.flatMap(({ data: project }, index) => {
-    const members = memberResults[index].data;
+    const members = listDirectoryMembers(directoryResults[index].data);
     const otherMembers = members.filter((member) => member.userId !== userId);
     return isSoleManager(members, userId) ? [{ ...project, otherMembers }] : [];
   });

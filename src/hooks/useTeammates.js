@@ -1,5 +1,4 @@
-import { buildMembersQuery } from '../services/queries/projects.js';
-import { combineQueryResults, useLiveQueries } from './useLiveQuery.js';
+import { combineQueryResults } from './useLiveQuery.js';
 import { useMembers } from './useMembers.js';
 import { useOwnMemberships } from './useOwnProjects.js';
 import { useSession } from './useSession.js';
@@ -9,11 +8,10 @@ export function useTeammates() {
   const { userId } = useSession();
   const membershipsResult = useOwnMemberships();
   const projectIds = (membershipsResult.data ?? []).map(({ projectId }) => projectId);
-  const memberResults = useLiveQueries(projectIds.map(buildMembersQuery));
-  const { members } = useMembers(...projectIds);
+  const { members, queryResults } = useMembers(...projectIds);
 
   return {
-    queryResult: combineQueryResults([membershipsResult, ...memberResults]),
+    queryResult: combineQueryResults([membershipsResult, ...queryResults]),
     teammates: members.filter((member) => member.userId !== userId),
   };
 }

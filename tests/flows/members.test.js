@@ -19,6 +19,19 @@ async function openEngineerProfileAsManager() {
   return { ...project, engineer };
 }
 
+test('a member’s row loads their photo', async () => {
+  const project = await createTestProject();
+  const engineer = await createTestMember(project, 'engineer');
+  const avatarThumbnailUrl = 'data:image/webp;base64,AAAA';
+  await commitProfileEdit(engineer, engineer.userId, { avatarThumbnailUrl });
+
+  renderApp(project.manager, { path: 'members' });
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryByProps({ source: avatarThumbnailUrl })).not.toBeNull(),
+  );
+});
+
 test('a new invite is shared as a link to its code', async () => {
   const { projectId, manager } = await createTestProject();
   const { device } = renderApp(manager, { path: 'members' });

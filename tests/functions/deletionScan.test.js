@@ -62,7 +62,7 @@ test('nothing personal remains of a deleted account that used every feature', as
   await registerPushDevice(teammate);
   await exerciseEveryFeature({ ...project, user, teammate });
   expect(await findDocumentPaths([user.displayName], startTime)).toContain(
-    `projects/${formerProject.projectId}/formerMembers/${user.userId}`,
+    `projects/${formerProject.projectId}/directories/members`,
   );
 
   await user.callFunction('deleteAccount', {});

@@ -27,7 +27,7 @@ export function createIsolatedInboxServer() {
     const profile = { displayName: 'Zoé Test', timezone: 'UTC', lastSeenAt: JOINED_AT, ...fields };
     const id = await driver.createUser(profile);
     await seedDevice(id);
-    return { ...profile, id };
+    return readRecord(await database.doc(`users/${id}`).get());
   }
 
   /** Creates a project whose members are `profiles`, each an engineer unless it has a `role`. */

@@ -7,8 +7,8 @@ const POLL_INTERVAL_MS = 100;
  * Resolves with the first result of `fetchResult` that satisfies `isExpected`. Tests poll, because an
  * emulator listener can miss a write that commits while the listener is being added.
  */
-export async function pollUntil(fetchResult, isExpected, { path }) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
+export async function pollUntil(fetchResult, isExpected, { path, timeoutMs = WAIT_TIMEOUT_MS }) {
+  const deadline = Date.now() + timeoutMs;
   let result;
   do {
     result = await fetchResult();

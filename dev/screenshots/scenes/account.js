@@ -1,7 +1,15 @@
 import { APPLE_PROVIDER_ID } from '../../../domain/identityProviders.js';
+import { MEMBER_DIRECTORY_ID } from '../../../domain/memberDirectory.js';
 import { closeFirebase, pressButtons } from '../../browser.js';
 import { DEMO_USERS, EMPTY_PROJECT_USER } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
+
+const SOLE_MANAGER_TEAM = Object.fromEntries(
+  [DEMO_USERS.ana, DEMO_USERS.jonas, DEMO_USERS.mina, DEMO_USERS.sara].map((user) => [
+    user.id,
+    user,
+  ]),
+);
 
 // The scene is offline, so the risk stays in the queue, which the next scene drops.
 async function signOutWithUnsentChange(page) {
@@ -82,7 +90,7 @@ export const ACCOUNT_SCENES = [
     name: 'delete-account-transfer',
     path: 'account/delete',
     user: DEMO_USERS.ana,
-    fieldOverrides: { [DEMO_USERS.theo.id]: { role: 'engineer' } },
+    fieldOverrides: { [MEMBER_DIRECTORY_ID]: { people: SOLE_MANAGER_TEAM } },
     prepare: pressButtons(/: Transfer or delete$/),
   },
   {

@@ -46,7 +46,7 @@ export const MEMBER_SCENES = [
     prepare: (page) => page.getByRole('searchbox').fill('Noor'),
     isPhoneOnly: true,
   },
-  ...listStateScenes({ name: 'members', path: 'members', collectionName: '/memberships' }),
+  ...listStateScenes({ name: 'members', path: 'members', collectionName: 'directories' }),
   { name: 'members-leave', path: 'members', prepare: pressButtons('Leave project') },
   { name: 'member-profile', path: 'members', prepare: pressButtons(MEMBER_ROW_NAME) },
   ...listStateScenes({

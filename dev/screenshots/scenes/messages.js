@@ -65,7 +65,7 @@ export const MESSAGE_SCENES = [
   ...listStateScenes({
     name: 'new-message',
     path: 'messages/new',
-    collectionName: `${PROJECT_ID}/memberships`,
+    collectionName: 'directories',
   }),
   ...listPhoneScenes('messages/new', {
     'new-message-no-match': (page) => page.getByPlaceholder('Search people').fill('Quentin'),

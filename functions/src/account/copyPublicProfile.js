@@ -1,4 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { buildDirectoryEntry } from '../../../domain/memberDirectory.js';
+import { writeDirectoryEntry } from '../members/memberDirectory.js';
 import { buildUserMembershipsQuery, pickPublicProfile } from '../members/memberships.js';
 import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
 
@@ -15,6 +17,8 @@ async function copyProfileToMemberships(database, userId) {
     if (!profile.exists) return;
     for (const membership of currentMemberships.filter(({ exists }) => exists)) {
       transaction.update(membership.ref, pickPublicProfile(profile.data()));
+      const entry = buildDirectoryEntry(profile.data(), membership.get('role'));
+      writeDirectoryEntry(transaction, membership.ref.parent.parent, userId, entry);
     }
   });
 }

@@ -4,6 +4,7 @@ import { isSoleManager } from '../../../domain/members.js';
 import { getDeletionMarkerRef } from '../common/access.js';
 import { writeRoleChange } from '../members/changeMemberRole.js';
 import { fetchInviteRefs } from '../members/invites.js';
+import { deleteDirectoryEntry } from '../members/memberDirectory.js';
 import {
   buildUserMembershipsQuery,
   fetchMembers,
@@ -64,6 +65,7 @@ function endProjectAccess(transaction, access, { userId, time }) {
   }
   inviteRefs.forEach((inviteRef) => transaction.delete(inviteRef));
   transaction.delete(getMembershipRef(projectRef, userId));
+  deleteDirectoryEntry(transaction, projectRef, userId);
 }
 
 /** One transaction, so that no project loses its last manager and a rejection changes nothing. */

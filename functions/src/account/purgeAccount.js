@@ -1,5 +1,6 @@
 import { getDeletionMarkerRef } from '../common/access.js';
 import { deleteQueryResults } from '../common/deleteQueryResults.js';
+import { eraseFormerMember } from '../members/formerMembers.js';
 import { eraseUserFromConversations } from '../messages/conversationLifecycle.js';
 import { ignoreMissingUser } from './authUsers.js';
 
@@ -8,7 +9,7 @@ export async function purgeAccount({ database, auth, clock }, { params: { userId
   await Promise.all([
     ignoreMissingUser(auth.deleteUser(userId)),
     deleteQueryResults(database.collection('pushTokens').where('userId', '==', userId)),
-    deleteQueryResults(database.collectionGroup('formerMembers').where('userId', '==', userId)),
+    eraseFormerMember(database, userId),
     eraseUserFromConversations(database, userId),
   ]);
   await database.recursiveDelete(database.doc(`users/${userId}`));

@@ -5,10 +5,12 @@ import { authorizeMember } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { fetchInviteRefs } from './invites.js';
+import { writeDirectoryRole } from './memberDirectory.js';
 import { assertNotSoleManager, fetchMembers, getMembershipRef } from './memberships.js';
 
 export function writeRoleChange(transaction, projectRef, { memberId, role, actorId, time }) {
   transaction.update(getMembershipRef(projectRef, memberId), { role });
+  writeDirectoryRole(transaction, projectRef, memberId, role);
   writeEvent(transaction, projectRef, {
     kind: 'member.roleChanged',
     targetType: 'member',

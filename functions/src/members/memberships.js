@@ -1,7 +1,10 @@
 import { pickFields } from '../../../domain/collections.js';
 import { AppError } from '../../../domain/errors.js';
+import { buildDirectoryEntry } from '../../../domain/memberDirectory.js';
 import { isSoleManager } from '../../../domain/members.js';
 import { requireRecord } from '../common/documents.js';
+import { getFormerMemberRef } from './formerMembers.js';
+import { writeDirectoryEntry } from './memberDirectory.js';
 
 const PUBLIC_PROFILE_FIELDS = [
   'displayName',
@@ -27,10 +30,6 @@ export function buildUserMembershipsQuery(database, userId) {
 
 export function getMembershipRef(projectRef, userId) {
   return projectRef.collection('memberships').doc(userId);
-}
-
-export function getFormerMemberRef(projectRef, userId) {
-  return projectRef.collection('formerMembers').doc(userId);
 }
 
 /** Reading every role in the transaction serializes changes that could remove the last manager. */
@@ -61,4 +60,5 @@ export function writeMembership(writer, projectRef, { profile, role, joinedAt })
     joinedAt,
   });
   writer.delete(getFormerMemberRef(projectRef, profile.id));
+  writeDirectoryEntry(writer, projectRef, profile.id, buildDirectoryEntry(profile, role));
 }

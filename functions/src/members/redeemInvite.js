@@ -6,13 +6,9 @@ import { authorizeUser } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
+import { getFormerMemberRef } from './formerMembers.js';
 import { reserveMembership } from './membershipLimits.js';
-import {
-  fetchProfile,
-  getFormerMemberRef,
-  getMembershipRef,
-  writeMembership,
-} from './memberships.js';
+import { fetchProfile, getMembershipRef, writeMembership } from './memberships.js';
 
 const MAX_FAILED_ATTEMPTS = 10;
 const ATTEMPT_WINDOW_MS = 60 * 60 * 1000;

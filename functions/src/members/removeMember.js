@@ -2,13 +2,9 @@ import { formatUserToken } from '../../../domain/text.js';
 import { authorizeMember } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
+import { writeFormerMember } from './formerMembers.js';
 import { fetchInviteRefs } from './invites.js';
-import {
-  assertNotSoleManager,
-  fetchMembers,
-  getFormerMemberRef,
-  getMembershipRef,
-} from './memberships.js';
+import { assertNotSoleManager, fetchMembers, getMembershipRef } from './memberships.js';
 
 /**
  * Ends a member's access and voids their invites; cleanUpMembership does the rest. A manager can
@@ -29,10 +25,7 @@ export function removeMember({ database, clock }, { userId, input: { projectId, 
     const inviteRefs = await fetchInviteRefs(transaction, projectRef, memberId);
     inviteRefs.forEach((inviteRef) => transaction.delete(inviteRef));
     transaction.delete(getMembershipRef(projectRef, memberId));
-    transaction.set(getFormerMemberRef(projectRef, memberId), {
-      userId: memberId,
-      displayName: member.displayName,
-    });
+    writeFormerMember(transaction, projectRef, member);
     writeEvent(transaction, projectRef, {
       kind: isLeaving ? 'member.left' : 'member.removed',
       // A former member has no profile to open.

@@ -5,8 +5,10 @@ import { TONES } from '../../theme/colors.js';
 import { useTheme } from '../../theme/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import MemberPhoto from './MemberPhoto.js';
 
 const AVATAR_TONES = ['accent', 'success', 'primary', 'warning'];
+const PHOTO_PROPS = { accessibilityLabel: '', style: StyleSheet.absoluteFill };
 
 function getInitials(displayName) {
   const [firstWord, ...otherWords] = displayName.trim().split(/\s+/);
@@ -49,9 +51,8 @@ export default function Avatar({ person, size = 34 }) {
           {getInitials(person.displayName)}
         </AppText>
       )}
-      {Boolean(imageUrl) && (
-        <Image accessibilityLabel="" source={imageUrl} style={StyleSheet.absoluteFill} />
-      )}
+      {Boolean(imageUrl) && <Image source={imageUrl} {...PHOTO_PROPS} />}
+      {person.hasPhoto && <MemberPhoto member={person} {...PHOTO_PROPS} />}
     </View>
   );
 }

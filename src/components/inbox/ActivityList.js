@@ -1,9 +1,7 @@
 import { isNewEntry } from '../../../domain/inbox.js';
-import { useLiveQueries } from '../../hooks/useLiveQuery.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
-import { buildMembersQuery } from '../../services/queries/projects.js';
 import CardList from '../common/CardList.js';
 import StateMessage from '../common/StateMessage.js';
 import InboxEntryRow from './InboxEntryRow.js';
@@ -33,9 +31,8 @@ export default function ActivityList({
   const timeOptions = useTimeOptions();
   const entries = entriesResult.data ?? [];
   const projectIds = [...new Set(entries.map(({ projectId }) => projectId))].sort();
-  const { getMember } = useMembers(...projectIds);
+  const { getMember, queryResults: memberResults } = useMembers(...projectIds);
   // Only the first page waits for names; a later page that adds a project keeps the list in place.
-  const memberResults = useLiveQueries(projectIds.map(buildMembersQuery));
   const areNamesLoading =
     entries.length > 0 && memberResults.every(({ status }) => status === 'loading');
   const textOptions = { viewerId: userId, getName: (id) => getShortName(getMember(id)) };

@@ -10,19 +10,16 @@ import MemberRow from '../../components/members/MemberRow.js';
 import MembersFooter from '../../components/members/MembersFooter.js';
 import { useActiveInvites } from '../../hooks/useActiveInvites.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
-import { useLiveQuery } from '../../hooks/useLiveQuery.js';
+import { useMembers } from '../../hooks/useMembers.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
-import { buildMembersQuery } from '../../services/queries/projects.js';
 
 const MAX_MEMBERS_WITHOUT_SEARCH = 4;
 
 function searchMembers(members, searchTerm) {
-  return members
-    .filter(({ displayName, jobTitle, email, role }) =>
-      normalizeText(`${displayName} ${jobTitle} ${email} ${role}`).includes(searchTerm),
-    )
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return members.filter(({ displayName, jobTitle, email, role }) =>
+    normalizeText(`${displayName} ${jobTitle} ${email} ${role}`).includes(searchTerm),
+  );
 }
 
 export default function MembersScreen() {
@@ -31,11 +28,10 @@ export default function MembersScreen() {
   const { openDetail, selectedParams } = useScreenFrame();
   const [searchText, setSearchText] = useSearchText();
   const [selectedInviteId, setSelectedInviteId] = useState(null);
-  const membersResult = useLiveQuery(buildMembersQuery(project.id));
+  const { members, queryResults } = useMembers(project.id);
   const invitesResult = useActiveInvites();
 
   const selectedInvite = invitesResult.data.find(({ id }) => id === selectedInviteId);
-  const members = membersResult.data ?? [];
   const searchTerm = normalizeText(searchText.trim());
   const matchingMembers = searchMembers(members, searchTerm);
   const sections = [
@@ -68,7 +64,7 @@ export default function MembersScreen() {
   return (
     <Screen title="Members" subtitle={project.name} buttons={[canManageMembers && inviteButton]}>
       <CardList
-        queryResult={membersResult}
+        queryResult={queryResults[0]}
         sections={sections}
         renderItem={renderItem}
         header={

@@ -1,5 +1,5 @@
 import { SUMMARY_ID } from '../../../domain/summary.js';
-import { buildRecordQuery, getCollectionPath } from './descriptors.js';
+import { buildRecordQuery } from './descriptors.js';
 
 export function buildProfileQuery(userId) {
   return { collectionPath: 'users', documentId: userId };
@@ -19,13 +19,4 @@ export function buildProjectQuery(projectId) {
 
 export function buildSummaryQuery(projectId) {
   return buildRecordQuery(projectId, 'summaries', SUMMARY_ID);
-}
-
-// Most screens show names, so the member directory is read once per session.
-export function buildMembersQuery(projectId) {
-  return { collectionPath: getCollectionPath(projectId, 'memberships'), staysOpen: true };
-}
-
-export function buildFormerMembersQuery(projectId) {
-  return { collectionPath: getCollectionPath(projectId, 'formerMembers'), staysOpen: true };
 }
