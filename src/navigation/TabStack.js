@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createDeepLinkRouter } from './deepLinkRouter.js';
 import { ROUTES } from './routes/index.js';
 import RouteScreen from './RouteScreen.js';
 import TwoPaneLayout from './TwoPaneLayout.js';
@@ -14,6 +15,7 @@ export default function TabStack({ tab }) {
     <Stack.Navigator
       initialRouteName={tab.rootRouteName}
       screenOptions={SCREEN_OPTIONS}
+      UNSTABLE_router={createDeepLinkRouter}
       layout={(props) => <TwoPaneLayout tab={tab} {...props} />}
     >
       {ROUTES.map(({ name }) => (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createRecord } from '../../dev/projectActions.js';
 import { fillField, pressButton, renderApp, setWindowSize, WINDOW_SIZES } from '../support/app.js';
 import { createTestProject } from '../support/clients.js';
@@ -73,6 +73,44 @@ describe('two panes', () => {
     setWindowSize(WINDOW_SIZES.tabletPortrait);
 
     expect(await screen.findByLabelText('Search docs')).toHaveDisplayValue('outage');
+  });
+});
+
+describe('a deep link to a detail screen', () => {
+  let path;
+  beforeEach(async () => {
+    path = `bugs/${await createRecord(manager, projectId, 'bugs', { title: 'Wrong total' })}`;
+  });
+
+  test('opens beside its list on a tablet in landscape', async () => {
+    renderApp(manager, { path, windowSize: WINDOW_SIZES.tabletLandscape });
+
+    expect(
+      await screen.findByRole('button', { name: /Wrong total/, selected: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens beside its list in a running app', async () => {
+    const { device } = renderApp(manager, {
+      path: 'docs',
+      windowSize: WINDOW_SIZES.tabletLandscape,
+    });
+    await screen.findByRole('heading', { name: 'No doc selected' });
+
+    await act(async () => device.receiveUrl(path));
+
+    expect(
+      await screen.findByRole('button', { name: /Wrong total/, selected: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test('leads back to its list on a phone', async () => {
+    renderApp(manager, { path });
+    await screen.findByText('Wrong total');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'QA' })).toBeOnTheScreen();
   });
 });
 

@@ -13,12 +13,14 @@ export const CHANGE_REQUEST_ROUTES = [
     name: 'ChangeRequest',
     path: 'change-requests/:changeRequestId',
     isDetail: true,
+    listRoute: { name: 'ChangeRequests' },
     getComponent: () => require('../../screens/changeRequests/ChangeRequestScreen.js').default,
   },
   {
     name: 'ChangeRequestEditor',
     path: 'change-requests/edit/:changeRequestId?',
     isDetail: true,
+    listRoute: { name: 'ChangeRequests' },
     getComponent: () =>
       require('../../screens/changeRequests/ChangeRequestEditorScreen.js').default,
   },

@@ -13,12 +13,14 @@ export const DESIGN_ROUTES = [
     name: 'DesignEditor',
     path: 'designs/edit/:designItemId?',
     isDetail: true,
+    listRoute: { name: 'Designs' },
     getComponent: () => require('../../screens/design/DesignEditorScreen.js').default,
   },
   {
     name: 'Design',
     path: 'designs/:designItemId',
     isDetail: true,
+    listRoute: { name: 'Designs' },
     getComponent: () => require('../../screens/design/DesignScreen.js').default,
   },
   {

@@ -13,12 +13,14 @@ export const DOC_ROUTES = [
     name: 'Doc',
     path: 'docs/:docId',
     isDetail: true,
+    listRoute: { name: 'Docs' },
     getComponent: () => require('../../screens/docs/DocScreen.js').default,
   },
   {
     name: 'DocEditor',
     path: 'docs/edit/:docId?',
     isDetail: true,
+    listRoute: { name: 'Docs' },
     getComponent: () => require('../../screens/docs/DocEditorScreen.js').default,
   },
 ];

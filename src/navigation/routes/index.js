@@ -21,6 +21,7 @@ import { WORKSPACE_ROUTES } from './workspace.js';
  * `{ name, path, getComponent }`, which loads its screen on first use, plus any of:
  * - `isDetail`: hides a phone's tab bar, and opens beside its list on a tablet in landscape
  * - `detailPlaceholder`: makes it such a list; `{ icon, title, message }` while nothing is selected
+ * - `listRoute`: the `{ name, params? }` of the list that its deep link opens beneath it
  * - `isFullScreen`: covers both panes and the tab bar
  * - `isOutsideProject`: needs no current project
  */

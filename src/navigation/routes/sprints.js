@@ -35,6 +35,7 @@ export const SPRINT_ROUTES = [
     name: 'BacklogItem',
     path: 'backlog/item/:itemId?',
     isDetail: true,
+    listRoute: { name: 'Backlog' },
     getComponent: () => require('../../screens/backlog/BacklogItemScreen.js').default,
   },
 ];
