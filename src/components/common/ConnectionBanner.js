@@ -8,7 +8,7 @@ import { formatTimeOrDay } from '../../utils/dateFormat.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-export default function ConnectionBanner() {
+export default function ConnectionBanner({ style }) {
   const styles = useStyles();
   const timeOptions = useTimeOptions();
   const { hasLargeText, isNarrow } = useLayoutClass();
@@ -16,7 +16,7 @@ export default function ConnectionBanner() {
   const lastReceivedAt = useSelector(selectLastReceivedAt);
 
   return (
-    <View accessible role="alert" style={styles.banner}>
+    <View accessible role="alert" style={[styles.banner, style]}>
       <Icon name="cloud-offline-outline" size={16} color="heroText" />
       <AppText variant="label" color="heroText">
         Offline
@@ -38,7 +38,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     padding: 6,
-    marginBottom: 6,
     backgroundColor: colors.hero,
   },
 }));

@@ -18,12 +18,14 @@ import ScreenHeader from './ScreenHeader.js';
  * The frame of every screen: safe area, header, banners and keyboard avoidance.
  * `actions` are header elements. `buttons` are Button props (falsy entries are skipped), shown in a
  * bottom bar, or on a tablet in landscape in the header. A header can align with the content's
- * edges, so a screen whose content is `isWide` passes the same prop here.
+ * edges, so a screen whose content is `isWide` passes the same prop here. Content that `isFullBleed`
+ * has its own background, and starts directly beneath the offline banner.
  */
 export default function Screen({
   actions,
   buttons = [],
   avoidsKeyboard = true,
+  isFullBleed = false,
   children,
   ...headerProps
 }) {
@@ -59,7 +61,9 @@ export default function Screen({
             </>
           }
         />
-        {!isOnline && !isDetailPane && <ConnectionBanner />}
+        {!isOnline && !isDetailPane && (
+          <ConnectionBanner style={!isFullBleed && styles.bannerMargin} />
+        )}
         {!isDetailPane && <RejectedChangesBanner />}
         <View style={styles.content}>{children}</View>
         {hasButtons && !hasHeaderButtons && <ButtonBar>{buttonElements}</ButtonBar>}
@@ -71,6 +75,7 @@ export default function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
+  bannerMargin: { marginBottom: 6 },
   headerButton: { minHeight: MIN_TOUCH_SIZE },
   headerButtons: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap },
 }));

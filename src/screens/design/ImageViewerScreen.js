@@ -10,7 +10,7 @@ export default function ImageViewerScreen({ route }) {
   const { imageId, title = 'Image' } = route.params;
 
   return (
-    <Screen title={title}>
+    <Screen isFullBleed title={title}>
       <View style={[styles.container, { paddingBottom }]}>
         <ImagePreview imageId={imageId} label={title} />
       </View>
