@@ -28,6 +28,7 @@ export const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   primaryText: '#1D4ED8',
   primaryTint: '#E3ECFE',
+  primaryTintStrong: '#C7D8FD',
   success: '#16A34A',
   successText: '#15703A',
   successTint: '#DCF7E5',
@@ -58,6 +59,7 @@ export const DARK_COLORS = {
   onPrimary: '#FFFFFF',
   primaryText: '#8AB4FF',
   primaryTint: '#16294A',
+  primaryTintStrong: '#234078',
   success: '#22C55E',
   successText: '#5BDB8F',
   successTint: '#10301F',
@@ -89,6 +91,11 @@ export function createHeroColors(colors) {
     warning: DARK_COLORS.warningText,
     danger: DARK_COLORS.dangerText,
   };
+}
+
+/** Returns the palette for content on a selected row, whose own background is `primaryTint`. */
+export function createSelectionColors(colors) {
+  return { ...colors, primaryTint: colors.primaryTintStrong, surfaceMuted: colors.surface };
 }
 
 /** Maps each tone to the names of its colors. */

@@ -1,4 +1,10 @@
-import { createHeroColors, DARK_COLORS, LIGHT_COLORS, TONES } from './colors.js';
+import {
+  createHeroColors,
+  createSelectionColors,
+  DARK_COLORS,
+  LIGHT_COLORS,
+  TONES,
+} from './colors.js';
 
 function calculateLuminance(hexColor) {
   const [red, green, blue] = hexColor.match(/\w\w/g).map((hex) => {
@@ -49,6 +55,10 @@ describe.each([
 
   test('text on a hero card has a contrast of at least 4.5', () => {
     expect(listPairsBelow(4.5, createHeroColors(colors), CARD_TEXT_PAIRS)).toEqual([]);
+  });
+
+  test('a badge on a selected row has a contrast of at least 4.5', () => {
+    expect(listPairsBelow(4.5, createSelectionColors(colors), CARD_TEXT_PAIRS)).toEqual([]);
   });
 
   test('text on a toast has a contrast of at least 4.5', () => {

@@ -1,9 +1,14 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { createHeroColors, DARK_COLORS, LIGHT_COLORS } from './colors.js';
+import { createHeroColors, createSelectionColors, DARK_COLORS, LIGHT_COLORS } from './colors.js';
 
 function createTheme(colors, isDark) {
-  return { colors, isDark, heroTheme: { colors: createHeroColors(colors), isDark: true } };
+  return {
+    colors,
+    isDark,
+    heroTheme: { colors: createHeroColors(colors), isDark: true },
+    selectionTheme: { colors: createSelectionColors(colors), isDark },
+  };
 }
 
 export const THEMES = {

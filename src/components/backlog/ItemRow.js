@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme.js';
+import SelectionTheme from '../common/SelectionTheme.js';
 import ItemStatusButton from './ItemStatusButton.js';
 import ItemSummary from './ItemSummary.js';
 
@@ -7,15 +8,17 @@ export default function ItemRow({ item, getMember, sprintName, isSelected, onSel
   const styles = useStyles();
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
-      <ItemStatusButton item={item} />
-      <ItemSummary
-        item={item}
-        getMember={getMember}
-        sprintName={sprintName}
-        isSelected={isSelected}
-        onPress={() => onSelect(item.id)}
-        style={styles.summary}
-      />
+      <SelectionTheme isSelected={isSelected}>
+        <ItemStatusButton item={item} />
+        <ItemSummary
+          item={item}
+          getMember={getMember}
+          sprintName={sprintName}
+          isSelected={isSelected}
+          onPress={() => onSelect(item.id)}
+          style={styles.summary}
+        />
+      </SelectionTheme>
     </View>
   );
 }

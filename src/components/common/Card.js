@@ -1,20 +1,30 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
+import SelectionTheme from './SelectionTheme.js';
 import Touchable from './Touchable.js';
 
-export default function Card({ onPress, isSelected, style, ...props }) {
+export default function Card({ onPress, isSelected, style, children, ...props }) {
   const styles = useStyles();
   const cardStyle = [styles.card, isSelected && styles.selected, style];
+  const content = <SelectionTheme isSelected={isSelected}>{children}</SelectionTheme>;
 
-  if (!onPress) return <View style={cardStyle} {...props} />;
+  if (!onPress) {
+    return (
+      <View style={cardStyle} {...props}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={cardStyle}
       {...props}
-    />
+    >
+      {content}
+    </Touchable>
   );
 }
 

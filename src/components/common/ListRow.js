@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../theme/theme.js';
 import { isolateTextParts } from '../../utils/textDirection.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import SelectionTheme from './SelectionTheme.js';
 import Touchable from './Touchable.js';
 
 /**
@@ -37,25 +38,27 @@ export default function ListRow({
       {...pressProps}
       {...props}
     >
-      {leading}
-      <View style={styles.content}>
-        <View style={[styles.text, hasLargeText && styles.largeText]}>
-          <AppText
-            variant="rowTitle"
-            color={titleColor}
-            numberOfLines={titleLineCount * lineCountFactor}
-          >
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="secondary" numberOfLines={subtitleLineCount * lineCountFactor}>
-              {isolateTextParts(subtitle)}
+      <SelectionTheme isSelected={isSelected}>
+        {leading}
+        <View style={styles.content}>
+          <View style={[styles.text, hasLargeText && styles.largeText]}>
+            <AppText
+              variant="rowTitle"
+              color={titleColor}
+              numberOfLines={titleLineCount * lineCountFactor}
+            >
+              {title}
             </AppText>
-          )}
+            {Boolean(subtitle) && (
+              <AppText variant="secondary" numberOfLines={subtitleLineCount * lineCountFactor}>
+                {isolateTextParts(subtitle)}
+              </AppText>
+            )}
+          </View>
+          {trailing}
         </View>
-        {trailing}
-      </View>
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+        {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      </SelectionTheme>
     </Container>
   );
 }

@@ -5,6 +5,7 @@ import { SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import { formatTimeOrDay } from '../../utils/dateFormat.js';
 import AppText from '../common/AppText.js';
+import SelectionTheme from '../common/SelectionTheme.js';
 import Touchable from '../common/Touchable.js';
 import UnreadBadge from './UnreadBadge.js';
 
@@ -44,7 +45,7 @@ export default function StreamRow({
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
-      {leading}
+      <SelectionTheme isSelected={isSelected}>{leading}</SelectionTheme>
       <View style={styles.text}>
         <View style={styles.line}>
           <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.text}>
