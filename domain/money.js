@@ -8,6 +8,7 @@ const CURRENCIES_BY_FRACTION_DIGITS = [
 // The sign is on either side of the currency symbol, or after the number.
 const AMOUNT_PATTERN = /^([+-]?)([^\d.,+-]*)([+-]?)([\d.,]+)([^\d.,+-]*)(-?)$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
+const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(?:\d{3})+$)/g;
 const COMPACT_UNITS = [
   [1e9, 'B'],
   [1e6, 'M'],
@@ -36,6 +37,10 @@ export function getFractionDigits(currency) {
 
 export function getDecimalSeparator(locale) {
   return getFormatter(locale, 'USD', 1).format(1.5).includes('1,5') ? ',' : '.';
+}
+
+function getGroupSeparator(locale) {
+  return /0(\D)000/.exec(getFormatter(locale, 'USD', 0).format(1e7))?.[1] ?? ',';
 }
 
 export function getCurrencySymbol({ currency, locale }) {
@@ -124,9 +129,14 @@ export function formatCompactMoney(amountMinor, { currency, locale }) {
     .replace(/\p{Nd}(?=\P{Nd}*$)/u, (lastDigit) => lastDigit + suffix);
 }
 
-/** `6400.00`: the text of an amount field, which parseMoney reads back unchanged. */
+/** `6400.00`, in every locale. */
+export function formatPlainMoney(amountMinor, currency) {
+  return convertToMajorUnits(amountMinor, currency).toFixed(getFractionDigits(currency));
+}
+
+/** `6,400.00`: the text of an amount field, in the ASCII digits that parseMoney reads back. */
 export function formatEditableMoney(amountMinor, { currency, locale }) {
-  return convertToMajorUnits(amountMinor, currency)
-    .toFixed(getFractionDigits(currency))
-    .replace('.', getDecimalSeparator(locale));
+  const [integerText, fractionText] = formatPlainMoney(amountMinor, currency).split('.');
+  const groupedText = integerText.replace(THOUSANDS_BOUNDARY_PATTERN, getGroupSeparator(locale));
+  return fractionText ? groupedText + getDecimalSeparator(locale) + fractionText : groupedText;
 }

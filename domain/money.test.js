@@ -73,6 +73,37 @@ describe('parseMoney', () => {
   });
 });
 
+describe('formatEditableMoney', () => {
+  test.each([
+    ['en-US', 'USD', '120,000.00'],
+    ['de-DE', 'EUR', '120.000,00'],
+    ['sv-SE', 'SEK', '120\u00a0000,00'],
+    ['ja-JP', 'JPY', '12,000,000'],
+    ['ar-EG', 'KWD', '12,000.000'],
+  ])('groups thousands in %s', (locale, currency, expectedText) => {
+    expect(formatEditableMoney(12_000_000, { currency, locale })).toBe(expectedText);
+  });
+
+  test('parseMoney reads back any amount in every two-letter language and in regional variants', () => {
+    const letters = [...'abcdefghijklmnopqrstuvwxyz'];
+    const languages = letters.flatMap((first) => letters.map((second) => first + second));
+    const variants = 'ar-EG ar-MA de-AT de-CH en-IN en-ZA es-MX fr-CA fr-CH pt-PT'.split(' ');
+    const amountArbitrary = fc.integer({ min: -1e14, max: 1e14 });
+    const currencyArbitrary = fc.constantFrom('USD', 'JPY', 'KWD');
+
+    for (const locale of Intl.NumberFormat.supportedLocalesOf([...languages, ...variants])) {
+      const property = fc.property(amountArbitrary, currencyArbitrary, (amountMinor, currency) => {
+        const options = { currency, locale };
+        expect([locale, parseMoney(formatEditableMoney(amountMinor, options), options)]).toEqual([
+          locale,
+          amountMinor,
+        ]);
+      });
+      fc.assert(property, { seed: 2, numRuns: 30 });
+    }
+  });
+});
+
 test('formatMoney shows the minor unit', () => {
   expect(formatMoney(640_000, US_DOLLARS)).toBe('$6,400.00');
 });

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formatEditableMoney } from '../money.js';
+import { formatPlainMoney } from '../money.js';
 import { formatItemKey } from '../project.js';
 import { FORMULA_PATTERN } from './formulaEscape.js';
 
@@ -42,7 +42,7 @@ export function formatBacklogCsv(items, { project, members, sprints }) {
 export function formatSpendCsv(entries, { currency }) {
   return formatCsv(entries, {
     Date: (entry) => entry.date,
-    Amount: (entry) => formatEditableMoney(entry.amountMinor, { currency, locale: 'en-US' }),
+    Amount: (entry) => formatPlainMoney(entry.amountMinor, currency),
     Currency: () => currency,
     Category: (entry) => entry.category,
     Note: (entry) => entry.note,
