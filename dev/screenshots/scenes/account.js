@@ -81,12 +81,6 @@ export const ACCOUNT_SCENES = [
     hasEmptyState: false,
   }),
   {
-    name: 'delete-account-project',
-    path: 'account/delete',
-    user: EMPTY_PROJECT_USER,
-    prepare: pressButtons(/: Delete project$/),
-  },
-  {
     name: 'delete-account-transfer',
     path: 'account/delete',
     user: DEMO_USERS.ana,

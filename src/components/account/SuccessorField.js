@@ -2,12 +2,33 @@ import { formatCount } from '../../../domain/text.js';
 import { ROLE_DETAILS } from '../../config/roles.js';
 import Avatar from '../common/Avatar.js';
 import IconBox from '../common/IconBox.js';
+import ListRow from '../common/ListRow.js';
+import RowGroup from '../common/RowGroup.js';
+import { useFormField } from '../forms/FieldFrame.js';
 import SelectField from '../forms/SelectField.js';
 
 const LEADING_SIZE = 28;
+const DELETE_ICON = <IconBox icon="trash-outline" tone="danger" size={LEADING_SIZE} />;
 
 /** Chooses the next manager of `project`, or its deletion. */
 export default function SuccessorField({ project: { id, name, otherMembers } }) {
+  const fieldName = `successorIds.${id}`;
+  const isDeletionSelected = useFormField(fieldName).value === null;
+
+  // If the last other member leaves while the form is open, the user must still select deletion.
+  if (otherMembers.length === 0 && isDeletionSelected) {
+    return (
+      <RowGroup>
+        <ListRow
+          title={name}
+          subtitle="Has no other member, so it is deleted with your account."
+          subtitleLineCount={3}
+          leading={DELETE_ICON}
+        />
+      </RowGroup>
+    );
+  }
+
   const transferOptions = otherMembers
     .map((member) => ({
       value: member.userId,
@@ -20,12 +41,12 @@ export default function SuccessorField({ project: { id, name, otherMembers } }) 
     value: null,
     label: 'Delete project',
     description: 'Removes everything in it for good',
-    leading: <IconBox icon="trash-outline" tone="danger" size={LEADING_SIZE} />,
+    leading: DELETE_ICON,
   };
 
   return (
     <SelectField
-      name={`successorIds.${id}`}
+      name={fieldName}
       label={name}
       placeholder="Transfer or delete"
       hint={
