@@ -10,10 +10,10 @@ import { useSession } from './useSession.js';
 
 /**
  * Returns the lastSeenAt from which entries are "New", and advances the stored one while the list
- * is in view. A visit lasts until the user leaves the tab; a route parameter carries it across a
- * rotation.
+ * is in view and not `isFiltered`, since that one time covers hidden entries too. A visit lasts until
+ * the user leaves the tab; a route parameter carries it across a rotation.
  */
-export function useInboxVisit({ isListReady, latestEntryId }) {
+export function useInboxVisit({ isListReady, isFiltered, latestEntryId }) {
   const services = useServices();
   const navigation = useNavigation();
   const { userId } = useSession();
@@ -21,7 +21,7 @@ export function useInboxVisit({ isListReady, latestEntryId }) {
   const newSince = useRoute().params?.newSince;
   const isListVisible = useIsScreenVisible() && isListReady;
   const canSend = useSelector((state) => selectCanSendAs(state, userId));
-  const canMarkSeen = isListVisible && canSend && Boolean(newSince);
+  const canMarkSeen = isListVisible && !isFiltered && canSend && Boolean(newSince);
 
   useEffect(() => {
     if (isListVisible && lastSeenAt && !newSince) navigation.setParams({ newSince: lastSeenAt });

@@ -162,6 +162,18 @@ describe('Activity', () => {
     expect(screen.queryByText('Checkout outage')).toBeNull();
   });
 
+  test('a filtered visit marks nothing as seen', async () => {
+    const team = await createTestChannel();
+    await addRisk(team.manager, team.projectId, 'Checkout outage');
+    await assignItem(team, team.engineer, 'Autocomplete');
+    renderApp(team.engineer, { path: 'inbox?scope=mine' });
+    await screen.findByText('CHK-1 was assigned to you');
+
+    await addRisk(team.manager, team.projectId, 'Map license');
+
+    expect(await screen.findByRole('tab', { name: 'Inbox, 3 unread' })).toBeOnTheScreen();
+  });
+
   test('scrolling to the end of the first 40 entries loads older ones', async () => {
     const { projectId, manager } = await createTestProject();
     await seedInboxEntries(manager, { projectId, entryCount: 41 });

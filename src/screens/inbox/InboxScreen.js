@@ -33,15 +33,16 @@ export default function InboxScreen() {
 
   const projects = useOwnProjects();
   const filter = useInboxFilter(projects, { hasScope: isActivityView });
+  const isFiltered = filter.label !== '';
   const entriesResult = usePagedQuery(buildInboxQuery(useInboxOwner(), filter));
   const newSince = useInboxVisit({
     isListReady: isActivityView && entriesResult.status === 'ready',
+    isFiltered,
     latestEntryId: entriesResult.data?.[0]?.id,
   });
   const newEventCount = useNewEventCount();
   const myWork = useMyWork(filter.projectId);
 
-  const isFiltered = filter.label !== '';
   const showsProjectNames = projects.length > 1 && !filter.projectId;
   const listProps = {
     getProjectName: (projectId) =>
