@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
+import { useInitialScrollCorrection } from '../../hooks/useInitialScrollCorrection.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import IconButton from '../common/IconButton.js';
@@ -32,13 +33,20 @@ export default function MessageList({
   const styles = useStyles();
   const { paddingHorizontal, paddingTop } = useContentInsets();
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+  const { correctScroll, stopCorrection } = useInitialScrollCorrection(listRef, {
+    initialRowIndex,
+    lastRowId: rows.at(-1)?.message.id,
+  });
   const { hasMore, loadMore } = olderResult;
   // Following the end while newer pages load would scroll past each of them.
   const followsNewMessages = layout !== 'comments' && !newerResult?.hasMore;
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAwayFromEnd(distanceToEnd > END_THRESHOLD * layoutMeasurement.height);
+    const isBeyondThreshold = distanceToEnd > END_THRESHOLD * layoutMeasurement.height;
+    setIsAwayFromEnd(isBeyondThreshold);
+    // A screen reader scrolls without a drag.
+    if (isBeyondThreshold) stopCorrection();
   }
 
   // FlashList ignores the container's bottom padding when it aligns a short list to the bottom.
@@ -63,6 +71,8 @@ export default function MessageList({
         onStartReachedThreshold={0.5}
         onEndReached={newerResult?.loadMore}
         onScroll={handleScroll}
+        onScrollBeginDrag={stopCorrection}
+        onContentSizeChange={layout === 'chat' && rows.length > 0 ? correctScroll : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingTop }}
