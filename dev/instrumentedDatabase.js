@@ -2,8 +2,9 @@ import { applyExtremeContent } from './extremeContent.js';
 
 /**
  * Counts document reads and open listeners in `probe`. When `probe.fault` is
- * `{ collectionName, state, errorCode? }`, queries of that collection stay `loading` or fail with an
- * `error`. `probe.fieldOverrides` maps a document id to fields that replace the stored ones.
+ * `{ collectionName, state, errorCode? }`, queries of that collection stay `loading`, are `empty`
+ * or fail with an `error`. `probe.fieldOverrides` maps a document id to fields that replace the
+ * stored ones, and `probe.generatedId` replaces each new document id.
  * `probe.isReadOnly` keeps a visit from marking anything as read, and `probe.hasExtremeContent`
  * replaces names and amounts with the longest ones.
  */
@@ -20,6 +21,7 @@ export function instrumentDatabase(database, probe) {
       probe.isFaultReached = true;
       const { state, errorCode = 'internal' } = probe.fault;
       if (state === 'error') queueMicrotask(() => onError({ code: errorCode }));
+      if (state === 'empty') queueMicrotask(() => onResult({ documents: [], isFromCache: false }));
       return () => {};
     }
 
@@ -55,6 +57,10 @@ export function instrumentDatabase(database, probe) {
     return documents;
   }
 
+  function generateId() {
+    return probe.generatedId ?? database.generateId();
+  }
+
   function unsubscribeListeners() {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
@@ -65,5 +71,12 @@ export function instrumentDatabase(database, probe) {
     updateDocument: skipWrite,
     runInTransaction: skipWrite,
   };
-  return { ...database, ...writeOverrides, subscribeToQuery, fetchDocuments, unsubscribeListeners };
+  return {
+    ...database,
+    ...writeOverrides,
+    subscribeToQuery,
+    fetchDocuments,
+    generateId,
+    unsubscribeListeners,
+  };
 }

@@ -27,17 +27,17 @@ async function runSceneSteps(page, { path, fault, isOffline, prepare }) {
 }
 
 /**
- * A scene is `{ name, path, user?, prepare?, fault?, fieldOverrides?, isOffline?, isPhoneOnly? }`.
+ * A scene is `{ name, path, isOffline?, isPhoneOnly? }`, plus any of:
  * - `user` defaults to the demo manager; null is signed out.
  * - `prepare(page)` opens a sheet or fills a form. It must save nothing, since scenes share the data.
- * - `fault` and `fieldOverrides` change query results: see dev/instrumentedDatabase.js.
+ * - `fault`, `fieldOverrides` and `generatedId` change the data: see dev/instrumentedDatabase.js.
  *
  * Call closeScene before the next scene.
  */
 export async function openScene(page, scene) {
-  const { fault, fieldOverrides, hasExtremeContent, hasLargeText } = scene;
+  const { fault, fieldOverrides, generatedId, hasExtremeContent, hasLargeText } = scene;
   const initScript = await page.addInitScript(initializePage, {
-    databaseProbe: { fault, fieldOverrides, hasExtremeContent, isReadOnly: true },
+    databaseProbe: { fault, fieldOverrides, generatedId, hasExtremeContent, isReadOnly: true },
     fontScale: hasLargeText ? LARGE_FONT_SCALE : 1,
   });
   try {

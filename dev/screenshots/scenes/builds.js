@@ -3,7 +3,8 @@ import { pressButtons } from '../../browser.js';
 import { DEMO_USERS } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
 
-const PIPELINE_PATH = 'builds/pipelines/demo-web-checkout';
+const PIPELINE_ID = 'demo-web-checkout';
+const PIPELINE_PATH = `builds/pipelines/${PIPELINE_ID}`;
 const FAILED_RUN_PATH = 'builds/runs/demo-web-checkout_482_1';
 const QUEUED_RETRY_ID = 'demo-nightly-e2e_304_2';
 // Keeps a queued retry from timing out, however long the capture takes.
@@ -31,12 +32,23 @@ function openFirstPipelineRuns(page) {
     .click();
 }
 
-/** Answers the call in the browser, so that the demo pipeline keeps its token. */
-async function showRotatedToken(page) {
-  await page.route('**/*rotatePipelineToken', (route) =>
+/** Answers calls of `functionName` in the browser, so that the demo data stays unchanged. */
+function stubTokenResponse(page, functionName) {
+  return page.route(`**/*${functionName}`, (route) =>
     route.fulfill({ json: { result: { token: SAMPLE_TOKEN } } }),
   );
+}
+
+async function showRotatedToken(page) {
+  await stubTokenResponse(page, 'rotatePipelineToken');
   await pressButtons('Rotate token', 'Rotate')(page);
+  await page.getByText(SAMPLE_TOKEN, { exact: true }).waitFor();
+}
+
+async function submitNewPipeline(page) {
+  await stubTokenResponse(page, 'createPipeline');
+  await page.getByLabel('Name', { exact: true }).fill('web-checkout');
+  await pressButtons('Create pipeline')(page);
   await page.getByText(SAMPLE_TOKEN, { exact: true }).waitFor();
 }
 
@@ -49,6 +61,17 @@ export const BUILD_SCENES = [
   { name: 'builds-selected', path: 'builds', prepare: openFailingPipeline },
   ...listStateScenes({ name: 'builds', path: 'builds', collectionName: 'pipelines' }),
   { name: 'pipeline-new', path: 'builds/new' },
+  {
+    name: 'pipeline-connect',
+    path: 'builds/new',
+    generatedId: PIPELINE_ID,
+    prepare: submitNewPipeline,
+  },
+  {
+    name: 'pipeline-runs-empty',
+    path: PIPELINE_PATH,
+    fault: { collectionName: 'buildRuns', state: 'empty' },
+  },
   { name: 'pipeline-runs', path: 'builds', prepare: openFirstPipelineRuns },
   ...listStateScenes({
     name: 'pipeline-runs',
