@@ -1,11 +1,11 @@
 import { getChangeRequestThreadId, getDirectConversationId } from '../../domain/conversations.js';
+import { ensureChangeRequestThread } from '../../functions/src/messages/changeRequestThreads.js';
 import {
-  copyProfileToDirectConversations,
   deleteProjectConversations,
-  ensureChangeRequestThread,
   eraseUserFromConversations,
   removeMemberMessageState,
-} from '../../functions/src/messages/conversationLifecycle.js';
+} from '../../functions/src/messages/conversationCleanup.js';
+import { copyProfileToDirectConversations } from '../../functions/src/messages/participantProfiles.js';
 import { createIsolatedMessageServer } from '../support/isolatedMessageServer.js';
 
 const server = createIsolatedMessageServer();

@@ -5,7 +5,7 @@ import {
 } from '../../domain/conversations.js';
 import { buildBodyFields, DELETED_MESSAGE_FIELDS } from '../../domain/messages.js';
 import { formatUserToken } from '../../domain/text.js';
-import { ensureChangeRequestThread } from '../../functions/src/messages/conversationLifecycle.js';
+import { ensureChangeRequestThread } from '../../functions/src/messages/changeRequestThreads.js';
 import { createIsolatedMessageServer } from '../support/isolatedMessageServer.js';
 
 const server = createIsolatedMessageServer();

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { buildDirectoryEntry } from '../../../domain/memberDirectory.js';
 import { writeDirectoryEntry } from '../members/memberDirectory.js';
 import { buildUserMembershipsQuery, pickPublicProfile } from '../members/memberships.js';
-import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
+import { copyProfileToDirectConversations } from '../messages/participantProfiles.js';
 
 async function copyProfileToMemberships(database, userId) {
   const memberships = await buildUserMembershipsQuery(database, userId).select().get();

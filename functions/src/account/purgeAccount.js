@@ -1,7 +1,7 @@
 import { getDeletionMarkerRef } from '../common/access.js';
 import { deleteQueryResults } from '../common/deleteQueryResults.js';
 import { eraseFormerMember } from '../members/formerMembers.js';
-import { eraseUserFromConversations } from '../messages/conversationLifecycle.js';
+import { eraseUserFromConversations } from '../messages/conversationCleanup.js';
 import { ignoreMissingUser } from './authUsers.js';
 
 /** Deletes what a deleted account held. After an interruption, the retry deletes what remains. */

@@ -1,5 +1,5 @@
 import { getProjectRef, getSummaryRef, readRecord } from '../common/documents.js';
-import { ensureChangeRequestThread } from '../messages/conversationLifecycle.js';
+import { ensureChangeRequestThread } from '../messages/changeRequestThreads.js';
 import { writeStatusEvent } from './changeRequestEvents.js';
 
 function countByProposer(snapshots) {

@@ -1,10 +1,8 @@
 import { getProjectRef } from '../common/documents.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
 import { removeProjectInboxEntries } from '../inbox/inboxEntries.js';
-import {
-  copyProfileToDirectConversations,
-  removeMemberMessageState,
-} from '../messages/conversationLifecycle.js';
+import { removeMemberMessageState } from '../messages/conversationCleanup.js';
+import { copyProfileToDirectConversations } from '../messages/participantProfiles.js';
 import { sendPush } from '../push/sendPush.js';
 import { getMembershipRef } from './memberships.js';
 

@@ -5,7 +5,7 @@ import { formatUserToken } from '../../../domain/text.js';
 import { authorizeUser } from '../common/access.js';
 import { getProjectRef } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
-import { copyProfileToDirectConversations } from '../messages/conversationLifecycle.js';
+import { copyProfileToDirectConversations } from '../messages/participantProfiles.js';
 import { getFormerMemberRef } from './formerMembers.js';
 import { reserveMembership } from './membershipLimits.js';
 import { fetchProfile, getMembershipRef, writeMembership } from './memberships.js';

@@ -24,3 +24,17 @@ export function writeConversation(writer, conversationRef, fields) {
     ...fields,
   });
 }
+
+async function listDocumentRefs(query) {
+  return (await query.select().get()).docs.map(({ ref }) => ref);
+}
+
+export function listProjectConversationRefs(database, projectId) {
+  return listDocumentRefs(database.collection('conversations').where('projectId', '==', projectId));
+}
+
+export function listDirectConversationRefs(database, userId) {
+  return listDocumentRefs(
+    database.collection('conversations').where('participantIds', 'array-contains', userId),
+  );
+}

@@ -1,5 +1,5 @@
 import { getProjectRef } from '../common/documents.js';
-import { deleteProjectConversations } from '../messages/conversationLifecycle.js';
+import { deleteProjectConversations } from '../messages/conversationCleanup.js';
 import { getProjectDeletionMarkerRef } from './deleteProject.js';
 
 /** Deletes what a deleted project held. After an interruption, the retry deletes what remains. */
