@@ -28,6 +28,13 @@ describe('getTargetRoute', () => {
     expect(Object.keys(params)).toEqual(expect.arrayContaining(requiredNames));
   });
 
+  test('the entry of a member who left opens the member list of its project', () => {
+    expect(getTargetRoute({ targetType: 'members', targetId: 'zoe', projectId: 'alpha' })).toEqual({
+      name: 'Members',
+      params: { projectId: 'alpha' },
+    });
+  });
+
   test('a direct message has no project', () => {
     expect(
       getTargetRoute({ targetType: 'conversation', targetId: 'ana_zoe', projectId: null }),

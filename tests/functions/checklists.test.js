@@ -1,5 +1,6 @@
 import { createRecord, deleteRecord, updateRecord } from '../../dev/projectActions.js';
 import {
+  createRemovedMember,
   createServerProject,
   createServerTeam,
   driver,
@@ -12,6 +13,7 @@ let team;
 
 beforeAll(async () => {
   team = await createServerTeam();
+  team.removedMember = await createRemovedMember(team, 'manager');
 });
 
 function createItem(checklistId) {
@@ -105,11 +107,14 @@ test('deleting a checked item lowers both counters', async () => {
   });
 });
 
-test.each(['stakeholder', 'outsider'])('%s cannot check an item', async (actor) => {
-  const [id] = (await createChecklist(1)).itemIds;
+test.each(['stakeholder', 'outsider', 'removedMember'])(
+  '%s cannot check an item',
+  async (actor) => {
+    const [id] = (await createChecklist(1)).itemIds;
 
-  await expect(updateItem(actor, { id, checked: true })).rejects.toMatchObject(PERMISSION_DENIED);
-});
+    await expect(updateItem(actor, { id, checked: true })).rejects.toMatchObject(PERMISSION_DENIED);
+  },
+);
 
 test('the item past the limit of 200 is rejected', async () => {
   const { checklistId } = await createChecklist(0);
