@@ -1,6 +1,6 @@
 import { calculateTicks, createLinearScale } from '../../components/charts/scales.js';
 import { formatShortDate } from '../dateFormat.js';
-import { html } from './html.js';
+import { renderHtml } from './html.js';
 
 const WIDTH = 340;
 const HEIGHT = 124;
@@ -18,10 +18,10 @@ export function renderBurndownSvg({ days, currentIndex, maxPoints, remainingPoin
   );
   const currentX = getX(currentIndex);
 
-  return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Points remaining by day">
+  return renderHtml`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Points remaining by day">
     ${ticks.map(
       (tick) =>
-        html`<path class="grid" d="M${PLOT.left} ${getY(tick)}H${PLOT.right}" />
+        renderHtml`<path class="grid" d="M${PLOT.left} ${getY(tick)}H${PLOT.right}" />
           <text x="${PLOT.left - 6}" y="${getY(tick) + 3}" text-anchor="end">${tick}</text>`,
     )}
     <text x="${PLOT.left}" y="${HEIGHT - 3}">${formatShortDate(days[0].date)}</text>

@@ -14,6 +14,6 @@ function renderValue(value) {
 }
 
 /** A template tag that escapes every value but nested templates. The result's `source` is the HTML. */
-export function html(strings, ...values) {
+export function renderHtml(strings, ...values) {
   return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
 }

@@ -1,7 +1,7 @@
 import { calculateProgressPercent } from '../../../domain/summary.js';
 import { formatFullDate } from '../dateFormat.js';
 import { renderBurndownSvg } from './burndownSvg.js';
-import { html } from './html.js';
+import { renderHtml } from './html.js';
 import { describeReport } from './reportContent.js';
 import { REPORT_STYLES } from './reportStyles.js';
 
@@ -11,11 +11,11 @@ const LETTER_LOCALE_PATTERN = /-(US|CA|MX)\b/;
 const MAX_NOTE_LINE_COUNT = 5;
 
 function renderBadge(badge) {
-  return badge && html`<span class="badge ${badge.tone}">${badge.label}</span>`;
+  return badge && renderHtml`<span class="badge ${badge.tone}">${badge.label}</span>`;
 }
 
 function renderHero({ summary }, { progress, deliveryText, healthBadge, causeTexts }) {
-  return html`<section class="hero columns">
+  return renderHtml`<section class="hero columns">
     <div>
       <h2>Progress</h2>
       <p>
@@ -29,14 +29,14 @@ function renderHero({ summary }, { progress, deliveryText, healthBadge, causeTex
     </div>
     <div>
       <h2>Why it’s ${healthBadge.label}</h2>
-      ${causeTexts.map((text) => html`<p class="cause one-line">• ${text}</p>`)}
+      ${causeTexts.map((text) => renderHtml`<p class="cause one-line">• ${text}</p>`)}
       ${causeTexts.length === 0 && 'Risks, builds, milestones and budget raise no concern.'}
     </div>
   </section>`;
 }
 
 function renderMetric({ label, value, caption, badge }) {
-  return html`<section class="card metric">
+  return renderHtml`<section class="card metric">
     <h2>${label}</h2>
     <p class="figure one-line">${value}</p>
     <p class="secondary">${caption}</p>
@@ -48,35 +48,35 @@ function renderNote({ text }, authorName) {
   const lines = text.split(/\n+/);
   // A note of many short lines runs on as one paragraph, so that it fits the page whole.
   const paragraphs = lines.length > MAX_NOTE_LINE_COUNT ? [text] : lines;
-  return html`<section class="card note">
+  return renderHtml`<section class="card note">
     <h2 class="one-line">Note from ${authorName}</h2>
-    ${paragraphs.map((paragraph) => html`<p dir="auto">${paragraph}</p>`)}
+    ${paragraphs.map((paragraph) => renderHtml`<p dir="auto">${paragraph}</p>`)}
   </section>`;
 }
 
 function renderBurndown({ period, burndown }) {
-  return html`<section class="card">
+  return renderHtml`<section class="card">
     <h2 class="one-line">Burndown · ${period.sprint.name}</h2>
     ${renderBurndownSvg(burndown)}
   </section>`;
 }
 
 function renderRow({ title, detail, badge }) {
-  return html`<div class="row">
+  return renderHtml`<div class="row">
     <p class="row-title" dir="auto">${title}</p>
     <p class="secondary one-line">${renderBadge(badge)} ${detail}</p>
   </div>`;
 }
 
 function renderList({ heading, rows, emptyText }) {
-  return html`<section class="card">
+  return renderHtml`<section class="card">
     <h2 class="one-line">${heading}</h2>
-    ${rows.length > 0 ? rows.map(renderRow) : html`<p class="secondary">${emptyText}</p>`}
+    ${rows.length > 0 ? rows.map(renderRow) : renderHtml`<p class="secondary">${emptyText}</p>`}
   </section>`;
 }
 
 function renderPage(report, content, noteAuthorName) {
-  return html`<!doctype html>
+  return renderHtml`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
@@ -99,7 +99,7 @@ function renderPage(report, content, noteAuthorName) {
           <div class="columns">
             <section class="card">
               <h2>Highlights</h2>
-              ${content.highlights.map((text) => html`<p class="highlight">${text}</p>`)}
+              ${content.highlights.map((text) => renderHtml`<p class="highlight">${text}</p>`)}
             </section>
             ${report.burndown && renderBurndown(report)}
           </div>

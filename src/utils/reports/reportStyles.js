@@ -8,7 +8,7 @@ const toneRules = Object.entries(TONES).map(
 
 // A Letter page is 1,056 CSS pixels high in Chromium, and fewer in WebKit, which prints at a larger
 // scale. Line clamps keep the longest content under the max-height of main, so nothing is cut off.
-// The text goes through the html tag, so it must hold no quotation mark or angle bracket.
+// The text goes through renderHtml, so it must hold no quotation mark or angle bracket.
 export const REPORT_STYLES = `
   @page { margin: 0; }
   * { box-sizing: border-box; min-width: 0; margin: 0; padding: 0; }
