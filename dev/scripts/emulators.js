@@ -10,7 +10,7 @@ import {
   requireFreePort,
 } from './processes.js';
 
-export const EMULATOR_LOG_FILE = 'emulators-debug.log';
+const EMULATOR_LOG_FILE = 'emulators-debug.log';
 
 const PREREQUISITES = {
   java: 'Java is missing. The Firestore emulator needs version 11 or later.',

@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import { defineOptionalText, defineRequiredText, optionalIdSchema } from '../validation.js';
 
-export const BUG_SEVERITIES = ['minor', 'major', 'critical'];
+const BUG_SEVERITIES = ['minor', 'major', 'critical'];
 export const BUG_STATUSES = ['open', 'fixed', 'closed'];
 
 function deriveFields({ before, after, userId, time }) {

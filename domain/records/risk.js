@@ -1,7 +1,7 @@
 import { boolean, object, string } from 'yup';
 import { defineRequiredText } from '../validation.js';
 
-export const RISK_SEVERITIES = ['low', 'medium', 'high'];
+const RISK_SEVERITIES = ['low', 'medium', 'high'];
 
 export const riskType = {
   collectionName: 'risks',

@@ -1,4 +1,4 @@
-export const MAX_BADGE_COUNT = 99;
+const MAX_BADGE_COUNT = 99;
 
 export function formatBadgeCount(count) {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
