@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme.js';
-import SelectionTheme from '../common/SelectionTheme.js';
 import ItemStatusButton from './ItemStatusButton.js';
 import ItemSummary from './ItemSummary.js';
 
@@ -8,17 +7,15 @@ export default function ItemRow({ item, getMember, sprintName, isSelected, onSel
   const styles = useStyles();
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
-      <SelectionTheme isSelected={isSelected}>
-        <ItemStatusButton item={item} />
-        <ItemSummary
-          item={item}
-          getMember={getMember}
-          sprintName={sprintName}
-          isSelected={isSelected}
-          onPress={() => onSelect(item.id)}
-          style={styles.summary}
-        />
-      </SelectionTheme>
+      <ItemStatusButton item={item} />
+      <ItemSummary
+        item={item}
+        getMember={getMember}
+        sprintName={sprintName}
+        isSelected={isSelected}
+        onPress={() => onSelect(item.id)}
+        style={styles.summary}
+      />
     </View>
   );
 }

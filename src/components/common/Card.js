@@ -1,30 +1,20 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
-import SelectionTheme from './SelectionTheme.js';
 import Touchable from './Touchable.js';
 
-export default function Card({ onPress, isSelected, style, children, ...props }) {
+export default function Card({ onPress, isSelected, style, ...props }) {
   const styles = useStyles();
   const cardStyle = [styles.card, isSelected && styles.selected, style];
-  const content = <SelectionTheme isSelected={isSelected}>{children}</SelectionTheme>;
 
-  if (!onPress) {
-    return (
-      <View style={cardStyle} {...props}>
-        {content}
-      </View>
-    );
-  }
+  if (!onPress) return <View style={cardStyle} {...props} />;
   return (
     <Touchable
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={cardStyle}
       {...props}
-    >
-      {content}
-    </Touchable>
+    />
   );
 }
 
