@@ -65,6 +65,7 @@ export const BUILD_SCENES = [
     name: 'pipeline-connect',
     path: 'builds/new',
     generatedId: PIPELINE_ID,
+    fieldOverrides: { [PIPELINE_ID]: { lastDeliveryAt: null } },
     prepare: submitNewPipeline,
   },
   {
