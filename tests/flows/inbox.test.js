@@ -13,8 +13,8 @@ import {
 } from '../support/app.js';
 import { createTestChangeRequest } from '../support/changeRequests.js';
 import { createTestProject } from '../support/clients.js';
-import { runAsEmulatorOwner } from '../support/mockTokenClient.js';
 import { createTestChannel, postMessage } from '../support/messages.js';
+import { runAsEmulatorOwner } from '../support/mockTokenClient.js';
 import { waitForDocuments } from '../support/queries.js';
 
 // The one event of a project from createTestChannel, as its manager sees it.

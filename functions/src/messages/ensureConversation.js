@@ -7,8 +7,8 @@ import { AppError } from '../../../domain/errors.js';
 import { authorizeMember, authorizeUser } from '../common/access.js';
 import { getProjectRef, requireRecord } from '../common/documents.js';
 import { pickPublicProfile } from '../members/memberships.js';
-import { getConversationRef, writeConversation } from './conversationDocuments.js';
 import { ensureChangeRequestThread } from './changeRequestThreads.js';
+import { getConversationRef, writeConversation } from './conversationDocuments.js';
 import { haveSharedProject } from './sharedProjects.js';
 
 async function ensureDirectConversation({ database, clock }, { userId, conversationId }) {
