@@ -22,6 +22,13 @@ export async function startFaultyDevice({ firebaseProjectId, client, shouldLoseR
     };
   }
 
+  // A deployed callable reports any unexpected error, such as a failed Firestore call, as `internal`.
+  function callFunction(name, input) {
+    return client.callFunction(name, input).catch((error) => {
+      throw error instanceof AppError ? error : new AppError('internal', error.message);
+    });
+  }
+
   function subscribeToUserId(onChange) {
     onChange(userId);
     return () => {};
@@ -29,7 +36,7 @@ export async function startFaultyDevice({ firebaseProjectId, client, shouldLoseR
 
   const services = {
     auth: { subscribeToUserId },
-    callFunction: addReplyLoss(client.callFunction),
+    callFunction: addReplyLoss(callFunction),
     database: { ...database, setDocument: addReplyLoss(database.setDocument) },
     clock: { getCurrentTime: () => new Date() },
     device: createFakeDevice(),
