@@ -1,6 +1,8 @@
 // A zone far from UTC exposes code that takes the calendar date from the device.
 process.env.TZ = 'Pacific/Auckland';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// The workers spend less time collecting garbage with a larger young generation.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 const CLIENT_SETUP_FILES = [
   '<rootDir>/tests/support/setupFetch.js',
@@ -20,10 +22,34 @@ const UNCOMPILED_PACKAGES = [
   '@reduxjs',
 ];
 
+// A global lookup in Jest's sandbox is slow, so each module receives these as local variables.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
+// Compiling for Hermes, as Metro does, keeps modern syntax and is faster than the default.
+function defineTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return { '\\.[jt]sx?$': ['babel-jest', { caller }] };
+}
+
 function defineNodeProject(displayName, directories) {
   return {
     displayName,
     testEnvironment: 'node',
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    transform: defineTransform(),
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
   };
 }
@@ -32,6 +58,7 @@ function defineAppProject(platform, directories) {
   return {
     ...defineNodeProject(platform, directories),
     preset: `jest-expo/${platform}`,
+    transform: defineTransform(platform),
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
@@ -56,7 +83,6 @@ export default {
       ...defineNodeProject('backend', ['tests/rules', 'tests/functions']),
       setupFilesAfterEnv: ['<rootDir>/tests/support/setupIndexes.js', ...CLIENT_SETUP_FILES],
     },
-    // One project per platform, because each project compiles React Native for itself.
     defineAppProject('ios', ['src', 'tests/acceptance', 'tests/flows', 'tests/screens']),
     defineAppProject('android', ['tests/acceptance', 'tests/screens']),
   ],

@@ -3,19 +3,23 @@ import { measureCalibration, SIMULATED_TEAMS } from './simulatedTeams.js';
 
 const SPRINT_COUNTS = [3, 4, 5, 6];
 
-function measureSafeDateRate(teams, sprintCounts) {
-  const rates = teams.flatMap((team) =>
-    sprintCounts.map(
-      (sprintCount) => measureCalibration(team, { sprintCount, projectCount: 500 }).safeDateRate,
-    ),
-  );
+const RESULTS = Object.entries(SIMULATED_TEAMS).flatMap(([teamName, team]) =>
+  SPRINT_COUNTS.map((sprintCount) => ({
+    ...measureCalibration(team, { sprintCount, projectCount: 500 }),
+    teamName,
+    sprintCount,
+  })),
+);
+
+function calculateMeanRate(isIncluded) {
+  const rates = RESULTS.filter(isIncluded).map(({ safeDateRate }) => safeDateRate);
   return sumNumbers(rates) / rates.length;
 }
 
 test.each(Object.keys(SIMULATED_TEAMS))(
   '%s teams meet the 85%% date 80–90%% of the time',
   (teamName) => {
-    const rate = measureSafeDateRate([SIMULATED_TEAMS[teamName]], SPRINT_COUNTS);
+    const rate = calculateMeanRate((result) => result.teamName === teamName);
 
     expect(rate).toBeGreaterThanOrEqual(0.8);
     expect(rate).toBeLessThanOrEqual(0.9);
@@ -25,7 +29,7 @@ test.each(Object.keys(SIMULATED_TEAMS))(
 test.each(SPRINT_COUNTS)(
   'after %i sprints, teams meet the 85%% date 80–90%% of the time',
   (sprintCount) => {
-    const rate = measureSafeDateRate(Object.values(SIMULATED_TEAMS), [sprintCount]);
+    const rate = calculateMeanRate((result) => result.sprintCount === sprintCount);
 
     expect(rate).toBeGreaterThanOrEqual(0.8);
     expect(rate).toBeLessThanOrEqual(0.9);

@@ -12,6 +12,9 @@ import {
 
 const EMULATOR_LOG_FILE = 'emulators-debug.log';
 
+// The JVM's optimizing compiler and parallel collector cost more CPU time than they save here.
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 const PREREQUISITES = {
   java: 'Java is missing. The Firestore emulator needs version 11 or later.',
   firebase: 'The Firebase CLI is missing. Install it with: npm install --global firebase-tools@14',
@@ -58,7 +61,12 @@ export async function runWithEmulators(
   const child = spawn('firebase', args, {
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: {
+      JAVA_TOOL_OPTIONS,
+      ...process.env,
+      ...OFFLINE_ENVIRONMENT,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    },
   });
   const logStream = createWriteStream(EMULATOR_LOG_FILE);
   child.stdout.pipe(logStream);

@@ -34,6 +34,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // React captures a stack for each element that it creates, and Jest raises their depth to 100.
 Error.stackTraceLimit = 15;
 
+// React Native's preset makes this a Jest mock, which would record each of React's many calls.
+performance.now = Date.now;
+
 // The Functions emulator starts a process for a function's first request, which can take seconds.
 configure({ asyncUtilTimeout: 30_000 });
 
