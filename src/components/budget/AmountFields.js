@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatEditableMoney, parseMoney } from '../../../domain/money.js';
+import { parseMoney } from '../../../domain/money.js';
 import { useMoneyOptions } from '../../hooks/useMoneyOptions.js';
 import RowGroup from '../common/RowGroup.js';
 import SwitchRow from '../common/SwitchRow.js';
@@ -30,7 +30,7 @@ export default function AmountFields({ autoFocus }) {
         currency={moneyOptions.currency}
         autoFocus={autoFocus}
         parseText={parseAmount}
-        formatValue={(value) => formatEditableMoney(Math.abs(value), moneyOptions)}
+        isSignHidden
       />
       <RowGroup>
         <SwitchRow
