@@ -93,9 +93,12 @@ export function parseMoney(text, { currency, locale }) {
 
   const fractionDigits = getFractionDigits(currency);
   const localeSeparator = getDecimalSeparator(locale);
+  const otherSeparator = localeSeparator === '.' ? ',' : '.';
+  // A lone `localeSeparator` never groups thousands: `12.500` can be 12.50 with a surplus digit.
+  const isLocaleDecimal = digits.replace(/\d/g, '') === localeSeparator;
   const amountMinor =
     parseUnsignedAmount(digits, localeSeparator, fractionDigits) ??
-    parseUnsignedAmount(digits, localeSeparator === '.' ? ',' : '.', fractionDigits);
+    (isLocaleDecimal ? null : parseUnsignedAmount(digits, otherSeparator, fractionDigits));
   return sign === '-' && amountMinor > 0 ? -amountMinor : amountMinor;
 }
 
@@ -134,9 +137,13 @@ export function formatPlainMoney(amountMinor, currency) {
   return convertToMajorUnits(amountMinor, currency).toFixed(getFractionDigits(currency));
 }
 
-/** `6,400.00`: the text of an amount field, in the ASCII digits that parseMoney reads back. */
-export function formatEditableMoney(amountMinor, { currency, locale }) {
+/**
+ * `6,400.00`, or `6400.00` without `isGrouped`: the text of an amount field, in the ASCII digits
+ * that parseMoney reads back.
+ */
+export function formatEditableMoney(amountMinor, { currency, locale, isGrouped = true }) {
   const [integerText, fractionText] = formatPlainMoney(amountMinor, currency).split('.');
-  const groupedText = integerText.replace(THOUSANDS_BOUNDARY_PATTERN, getGroupSeparator(locale));
+  const groupSeparator = isGrouped ? getGroupSeparator(locale) : '';
+  const groupedText = integerText.replace(THOUSANDS_BOUNDARY_PATTERN, groupSeparator);
   return fractionText ? groupedText + getDecimalSeparator(locale) + fractionText : groupedText;
 }

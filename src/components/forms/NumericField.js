@@ -6,7 +6,10 @@ function parseInteger(text) {
   return /^[+-]?\d+$/.test(text.trim()) ? Number(text) : null;
 }
 
-/** Keeps the typed text and stores its number: null when empty, NaN when `parseText` rejects it. */
+/**
+ * Stores the number of the typed text: null when empty, NaN when `parseText` rejects it. On blur,
+ * `formatValue(value, { isFocused })` replaces valid text, which shows how it was parsed.
+ */
 export default function NumericField({
   name,
   parseText = parseInteger,
@@ -15,6 +18,7 @@ export default function NumericField({
 }) {
   const { value, setValue } = useFormField(name);
   const [typedText, setTypedText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
   const parseValue = (text) => (text.trim() === '' ? null : (parseText(text) ?? NaN));
 
   function handleChangeText(text) {
@@ -23,8 +27,9 @@ export default function NumericField({
   }
 
   // The value can also be set from outside the field, which replaces the typed text.
-  const formattedText = Number.isFinite(value) ? formatValue(value) : '';
-  const text = Object.is(parseValue(typedText), value) ? typedText : formattedText;
+  const isTypedTextCurrent = Object.is(parseValue(typedText), value);
+  const formattedText = Number.isFinite(value) ? formatValue(value, { isFocused }) : '';
+  const text = isTypedTextCurrent && (isFocused || Number.isNaN(value)) ? typedText : formattedText;
   return (
     <TextField
       name={name}
@@ -32,6 +37,7 @@ export default function NumericField({
       selectTextOnFocus
       value={text}
       onChangeText={handleChangeText}
+      onFocusChange={setIsFocused}
       {...fieldProps}
     />
   );

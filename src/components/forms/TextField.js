@@ -25,6 +25,7 @@ export default function TextField({
   multiline,
   isWrapping,
   onValueChange,
+  onFocusChange,
   style,
   ...inputProps
 }) {
@@ -41,6 +42,11 @@ export default function TextField({
     const text = isWrapping ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
     setValue(text);
     onValueChange?.(text);
+  }
+
+  function handleFocusChange(hasFocus) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
   }
 
   function handleReturnKey() {
@@ -66,8 +72,8 @@ export default function TextField({
           accessibilityHint={error}
           value={value ?? ''}
           onChangeText={handleChangeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           multiline={multiline || isWrapping}
           placeholderTextColor={colors.textSecondary}
           style={[
