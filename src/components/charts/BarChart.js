@@ -53,6 +53,7 @@ export default function BarChart({ bars, summary, formatTick, height = 190 }) {
           bar={bar}
           x={getX(index)}
           width={Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH)}
+          slotWidth={slotWidth}
           getY={getY}
           hasValueLabel={hasValueLabels}
           hasLabel={(index - initialIndex) % labelStride === 0}

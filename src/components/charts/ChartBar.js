@@ -6,13 +6,17 @@ import { estimateLabelWidth } from './scales.js';
 export const BACKGROUND_BAR_OPACITY = 0.3;
 const CORNER_RADIUS = 5;
 const VALUE_LABEL_HEIGHT = 16;
+const VALUE_LABEL_PADDING = 4;
 
 /** One bar of a BarChart, centered on `x`. A negative value has no height. */
-export default function ChartBar({ bar, x, width, getY, hasValueLabel, hasLabel }) {
+export default function ChartBar({ bar, x, width, slotWidth, getY, hasValueLabel, hasLabel }) {
   const { colors } = useTheme();
   const baselineY = getY(0);
   const topY = getY(Math.max(bar.value, bar.backgroundValue, 0));
-  const valueLabelWidth = estimateLabelWidth([bar.valueLabel]);
+  const valueLabelWidth = Math.min(
+    estimateLabelWidth([bar.valueLabel]) + 2 * VALUE_LABEL_PADDING,
+    slotWidth,
+  );
 
   function getShape(value) {
     const y = getY(Math.max(value, 0));

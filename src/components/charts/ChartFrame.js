@@ -80,7 +80,12 @@ export default function ChartFrame({
           {width > 0 && children}
         </Svg>
         {selectedPoint && (
-          <ChartTooltip text={selectedPoint.description} x={selectedPoint.x} chartWidth={width} />
+          <ChartTooltip
+            text={selectedPoint.description}
+            x={selectedPoint.x}
+            chartWidth={width}
+            chartHeight={height}
+          />
         )}
       </View>
     </GestureDetector>

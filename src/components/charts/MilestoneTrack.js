@@ -37,16 +37,6 @@ export default function MilestoneTrack({
             {currentDate >= startDate && (
               <Rect {...TRACK_SHAPE} width={currentX} fill={colors.primary} />
             )}
-            {isTodayInRange && (
-              <Line
-                x1={currentX}
-                x2={currentX}
-                y1={1}
-                y2={2 * TRACK_Y}
-                stroke={colors.text}
-                strokeWidth={1.5}
-              />
-            )}
             {milestones.map((milestone) => (
               <Circle
                 key={milestone.id}
@@ -58,6 +48,16 @@ export default function MilestoneTrack({
                 strokeWidth={2}
               />
             ))}
+            {isTodayInRange && (
+              <Line
+                x1={currentX}
+                x2={currentX}
+                y1={1}
+                y2={2 * TRACK_Y}
+                stroke={colors.text}
+                strokeWidth={1.5}
+              />
+            )}
             <DateAxis
               startDate={startDate}
               endDate={endDate}
