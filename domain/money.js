@@ -106,11 +106,11 @@ function convertToMajorUnits(amountMinor, currency) {
   return amountMinor / 10 ** getFractionDigits(currency);
 }
 
-/** `$6,400.00` */
+/** `$6,400.00`, `−$420.00`. The sign is U+2212, since tabular numerals pad a hyphen. */
 export function formatMoney(amountMinor, { currency, locale }) {
-  return getFormatter(locale, currency, getFractionDigits(currency)).format(
-    convertToMajorUnits(amountMinor, currency),
-  );
+  return getFormatter(locale, currency, getFractionDigits(currency))
+    .format(convertToMajorUnits(amountMinor, currency))
+    .replace('-', '−');
 }
 
 /** `$6,400` */

@@ -108,6 +108,10 @@ test('formatMoney shows the minor unit', () => {
   expect(formatMoney(640_000, US_DOLLARS)).toBe('$6,400.00');
 });
 
+test('formatMoney gives a negative amount a minus sign', () => {
+  expect(formatMoney(-42_000, US_DOLLARS)).toBe('−$420.00');
+});
+
 test('formatRoundedMoney rounds to the major unit', () => {
   expect(formatRoundedMoney(640_050, US_DOLLARS)).toBe('$6,401');
 });
