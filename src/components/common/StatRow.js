@@ -4,7 +4,7 @@ import AppText from './AppText.js';
 
 /** A wrapping row of small figures: `{ label, value }`. `isCompact` puts each below its label. */
 export default function StatRow({ stats, isCompact }) {
-  const { hasLargeText } = useLayoutClass();
+  const { isTablet, hasLargeText } = useLayoutClass();
 
   return (
     <View style={styles.row}>
@@ -14,7 +14,12 @@ export default function StatRow({ stats, isCompact }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.stat, isCompact && styles.compactStat, hasLargeText && styles.largeStat]}
+          style={[
+            styles.stat,
+            isCompact && styles.compactStat,
+            isTablet && !isCompact && styles.tabletStat,
+            hasLargeText && styles.largeStat,
+          ]}
         >
           <AppText variant={isCompact ? 'rowTitle' : 'detailTitle'}>{value}</AppText>
           <AppText variant="secondary">{label}</AppText>
@@ -27,6 +32,7 @@ export default function StatRow({ stats, isCompact }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stat: { flexGrow: 1 },
+  tabletStat: { flexGrow: 0, minWidth: '22%' },
   largeStat: { flexGrow: 0, minWidth: '45%' },
   compactStat: { flexDirection: 'column-reverse' },
 });
