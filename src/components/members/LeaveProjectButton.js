@@ -30,7 +30,7 @@ export default function LeaveProjectButton({ members }) {
       label="Leave project"
       confirmation={{
         title: `Leave ${project.name}?`,
-        message: 'Your open items are unassigned. You’ll need a new invite to come back.',
+        message: 'Your open items become unassigned. You’ll need a new invite to come back.',
         confirmLabel: 'Leave',
       }}
       onConfirm={leaveProject}

@@ -68,7 +68,7 @@ export default function MembershipControls({ member }) {
           confirmation={{
             title: `Remove ${displayName}?`,
             message:
-              'They lose access at once, and their open items are unassigned. Their name stays on past work.',
+              'They lose access at once, and their open items become unassigned. Their name stays on past work.',
             confirmLabel: 'Remove',
           }}
           onConfirm={removeMember}
