@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useLayoutClass } from '../../hooks/useLayoutClass.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
 import HeroCard from '../common/HeroCard.js';
@@ -8,15 +9,17 @@ import Touchable from '../common/Touchable.js';
 
 export default function ProfileCard({ profile }) {
   const navigation = useNavigation();
+  const { isTablet, hasLargeText } = useLayoutClass();
+  const isStacked = hasLargeText && !isTablet;
 
   return (
     <Touchable
       aria-label={`Edit profile, ${profile.displayName}, ${profile.email}`}
       onPress={() => navigation.navigate('ProfileEditor')}
     >
-      <HeroCard style={styles.card}>
+      <HeroCard style={[styles.card, !isStacked && styles.row]}>
         <Avatar person={profile} size={60} />
-        <View style={styles.text}>
+        <View style={[styles.text, !isStacked && styles.rowText]}>
           <AppText variant="detailTitle" numberOfLines={2}>
             {profile.displayName}
           </AppText>
@@ -27,13 +30,15 @@ export default function ProfileCard({ profile }) {
             Edit profile
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        {!isStacked && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </HeroCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  text: { flex: 1, gap: 2 },
+  card: { gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  rowText: { flex: 1 },
 });
