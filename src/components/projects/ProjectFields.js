@@ -13,7 +13,13 @@ export default function ProjectFields({ isNew, isCurrencyLocked }) {
 
   return (
     <>
-      <TextField name="name" label="Name" nextFieldName="description" autoFocus={isNew} />
+      <TextField
+        name="name"
+        label="Name"
+        isWrapping
+        nextFieldName="description"
+        autoFocus={isNew}
+      />
       <TextField name="description" label="Description" placeholder="Optional" multiline />
       <FieldRow>
         <DateField name="startDate" label="Start date" />
