@@ -1,8 +1,10 @@
+import { MEMBER_DIRECTORY_ID } from '../../../domain/memberDirectory.js';
 import { pressButtons } from '../../browser.js';
 import { DEMO_USERS } from '../../demo/users.js';
 import { listStateScenes } from '../stateScenes.js';
+import { scrollToText } from './scrollToText.js';
 
-const { mina, sara, theo } = DEMO_USERS;
+const { ana, mina, sara } = DEMO_USERS;
 const path = 'change-requests/demo-change-request';
 const EDITOR_PATH = 'change-requests/edit/demo-change-request';
 
@@ -45,7 +47,8 @@ export const CHANGE_REQUEST_SCENES = [
   {
     name: 'change-request-sole-manager',
     path: `${path}-own`,
-    fieldOverrides: { [theo.id]: { role: 'engineer' } },
+    fieldOverrides: { [MEMBER_DIRECTORY_ID]: { people: { [ana.id]: ana, [mina.id]: mina } } },
+    prepare: scrollToText('Needs another manager'),
     isPhoneOnly: true,
   },
   { name: 'change-request-approved', path: `${path}-approved` },
