@@ -10,6 +10,7 @@ const BLOCK_BOUNDARY_PATTERN =
 const LINK_PATTERN = /!?\[([^\]]*)\]\([^)]*\)/g;
 const EMPHASIS_PATTERN = /\b_([^_\n]+)_\b|\*(\w[^*\n]*)\*/g;
 const INLINE_MARKER_PATTERN = /\*\*|~~|`|<!--|-->/g;
+const PUNCTUATED_SEPARATOR_PATTERN = /([.:!?]) · /g;
 
 /** Maps an index in `normalizeText(text)`, whose length can differ, to the index in `text`. */
 function findSourceIndex(text, normalizedIndex) {
@@ -77,7 +78,8 @@ export function buildExcerpt(body, query) {
     .split(BLOCK_BOUNDARY_PATTERN)
     .map(stripInlineMarkdown)
     .filter(Boolean)
-    .join(' · ');
+    .join(' · ')
+    .replace(PUNCTUATED_SEPARATOR_PATTERN, '$1 ');
   const isLineStart = start === 0 || body[start - 1] === '\n';
   return isLineStart ? excerpt : `…${excerpt}`;
 }

@@ -59,6 +59,10 @@ describe('buildExcerpt', () => {
     expect(buildExcerpt('1. Drain\n2. Restart', 'drain')).toBe('Drain · Restart');
   });
 
+  test('omits the separator after a block that ends in punctuation', () => {
+    expect(buildExcerpt('1. Drain it.\n2. Restart it.', 'drain')).toBe('Drain it. Restart it.');
+  });
+
   test('joins the lines of a paragraph', () => {
     expect(buildExcerpt('Drain the\nqueue', 'drain')).toBe('Drain the queue');
   });
