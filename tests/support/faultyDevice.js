@@ -1,4 +1,3 @@
-import { initializeApp, deleteApp } from 'firebase/app';
 import { AppError } from '../../domain/errors.js';
 import { createAppStore } from '../../src/store/index.js';
 import { startRuntime } from '../../src/store/runtime.js';
