@@ -7,7 +7,7 @@ import path from 'node:path';
 
 // The rules have one condition per line, after `if`, `return` or `&&`. A `get…` function returns none.
 const CONDITION_PATTERN =
-  /(?<!function get.*\n)^( *(?:allow [a-z, ]+: if|return|&&) )([^;]+?)(?=\n\s*&& |;)/gm;
+  /(?<!function get.*\n)^( *(?:allow [a-z, ]+: if|return|&&) )([\s\S]+?)(?=\n\s*&& |;$)/gm;
 
 // No test can notice this one: without it, reading the uid of a null `auth` denies the request too.
 const REDUNDANT_CONDITION = 'request.auth != null';
