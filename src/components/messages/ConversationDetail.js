@@ -35,6 +35,7 @@ export default function ConversationDetail({ conversationId }) {
 
   return (
     <Screen
+      isFullBleed={!isChangeRequestThread}
       title={isReady ? screenTitle : 'Conversation'}
       subtitle={isReady && subtitle}
       actions={

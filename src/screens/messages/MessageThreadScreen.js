@@ -22,6 +22,7 @@ export default function MessageThreadScreen({ route, navigation }) {
 
   return (
     <Screen
+      isFullBleed
       title="Thread"
       subtitle={[title, projectName].filter(Boolean).join(' · ')}
       actions={
