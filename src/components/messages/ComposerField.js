@@ -1,5 +1,5 @@
 import { TextInput, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import { createThemedStyles, useTheme } from '../../theme/theme.js';
 import { INPUT_TEXT_STYLE } from '../../theme/typography.js';
 import IconButton from '../common/IconButton.js';
@@ -41,7 +41,13 @@ export default function ComposerField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.gap },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.gap,
+    // Matches the height of a ButtonBar in the adjacent pane.
+    paddingVertical: (CONTROL_HEIGHT - MIN_TOUCH_SIZE) / 2,
+  },
   field: {
     flex: 1,
     flexDirection: 'row',

@@ -25,7 +25,12 @@ export default function ReactionChip({ emoji, count, isSelected, onPress }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 9,
+  },
   badge: { borderWidth: 1, borderColor: colors.transparent },
   selected: { borderColor: colors.primary },
 }));
