@@ -122,14 +122,14 @@ test('a teammate’s message cannot be edited or deleted', async () => {
   await openMessageActions('Shipped');
   await screen.findByRole('button', { name: 'Copy text' });
 
-  expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Edit|Delete) message$/ })).toBeNull();
 });
 
 test('an edit reaches teammates', async () => {
   const { waitForMessages } = await openChannel('manager', 'Ship on Monday');
 
   await openMessageActions('Ship on Monday');
-  await pressButton('Edit');
+  await pressButton('Edit message');
   await fillField('Edit message', 'Ship on Tuesday');
   await pressButton('Save');
 
@@ -142,7 +142,7 @@ test('a deletion removes the text for teammates', async () => {
   const { waitForMessages } = await openChannel('manager', 'Wrong channel');
 
   await openMessageActions('Wrong channel');
-  await pressButton('Delete');
+  await pressButton('Delete message');
   await pressDialogButton('Delete');
 
   expect(await waitForMessages(([message]) => message.isDeleted)).toMatchObject([{ body: '' }]);

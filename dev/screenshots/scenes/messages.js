@@ -11,6 +11,7 @@ import { listStateScenes } from '../stateScenes.js';
 
 const PROJECT_ID = DEMO_PROJECTS.checkout.id;
 const GENERAL_PATH = `conversation/${getGeneralChannelId(PROJECT_ID)}`;
+const DIRECT_PATH = `conversation?recipientId=${DEMO_USERS.mina.id}`;
 const NEW_DIRECT_PATH = `conversation?recipientId=${DEMO_USERS.theo.id}`;
 const THREAD_PATH = `${GENERAL_PATH}/thread/demo-thread`;
 const DESIGN_PATH = `conversation/${getChannelId(PROJECT_ID, 'design')}`;
@@ -36,7 +37,7 @@ async function reviewRejectedMessage(page) {
   await pressButtons('Back', 'Review')(page);
 }
 
-async function typeFirstDraft(page) {
+async function typeDirectDraft(page) {
   await typeMessage('Do you have a minute?', 'Back')(page);
   await page.getByRole('radio', { name: 'Direct' }).click();
 }
@@ -95,24 +96,25 @@ export const MESSAGE_SCENES = [
     'conversation-mention': typeMessage('Over to you, @'),
     'conversation-mention-picker': pressButtons('Mention someone'),
     'conversation-too-long': typeMessage('This message goes on. '.repeat(190)),
-    'conversation-edit': pressButtons(/^Thanks, I’ll add/, 'Edit'),
-    'conversation-delete': pressButtons(/^Thanks, I’ll add/, 'Delete'),
+    'conversation-own-actions': pressButtons(/^Thanks, I’ll add/),
+    'conversation-edit': pressButtons(/^Thanks, I’ll add/, 'Edit message'),
+    'conversation-delete': pressButtons(/^Thanks, I’ll add/, 'Delete message'),
   }),
   ...listPhoneScenes(NEW_DIRECT_PATH, {
     'conversation-rejected': sendRejectedMessage,
     'messages-unsent': reviewRejectedMessage,
-    'messages-first-draft': typeFirstDraft,
+    'messages-first-draft': typeDirectDraft,
   }),
   ...listPhoneScenes(DESIGN_PATH, {
     'conversation-archive': pressButtons('Conversation menu', 'Archive channel'),
-    'messages-draft': typeMessage('About the tax rounding', 'Back'),
   }),
+  ...listPhoneScenes(DIRECT_PATH, { 'messages-draft': typeDirectDraft }),
   {
     name: 'conversation-archived',
     path: `conversation/${getChannelId(PROJECT_ID, 'kickoff')}`,
     isPhoneOnly: true,
   },
-  { name: 'conversation-direct', path: `conversation?recipientId=${DEMO_USERS.mina.id}` },
+  { name: 'conversation-direct', path: DIRECT_PATH },
   {
     name: 'conversation-empty',
     path: NEW_DIRECT_PATH,

@@ -45,7 +45,7 @@ export default function MessageActionsSheet({
   async function handleDelete() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this message?',
-      message: 'Its text is removed for everyone.',
+      message: 'Its text will be removed for everyone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -67,8 +67,14 @@ export default function MessageActionsSheet({
           navigation.navigate('MessageThread', { conversationId, messageId: message.id }),
       },
     { label: 'Copy text', icon: 'copy-outline', onPress: () => copyText(typedText) },
-    isOwn && canPost && { label: 'Edit', icon: 'create-outline', onPress: () => onEdit(message) },
-    isOwn && { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
+    isOwn &&
+      canPost && { label: 'Edit message', icon: 'create-outline', onPress: () => onEdit(message) },
+    isOwn && {
+      label: 'Delete message',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: handleDelete,
+    },
   ];
 
   return (
