@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../theme/theme.js';
 import AppText from '../common/AppText.js';
 import Badge from '../common/Badge.js';
 import Card from '../common/Card.js';
+import Notice from '../common/Notice.js';
 import ScrollContent from '../common/ScrollContent.js';
 import SectionHeader from '../common/SectionHeader.js';
 import Thumbnail from '../images/Thumbnail.js';
@@ -41,11 +42,7 @@ export default function BugDetails({ bug, backlogItemResult }) {
           </Card>
         </>
       )}
-      {!isReporter && (
-        <AppText variant="caption" isCentered>
-          Only its reporter can edit this bug.
-        </AppText>
-      )}
+      {!isReporter && <Notice message="Only its reporter can edit this bug." />}
     </ScrollContent>
   );
 }

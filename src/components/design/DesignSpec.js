@@ -7,6 +7,7 @@ import { SPACING } from '../../theme/metrics.js';
 import { formatAttribution } from '../../utils/attribution.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
+import Notice from '../common/Notice.js';
 
 export default function DesignSpec({ designItem }) {
   const timeOptions = useTimeOptions();
@@ -30,7 +31,7 @@ export default function DesignSpec({ designItem }) {
       ) : (
         <AppText color="textSecondary">No spec has been written for this design.</AppText>
       )}
-      {!isAuthor && <AppText variant="caption">Only its author can edit this design.</AppText>}
+      {!isAuthor && <Notice message="Only its author can edit this design." />}
     </ScrollView>
   );
 }
