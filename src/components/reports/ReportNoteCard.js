@@ -28,7 +28,12 @@ export default function ReportNoteCard({ note, author, periodId }) {
             leading={<Avatar person={author} />}
             trailing={
               canWriteNote && (
-                <TextButton label="Edit" aria-label="Edit note" onPress={openEditor} />
+                <TextButton
+                  label="Edit"
+                  aria-label="Edit note"
+                  onPress={openEditor}
+                  style={styles.editButton}
+                />
               )
             }
           />
@@ -48,5 +53,6 @@ export default function ReportNoteCard({ note, author, periodId }) {
 }
 
 const styles = StyleSheet.create({
+  editButton: { alignItems: 'flex-end' },
   text: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.card },
 });
