@@ -2,6 +2,7 @@ import { findCurrentSprint } from '../../../domain/sprints.js';
 import CardsSkeleton from '../../components/common/CardsSkeleton.js';
 import QueryBoundary from '../../components/common/QueryBoundary.js';
 import Screen from '../../components/common/Screen.js';
+import ScrollContent from '../../components/common/ScrollContent.js';
 import NoSprints from '../../components/sprints/NoSprints.js';
 import SprintTracker from '../../components/sprints/SprintTracker.js';
 import { useSprints } from '../../hooks/useSprints.js';
@@ -18,7 +19,9 @@ export default function SprintTrackerScreen({ route }) {
           queryResult={sprintsResult}
           skeleton={<CardsSkeleton isWide heights={[44, 264, 250]} />}
         >
-          <NoSprints />
+          <ScrollContent>
+            <NoSprints />
+          </ScrollContent>
         </QueryBoundary>
       </Screen>
     );
