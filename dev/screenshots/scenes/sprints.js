@@ -9,6 +9,12 @@ const ITEM_PATH = 'backlog/item/demo-item';
 const PLANNING_PATH = 'sprints/plan/demo-sprint-8';
 const PAST_END_DATE = addCalendarDays(getCalendarDate(new Date(), 'UTC'), -2);
 
+// The list mounts a row only once it is near the viewport.
+async function scrollToItems(page) {
+  await scrollToText(/^This sprint/)(page);
+  await scrollToText('CHK-39')(page);
+}
+
 function openFirstEstimate(page) {
   return page
     .getByRole('button', { name: /^Estimate / })
@@ -54,12 +60,7 @@ export const SPRINT_SCENES = [
   { name: 'sprint', path: 'sprint' },
   { name: 'sprint-touched', path: 'sprint', prepare: touchChart(/^Burndown/) },
   { name: 'sprint-velocity', path: 'sprint?view=velocity', isPhoneOnly: true },
-  {
-    name: 'sprint-items',
-    path: 'sprint',
-    prepare: scrollToText(/^This sprint/),
-    isPhoneOnly: true,
-  },
+  { name: 'sprint-items', path: 'sprint', prepare: scrollToItems, isPhoneOnly: true },
   {
     name: 'sprint-overdue',
     path: 'sprint',
