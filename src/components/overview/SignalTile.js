@@ -7,7 +7,7 @@ import Icon from '../common/Icon.js';
 
 const TINTED_TONES = ['warning', 'danger'];
 
-export default function SignalTile({ label, count, icon, tone, onPress }) {
+export default function SignalTile({ label, singularLabel, count, icon, tone, onPress }) {
   const { colors } = useTheme();
   const { text, tint } = TONES[tone];
   const isTinted = TINTED_TONES.includes(tone);
@@ -29,7 +29,7 @@ export default function SignalTile({ label, count, icon, tone, onPress }) {
         <Icon name={icon} color={text} />
       </View>
       <AppText variant="secondary" color={textColor}>
-        {label}
+        {count === 1 ? singularLabel : label}
       </AppText>
     </Card>
   );

@@ -23,6 +23,7 @@ export default function SignalTiles({ summary }) {
     <Columns>
       <SignalTile
         label="Open risks"
+        singularLabel="Open risk"
         count={countOpenRisks(summary)}
         icon="warning-outline"
         tone={getRiskTone(summary.openRiskCounts)}
@@ -30,6 +31,7 @@ export default function SignalTiles({ summary }) {
       />
       <SignalTile
         label="Builds failing"
+        singularLabel="Build failing"
         count={countFailingPipelines(summary)}
         {...getBuildAppearance(summary)}
         onPress={() => navigation.navigate('Pipelines')}
