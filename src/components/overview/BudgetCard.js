@@ -45,10 +45,10 @@ export default function BudgetCard({ summary, currentDate, chartHeight, style })
       <ProgressBar
         ratio={summary.spentMinor / project.budgetTotalMinor}
         tone={tone}
-        style={styles.bar}
+        style={[styles.bar, hasChart && styles.barAboveChart]}
       />
     </ChartCard>
   );
 }
 
-const styles = StyleSheet.create({ bar: { marginTop: 8 } });
+const styles = StyleSheet.create({ bar: { marginTop: 8 }, barAboveChart: { marginBottom: 4 } });

@@ -48,8 +48,10 @@ export default function SprintCard({ sprint, currentDate, chartHeight, style }) 
       style={style}
       buttonStyle={styles.summary}
     >
-      <View style={styles.text}>
-        <AppText variant="sectionLabel">{isolateTextParts(label)}</AppText>
+      <View style={[styles.text, chartHeight && styles.textAboveChart]}>
+        <AppText variant="sectionLabel" style={chartHeight && styles.labelAboveChart}>
+          {isolateTextParts(label)}
+        </AppText>
         <Figure
           value={burndown.remainingPoints}
           caption={burndown.remainingPoints === 1 ? 'point left' : 'points left'}
@@ -69,5 +71,8 @@ const styles = StyleSheet.create({
   emptyRow: { flexGrow: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 5, gap: 2 },
+  // Aligns the label and the figure with those of the adjacent BudgetCard, which has a Badge.
+  textAboveChart: { gap: 0 },
+  labelAboveChart: { paddingVertical: 5 },
   sparkline: { flex: 4 },
 });
