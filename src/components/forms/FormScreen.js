@@ -83,7 +83,7 @@ export default function FormScreen({
           <KeyboardAwareScrollView
             bottomOffset={FOCUSED_FIELD_OFFSET}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.fields, contentInsets]}
+            contentContainerStyle={[styles.fields, contentInsets, subtitle && styles.belowSubtitle]}
           >
             {typeof children === 'function' ? children(formik) : children}
           </KeyboardAwareScrollView>
@@ -98,4 +98,7 @@ export default function FormScreen({
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: SPACING.gutter } });
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.gutter },
+  belowSubtitle: { paddingTop: SPACING.card },
+});
