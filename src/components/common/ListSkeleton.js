@@ -1,13 +1,17 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../theme/metrics.js';
+import { IsInSheetContext } from '../forms/inputContexts.js';
 import RowGroup from './RowGroup.js';
 import Skeleton from './Skeleton.js';
 import SkeletonBlock from './SkeletonBlock.js';
 
 export default function ListSkeleton({ rowCount = 5 }) {
+  const GroupComponent = use(IsInSheetContext) ? View : RowGroup;
+
   return (
     <Skeleton>
-      <RowGroup>
+      <GroupComponent>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
             <SkeletonBlock width={34} height={34} radius={RADII.iconBox} />
@@ -17,7 +21,7 @@ export default function ListSkeleton({ rowCount = 5 }) {
             </View>
           </View>
         ))}
-      </RowGroup>
+      </GroupComponent>
     </Skeleton>
   );
 }

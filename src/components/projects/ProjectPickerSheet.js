@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
 import { useProjectHealths } from '../../hooks/useProjectHealths.js';
 import { useSwitchProject } from '../../hooks/useSwitchProject.js';
-import { SPACING } from '../../theme/metrics.js';
 import Divider from '../common/Divider.js';
 import IconBox from '../common/IconBox.js';
 import ListRow from '../common/ListRow.js';
@@ -29,11 +27,7 @@ export default function ProjectPickerSheet({ tabName, onClose }) {
 
   return (
     <Sheet title="Projects" onClose={onClose}>
-      {loadingCount > 0 && (
-        <View style={styles.skeleton}>
-          <ListSkeleton rowCount={loadingCount} />
-        </View>
-      )}
+      {loadingCount > 0 && <ListSkeleton rowCount={loadingCount} />}
       {entries.map((entry) => (
         <ProjectPickerRow
           key={entry.project.id}
@@ -56,7 +50,3 @@ export default function ProjectPickerSheet({ tabName, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
-});
