@@ -5,9 +5,9 @@ import ListRow from '../common/ListRow.js';
 import RowGroup from '../common/RowGroup.js';
 
 const SUBTITLES_BY_PERMISSION = {
-  granted: 'Manage in Settings',
+  granted: 'Manage in device settings',
   requestable: 'Tap to turn them on',
-  denied: 'Allow them in Settings',
+  denied: 'Allow in device settings',
 };
 
 export default function NotificationSettings() {
