@@ -78,7 +78,7 @@ export default function PipelineSettingsForm({ title, pipeline, isDefault }) {
             name="retryUrl"
             label="Retry address"
             placeholder="https://…/runs/{runId}/retry"
-            hint="Retry posts here, with the CI’s run id in place of {runId}. Keep secrets out of the address."
+            hint="Retry posts here, filling in {runId}, {number}, {attempt} and {commit}. Keep secrets out of the address."
             inputMode="url"
             isWrapping
             autoCapitalize="none"

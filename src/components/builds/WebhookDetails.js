@@ -112,7 +112,11 @@ export default function WebhookDetails({ pipeline, initialToken }) {
           token: token ?? 'YOUR_TOKEN',
           branch: pipeline.defaultBranch,
         })}
-        hint="Run it in a terminal to post a test run."
+        hint={
+          token
+            ? 'Run it in a terminal to post a test run.'
+            : 'Replace YOUR_TOKEN, then run it in a terminal to post a test run.'
+        }
       />
     </ScrollContent>
   );
