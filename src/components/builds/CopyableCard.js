@@ -29,5 +29,5 @@ export default function CopyableCard({ label, text, hint }) {
 const styles = StyleSheet.create({
   card: { gap: 8 },
   // The touch target overlaps the card's padding instead of making the header taller.
-  copyButton: { marginVertical: -14 },
+  copyButton: { marginVertical: -14, alignItems: 'flex-end' },
 });
