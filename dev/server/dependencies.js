@@ -16,7 +16,9 @@ export function setEmulatorEnvironment() {
 /** Returns the functions' dependencies: the emulators, and a stand-in for each external service. */
 export function createDevDependencies() {
   setEmulatorEnvironment();
-  const app = getApps()[0] ?? initializeApp({ projectId: EMULATOR_PROJECT_ID });
+  const app =
+    getApps().find(({ options }) => options.projectId === EMULATOR_PROJECT_ID) ??
+    initializeApp({ projectId: EMULATOR_PROJECT_ID });
   const database = getFirestore(app);
   return {
     database,
