@@ -4,7 +4,7 @@ import AppText from './AppText.js';
 
 /** A wrapping row of small figures: `{ label, value }`. `isCompact` puts each below its label. */
 export default function StatRow({ stats, isCompact }) {
-  const { isTablet, hasLargeText } = useLayoutClass();
+  const { hasTwoPanes, hasLargeText } = useLayoutClass();
 
   return (
     <View style={styles.row}>
@@ -17,7 +17,7 @@ export default function StatRow({ stats, isCompact }) {
           style={[
             styles.stat,
             isCompact && styles.compactStat,
-            isTablet && !isCompact && styles.tabletStat,
+            hasTwoPanes && !isCompact && styles.landscapeStat,
             hasLargeText && styles.largeStat,
           ]}
         >
@@ -32,7 +32,7 @@ export default function StatRow({ stats, isCompact }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stat: { flexGrow: 1 },
-  tabletStat: { flexGrow: 0, minWidth: '22%' },
+  landscapeStat: { flexGrow: 0, minWidth: '22%' },
   largeStat: { flexGrow: 0, minWidth: '45%' },
   compactStat: { flexDirection: 'column-reverse' },
 });
