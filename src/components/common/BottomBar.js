@@ -6,9 +6,9 @@ import { SPACING } from '../../theme/metrics.js';
 import { createThemedStyles } from '../../theme/theme.js';
 
 /** A bar below a screen's content. One that `isAboveButtonBar` leaves the safe area to that bar. */
-export default function BottomBar({ isAboveButtonBar, children }) {
+export default function BottomBar({ isAboveButtonBar, isWide, children }) {
   const styles = useStyles();
-  const { paddingHorizontal } = useContentInsets();
+  const { paddingHorizontal } = useContentInsets({ isWide });
   const bottomInset = useBottomInset();
   const handleLayout = useToastClearance(useIsFocused());
   const paddingBottom = SPACING.gap + (isAboveButtonBar ? 0 : bottomInset);

@@ -4,11 +4,11 @@ import { SPACING } from '../../theme/metrics.js';
 import BottomBar from './BottomBar.js';
 
 /** A screen's main buttons, within thumb reach. The last one is the widest. */
-export default function ButtonBar({ notice, children }) {
+export default function ButtonBar({ notice, isWide, children }) {
   const buttons = Children.toArray(children);
 
   return (
-    <BottomBar>
+    <BottomBar isWide={isWide}>
       {notice}
       <View style={styles.buttons}>
         {buttons.map((button, index) => (

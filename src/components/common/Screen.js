@@ -66,7 +66,9 @@ export default function Screen({
         )}
         {!isDetailPane && <RejectedChangesBanner />}
         <View style={styles.content}>{children}</View>
-        {hasButtons && !hasHeaderButtons && <ButtonBar>{buttonElements}</ButtonBar>}
+        {hasButtons && !hasHeaderButtons && (
+          <ButtonBar isWide={headerProps.isWide}>{buttonElements}</ButtonBar>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
