@@ -13,7 +13,7 @@ test('the old credentials of a project’s deleted creator no longer sign in', a
   renderApp(manager, { path: 'account' });
 
   await confirmAccountDeletion();
-  await screen.findByRole('button', { name: 'Checkout: Delete project' });
+  await screen.findByText('Has no other member, so it is deleted with your account.');
   await fillField('Current password', TEST_PASSWORD);
   await pressButton('Delete my account');
   await waitForSignInScreen();
