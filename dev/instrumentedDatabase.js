@@ -1,7 +1,7 @@
 import { applyExtremeContent } from './extremeContent.js';
 
 /**
- * Counts document reads and open listeners in `probe`. When `probe.fault` is
+ * Counts document reads, open listeners and unanswered ones in `probe`. When `probe.fault` is
  * `{ collectionName, state, errorCode? }`, queries of that collection stay `loading`, are `empty`
  * or fail with an `error`. `probe.fieldOverrides` maps a document id to fields that replace the
  * stored ones, and `probe.generatedId` replaces each new document id.
@@ -9,7 +9,7 @@ import { applyExtremeContent } from './extremeContent.js';
  * replaces names and amounts with the longest ones.
  */
 export function instrumentDatabase(database, probe) {
-  Object.assign(probe, { readCount: 0, listenerCount: 0 });
+  Object.assign(probe, { readCount: 0, listenerCount: 0, pendingCount: 0 });
   const unsubscribeFunctions = new Set();
 
   function overrideFields(document) {
@@ -26,7 +26,20 @@ export function instrumentDatabase(database, probe) {
     }
 
     const countedDocuments = new WeakSet();
+    let isPending = true;
+
+    function endPending() {
+      if (isPending) probe.pendingCount -= 1;
+      isPending = false;
+    }
+
+    function handleError(error) {
+      endPending();
+      onError(error);
+    }
+
     function handleResult(result) {
+      if (!result.isFromCache) endPending();
       const newDocuments = result.isFromCache
         ? []
         : result.documents.filter((document) => !countedDocuments.has(document));
@@ -42,10 +55,12 @@ export function instrumentDatabase(database, probe) {
     }
 
     probe.listenerCount += 1;
-    const unsubscribe = database.subscribeToQuery(descriptor, handleResult, onError);
+    probe.pendingCount += 1;
+    const unsubscribe = database.subscribeToQuery(descriptor, handleResult, handleError);
     unsubscribeFunctions.add(unsubscribe);
     return () => {
       probe.listenerCount -= 1;
+      endPending();
       unsubscribeFunctions.delete(unsubscribe);
       unsubscribe();
     };
