@@ -1,6 +1,7 @@
 import { accountFunctions } from './account/index.js';
 import { buildFunctions } from './builds/index.js';
 import { changeRequestFunctions } from './changeRequests/index.js';
+import { exportFunctions } from './exports/index.js';
 import { importFunctions } from './imports/index.js';
 import { inboxFunctions } from './inbox/index.js';
 import { memberFunctions } from './members/index.js';
@@ -8,12 +9,14 @@ import { messageFunctions } from './messages/index.js';
 import { mutationFunctions } from './mutations/index.js';
 import { projectFunctions } from './projects/index.js';
 import { pushFunctions } from './push/index.js';
+import { qaFunctions } from './qa/index.js';
 import { sprintFunctions } from './sprints/index.js';
 
 export const FUNCTION_DEFINITIONS = {
   ...accountFunctions,
   ...buildFunctions,
   ...changeRequestFunctions,
+  ...exportFunctions,
   ...importFunctions,
   ...inboxFunctions,
   ...memberFunctions,
@@ -21,5 +24,6 @@ export const FUNCTION_DEFINITIONS = {
   ...mutationFunctions,
   ...projectFunctions,
   ...pushFunctions,
+  ...qaFunctions,
   ...sprintFunctions,
 };

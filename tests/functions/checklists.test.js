@@ -1,4 +1,5 @@
 import { createRecord, deleteRecord, updateRecord } from '../../dev/projectActions.js';
+import { pollUntil } from '../support/polling.js';
 import {
   createRemovedMember,
   createServerProject,
@@ -89,10 +90,12 @@ test('checking the last two items concurrently writes one completion event', asy
 
   await Promise.all(itemIds.map((id) => updateItem('engineer', { id, checked: true })));
 
-  expect(await fetchEventKinds(team.projectId, checklistId)).toEqual([
-    'checklist.created',
-    'checklist.completed',
-  ]);
+  const eventKinds = await pollUntil(
+    () => fetchEventKinds(team.projectId, checklistId),
+    (kinds) => kinds.length > 1,
+    { path: 'events' },
+  );
+  expect(eventKinds).toEqual(['checklist.created', 'checklist.completed']);
 });
 
 test('deleting a checked item lowers both counters', async () => {

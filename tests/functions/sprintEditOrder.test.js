@@ -27,6 +27,12 @@ function defineOperations(project) {
   };
 }
 
+test('two edits of a planned sprint commit without a retry', async () => {
+  const { finishCards, estimateTax } = defineOperations(await createProjectWithPlannedSprints());
+
+  expect(await interleaveOperations(finishCards, estimateTax)).toBe(2);
+});
+
 test('two edits of the active sprint commit without a retry', async () => {
   const { finishCards, estimateTax } = defineOperations(await createProjectWithActiveSprint());
 
@@ -54,6 +60,20 @@ test('an edit that commits after the start counts as a scope change', async () =
     committedPoints: 20,
     scopeDeltas: { '2027-03-01': 8 },
   });
+});
+
+test('an import that commits after the start counts as a scope change', async () => {
+  const project = await createProjectWithPlannedSprints();
+  const { startSprint, fetchSprint } = defineOperations(project);
+  const importEstimate = () =>
+    project.callFunction('importRecords', {
+      collectionName: 'backlogItems',
+      rows: [{ recordId: 'tax', sourceKey: 'tax', fields: { title: 'Sales tax', points: 20 } }],
+    });
+
+  await interleaveOperations(importEstimate, startSprint);
+
+  expect((await fetchSprint()).scopeDeltas).toEqual({ '2027-03-01': 8 });
 });
 
 test('a close that commits after an edit counts that edit', async () => {

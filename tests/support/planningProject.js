@@ -25,6 +25,7 @@ export async function createPlanningProject(projectFields) {
 
   return {
     projectId,
+    projectRef,
     manager,
     setTime,
     callFunction: (name, input) => manager.callFunction(name, { projectId, ...input }),

@@ -24,7 +24,7 @@ function assertCanJoinSprint({ before, after }, sprint) {
   }
 }
 
-async function prepareWrite({ batch, projectRef, before, after, parentRecord: sprint }) {
+async function prepareWrite({ projectRef, before, after, parentRecord: sprint }) {
   if (!after) return {};
   if (sprint && sprint.id !== before?.sprintId) assertCanJoinSprint({ before, after }, sprint);
   if (hasNewAssignee({ before, after })) {
@@ -33,7 +33,7 @@ async function prepareWrite({ batch, projectRef, before, after, parentRecord: sp
       throw createFieldError('assigneeId', 'That person is no longer in this project.');
     }
   }
-  return before ? {} : { number: await reserveItemNumbers(batch, projectRef, 1) };
+  return before ? {} : { number: await reserveItemNumbers(projectRef, 1) };
 }
 
 function describeEvent({ project, userId, before, after }) {

@@ -1,15 +1,19 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 /**
- * Reserves `count` consecutive item numbers in `batch` and returns the first. The commit fails if
- * another writer reserved numbers in between, so call it inside retryOnConflict.
+ * Reserves `count` consecutive item numbers, at least one, and returns the first. Concurrent callers
+ * do not conflict. If the caller's own commit then fails, its numbers stay unused.
  */
-export async function reserveItemNumbers(batch, projectRef, count) {
-  const counter = await projectRef.collection('counters').doc('backlogItems').get();
-  const lastNumber = counter.get('lastNumber') ?? 0;
-  const fields = { lastNumber: lastNumber + count };
-  if (counter.exists) {
-    batch.update(counter.ref, fields, { lastUpdateTime: counter.updateTime });
-  } else {
-    batch.create(counter.ref, fields);
-  }
-  return lastNumber + 1;
+export async function reserveItemNumbers(projectRef, count) {
+  const counterRef = projectRef.collection('counters').doc('backlogItems');
+  const { writeTime } = await counterRef.set(
+    { lastNumber: FieldValue.increment(count) },
+    { merge: true },
+  );
+  // A read at `writeTime` gives the result of this increment, whatever was added since.
+  const counter = await projectRef.firestore.runTransaction(
+    (transaction) => transaction.get(counterRef),
+    { readOnly: true, readTime: writeTime },
+  );
+  return counter.get('lastNumber') - count + 1;
 }

@@ -22,6 +22,18 @@ export function requireRecord(snapshot) {
   return readRecord(snapshot);
 }
 
+/** Adds a write that requires the document to be as it was read. Null `fields` delete it. */
+export function writeRecord(batch, recordSnapshot, fields) {
+  const precondition = { lastUpdateTime: recordSnapshot.updateTime };
+  if (!fields) {
+    batch.delete(recordSnapshot.ref, precondition);
+  } else if (recordSnapshot.exists) {
+    batch.update(recordSnapshot.ref, fields, precondition);
+  } else {
+    batch.create(recordSnapshot.ref, fields);
+  }
+}
+
 /** Converts nested deltas to increments, for `set(…, { merge: true })`. */
 export function convertToIncrements(deltas) {
   return Object.fromEntries(

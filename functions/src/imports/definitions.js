@@ -3,6 +3,7 @@ import { DEFAULT_SPEND_CATEGORY } from '../../../domain/imports.js';
 import { backlogItemType } from '../../../domain/records/backlogItem.js';
 import { spendType } from '../../../domain/records/spend.js';
 import { reserveItemNumbers } from '../backlog/itemNumbers.js';
+import { getActiveSprintLockRef } from '../sprints/sprintWrites.js';
 
 async function assertAssigneesAreMembers(projectRef, changes) {
   const assigneeIds = new Set(changes.map(({ fields }) => fields.assigneeId).filter(Boolean));
@@ -14,10 +15,12 @@ async function assertAssigneesAreMembers(projectRef, changes) {
   }
 }
 
-async function prepareBacklogWrites({ batch, projectRef }, changes) {
+async function prepareBacklogWrites({ projectRef }, changes) {
   await assertAssigneesAreMembers(projectRef, changes);
   const createdCount = changes.filter(({ before }) => !before).length;
-  let nextNumber = await reserveItemNumbers(batch, projectRef, createdCount);
+  if (createdCount === 0) return [];
+
+  let nextNumber = await reserveItemNumbers(projectRef, createdCount);
   // An item that arrives done has no doneAt, so that it does not count as this week's work.
   return changes.map(({ before }) => (before ? {} : { number: nextNumber++, doneAt: null }));
 }
@@ -29,6 +32,7 @@ export const IMPORT_DEFINITIONS = {
     schema: backlogItemType.schema.omit(['sprintId', 'sourceBugId']),
     targetType: 'backlog',
     eventAction: 'imported backlog items',
+    getParentLockRef: getActiveSprintLockRef,
     prepareWrites: prepareBacklogWrites,
   },
   spend: {

@@ -7,11 +7,10 @@ import { getRecordCount } from '../../../domain/summary.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { validateInput } from '../../../domain/validation.js';
 import { authorizeMember } from '../common/access.js';
-import { getProjectRef, getSummaryRef, readRecord } from '../common/documents.js';
+import { getProjectRef, getSummaryRef, readRecord, writeRecord } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
 import { writeAggregates } from '../mutations/aggregates.js';
-import { writeRecord } from '../mutations/applyMutation.js';
 import { fetchParentSnapshots } from '../mutations/parents.js';
 import { IMPORT_DEFINITIONS } from './definitions.js';
 import { listRecordRefs } from './rowRecords.js';
@@ -36,7 +35,7 @@ function planChange({ recordType, schema }, { userId, time, currentDate }, row, 
 }
 
 async function writeChanges({ recordType, prepareWrites }, context, changes) {
-  const { batch, projectRef } = context;
+  const { batch, projectRef, parentLock } = context;
   const [serverFields, parentSnapshots] = await Promise.all([
     prepareWrites?.(context, changes),
     fetchParentSnapshots(recordType, projectRef, changes),
@@ -49,7 +48,7 @@ async function writeChanges({ recordType, prepareWrites }, context, changes) {
       version: (before?.version ?? 0) + 1,
     }),
   );
-  writeAggregates(recordType, context, { changes, parentSnapshots });
+  writeAggregates(recordType, context, { changes, parentSnapshots, parentLock });
 }
 
 function writeImportEvent({ targetType, eventAction }, context, { createdCount, updatedCount }) {
@@ -73,13 +72,17 @@ async function commitBatch({ database, clock }, userId, input) {
     projectRef,
     userId,
     permission: 'import.run',
-    extraRefs: [getSummaryRef(projectRef), ...listRecordRefs(projectRef, input)],
+    extraRefs: [
+      getSummaryRef(projectRef),
+      definition.getParentLockRef?.(projectRef),
+      ...listRecordRefs(projectRef, input),
+    ],
   });
-  const [summarySnapshot, ...recordSnapshots] = extraSnapshots;
+  const [summarySnapshot, parentLock, ...recordSnapshots] = extraSnapshots;
 
   const time = clock.getCurrentTime();
   const currentDate = getCalendarDate(time, project.timezone);
-  const context = { batch: database.batch(), projectRef, userId, time, currentDate };
+  const context = { batch: database.batch(), projectRef, parentLock, userId, time, currentDate };
   const changes = rows
     .map((row, index) => planChange(definition, context, row, recordSnapshots[index]))
     .filter(Boolean);

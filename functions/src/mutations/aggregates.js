@@ -4,7 +4,12 @@ import {
   calculateParentDeltas,
   calculateSummaryDeltas,
 } from '../../../domain/counters.js';
-import { convertToIncrements, getSummaryRef, readRecord } from '../common/documents.js';
+import {
+  convertToIncrements,
+  getSummaryRef,
+  readRecord,
+  writeRecord,
+} from '../common/documents.js';
 
 function sumDeltas(changes, calculateDeltas) {
   return changes.reduce((total, change) => addCounters(total, calculateDeltas(change)), {});
@@ -31,37 +36,47 @@ function writeSummary(recordType, { batch, projectRef, userId, mutation }, chang
   );
 }
 
-function writeParent(recordType, context, { changes, snapshot, parentLock }) {
-  const { batch, userId, mutation, time, currentDate } = context;
-  const parentRecord = readRecord(snapshot);
-  const deltas = sumDeltas(changes, (change) =>
-    calculateParentDeltas(recordType, change, { parentRecord, currentDate }),
+function writeParent({ batch, userId, mutation, time }, { snapshot, deltas }) {
+  const sequenceArguments = mutation
+    ? [new FieldPath('appliedSequences', userId), mutation.sequence]
+    : [];
+  batch.update(
+    snapshot.ref,
+    ...Object.entries({ updatedAt: time, updatedBy: userId }).flat(),
+    ...listIncrementArguments(deltas),
+    ...sequenceArguments,
   );
-  if (Object.keys(deltas).length === 0) return;
+}
 
-  const updateArguments = ['updatedAt', time, ...listIncrementArguments(deltas)];
-  if (mutation) updateArguments.push(new FieldPath('appliedSequences', userId), mutation.sequence);
-
-  if (parentLock?.exists) {
-    // A write that changes no field keeps the lock's update time, so concurrent edits all pass.
-    batch.update(parentLock.ref, parentLock.data(), { lastUpdateTime: parentLock.updateTime });
-    batch.update(snapshot.ref, ...updateArguments);
-  } else {
-    batch.update(snapshot.ref, ...updateArguments, { lastUpdateTime: snapshot.updateTime });
-  }
+function listParentUpdates(recordType, { currentDate }, { changes, parentSnapshots }) {
+  return parentSnapshots
+    .filter(({ exists }) => exists)
+    .map((snapshot) => {
+      const options = { parentRecord: readRecord(snapshot), currentDate };
+      const deltas = sumDeltas(changes, (change) =>
+        calculateParentDeltas(recordType, change, options),
+      );
+      return { snapshot, deltas };
+    })
+    .filter(({ deltas }) => Object.keys(deltas).length > 0);
 }
 
 /**
- * Adds the effect of `changes` on the summary and on the records' parents to the batch. If the
- * context has a queued `mutation`, each aggregate stores its sequence, which tells the sender's
- * device that it is already counted.
+ * Adds the effect of `changes` on the summary and on the records' parents to the batch, as
+ * increments. If the context has a queued `mutation`, each aggregate stores its sequence, which tells
+ * the sender's device that it is already counted.
  *
- * The commit requires each parent to be unchanged since it was read. An existing `parentLock` is
- * required to be unchanged instead: it must change with any parent field that the deltas depend on.
+ * `parentLock` is a document that changes with every parent field that the deltas depend on. The
+ * commit requires it to be unchanged since it was read.
  */
 export function writeAggregates(recordType, context, { changes, parentSnapshots, parentLock }) {
   writeSummary(recordType, context, changes);
-  for (const snapshot of parentSnapshots.filter(({ exists }) => exists)) {
-    writeParent(recordType, context, { changes, snapshot, parentLock });
+
+  const parentUpdates = listParentUpdates(recordType, context, { changes, parentSnapshots });
+  parentUpdates.forEach((update) => writeParent(context, update));
+  if (parentLock && parentUpdates.length > 0) {
+    // A write that changes no field keeps the lock's update time, so concurrent edits all pass.
+    const { idField } = recordType.parent;
+    writeRecord(context.batch, parentLock, { [idField]: parentLock.get(idField) ?? null });
   }
 }

@@ -7,7 +7,13 @@ import { changesRevisionedField, deriveWrittenFields } from '../../../domain/mut
 import { getRecordCount } from '../../../domain/summary.js';
 import { validateInput } from '../../../domain/validation.js';
 import { authorizeMember } from '../common/access.js';
-import { getProjectRef, getSummaryRef, readRecord, requireRecord } from '../common/documents.js';
+import {
+  getProjectRef,
+  getSummaryRef,
+  readRecord,
+  requireRecord,
+  writeRecord,
+} from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
 import { writeAggregates } from './aggregates.js';
@@ -41,17 +47,6 @@ function validateFields(recordType, { fields, baseRevision }, { before, currentD
     );
   }
   return pickFields(validFields, Object.keys(fields));
-}
-
-export function writeRecord(batch, recordSnapshot, fields) {
-  const precondition = { lastUpdateTime: recordSnapshot.updateTime };
-  if (!fields) {
-    batch.delete(recordSnapshot.ref, precondition);
-  } else if (recordSnapshot.exists) {
-    batch.update(recordSnapshot.ref, fields, precondition);
-  } else {
-    batch.create(recordSnapshot.ref, fields);
-  }
 }
 
 async function commitMutation({ database, clock }, userId, mutation) {

@@ -1,7 +1,6 @@
 import { AppError } from '../../../domain/errors.js';
 import { assertWithinLimit } from '../../../domain/limits.js';
 import { checklistItemType } from '../../../domain/records/checklistItem.js';
-import { formatUserToken } from '../../../domain/text.js';
 
 function prepareWrite({ before, after, parentRecord: checklist }) {
   if (!after) return;
@@ -12,16 +11,4 @@ function prepareWrite({ before, after, parentRecord: checklist }) {
   }
 }
 
-function describeEvent({ before, after, userId, parentRecord: checklist }) {
-  const isNewlyChecked = before?.checked === false && after?.checked;
-  if (!isNewlyChecked || checklist.checkedCount + 1 < checklist.itemCount) return null;
-  return {
-    kind: 'checklist.completed',
-    targetType: 'checklist',
-    targetId: checklist.id,
-    summary: `${formatUserToken(userId)} completed a checklist`,
-    detail: checklist.title,
-  };
-}
-
-export const checklistItemMutation = { recordType: checklistItemType, prepareWrite, describeEvent };
+export const checklistItemMutation = { recordType: checklistItemType, prepareWrite };

@@ -49,7 +49,7 @@ async function commitSprintClose(
     targetSprintId,
   });
 
-  batch.delete(getActiveSprintLockRef(projectRef));
+  batch.set(getActiveSprintLockRef(projectRef), { sprintId: null });
   updateSprint(context, sprintSnapshot, {
     ...adjustSprintCounters(sprint, movedCounters, -1),
     status: 'closed',

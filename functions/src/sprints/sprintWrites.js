@@ -8,8 +8,8 @@ function buildUpdateMetadata({ userId, time }) {
 }
 
 /**
- * This document exists while a sprint is active. Of two concurrent starts, only one can create it,
- * and no sprint changes its status while it stays as it is.
+ * This document's `sprintId` names the active sprint, or is null. Every start and close writes it,
+ * so no sprint changes its status while it is unchanged.
  */
 export function getActiveSprintLockRef(projectRef) {
   return projectRef.collection('locks').doc('activeSprint');

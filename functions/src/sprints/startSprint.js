@@ -3,7 +3,7 @@ import { AppError } from '../../../domain/errors.js';
 import { calculateOpenPoints } from '../../../domain/sprints.js';
 import { formatCount, formatUserToken } from '../../../domain/text.js';
 import { authorizeMember } from '../common/access.js';
-import { getProjectRef, requireRecord } from '../common/documents.js';
+import { getProjectRef, requireRecord, writeRecord } from '../common/documents.js';
 import { writeEvent } from '../common/events.js';
 import { retryOnConflict } from '../common/retryOnConflict.js';
 import {
@@ -27,8 +27,9 @@ async function commitSprintStart({ database, clock }, userId, { projectId, sprin
   if (sprint.status === 'closed') {
     throw new AppError('sprint-closed', `sprint ${sprintId} is closed`);
   }
-  if (lockSnapshot.exists) {
-    throw new AppError('sprint-already-active', `sprint ${lockSnapshot.get('sprintId')} is active`);
+  const activeSprintId = lockSnapshot.get('sprintId');
+  if (activeSprintId) {
+    throw new AppError('sprint-already-active', `sprint ${activeSprintId} is active`);
   }
 
   const time = clock.getCurrentTime();
@@ -43,7 +44,7 @@ async function commitSprintStart({ database, clock }, userId, { projectId, sprin
     targetSprintId: null,
   });
 
-  batch.create(lockSnapshot.ref, { sprintId });
+  writeRecord(batch, lockSnapshot, { sprintId });
   updateSprint(context, sprintSnapshot, {
     ...adjustSprintCounters(sprint, movedCounters, -1),
     status: 'active',

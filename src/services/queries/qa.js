@@ -1,4 +1,3 @@
-import { COUNT_LIMITS } from '../../../domain/limits.js';
 import { getCollectionPath } from './descriptors.js';
 
 export function buildChecklistsQuery(projectId) {
@@ -8,12 +7,12 @@ export function buildChecklistsQuery(projectId) {
   };
 }
 
+/** The server bounds this list, by the `checklistSize` limit. */
 export function buildChecklistItemsQuery(projectId, checklistId) {
   return {
     collectionPath: getCollectionPath(projectId, 'checklistItems'),
     filters: [['checklistId', '==', checklistId]],
     order: [['position', 'asc']],
-    limit: COUNT_LIMITS.checklistSize,
   };
 }
 

@@ -1,0 +1,9 @@
+import { handleChecklistUpdate } from './handleChecklistUpdate.js';
+
+export const qaFunctions = {
+  handleChecklistUpdate: {
+    type: 'documentUpdated',
+    document: 'projects/{projectId}/checklists/{checklistId}',
+    handler: handleChecklistUpdate,
+  },
+};
