@@ -37,6 +37,22 @@ describe.each([
   });
 });
 
+describe('fetchExportPage', () => {
+  const fetchPageAs = (actor) => callAs(actor, 'fetchExportPage', { collectionName: 'spend' });
+
+  test.each(['manager', 'engineer', 'stakeholder'])('allows the %s', async (actor) => {
+    expect(await fetchPageAs(actor)).toEqual({ records: [] });
+  });
+
+  test.each([
+    ['outsider', 'permission-denied'],
+    ['removedManager', 'permission-denied'],
+    ['signedOutClient', 'unauthenticated'],
+  ])('rejects the %s with %s', async (actor, code) => {
+    await expect(fetchPageAs(actor)).rejects.toMatchObject({ code });
+  });
+});
+
 describe('another project’s id', () => {
   beforeAll(() =>
     createPlannedSprint(
