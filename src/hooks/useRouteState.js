@@ -6,3 +6,9 @@ export function useRouteState(parameterName, defaultValue) {
   const value = useRoute().params?.[parameterName] ?? defaultValue;
   return [value, (nextValue) => navigation.setParams({ [parameterName]: nextValue })];
 }
+
+/** Like useRouteState, for one of `values`. A link with any other value gives `defaultValue`. */
+export function useRouteOption(parameterName, values, defaultValue) {
+  const [value, setValue] = useRouteState(parameterName);
+  return [values.includes(value) ? value : defaultValue, setValue];
+}

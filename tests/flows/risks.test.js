@@ -38,6 +38,12 @@ test('a teammate’s high risk takes the open overview off track', async () => {
   expect(screen.getByRole('button', { name: '1 high risk is open' })).toBeOnTheScreen();
 });
 
+test('a link with an unknown filter lists the open risks', async () => {
+  renderApp((await createTestProject()).manager, { path: 'risks?filter=constructor' });
+
+  expect(await screen.findByText('No open risks')).toBeOnTheScreen();
+});
+
 test('a risk without a title gets a field error', async () => {
   const { manager } = await createTestProject();
   renderApp(manager, { path: 'risks/edit' });

@@ -2,7 +2,7 @@ import { BUG_SEVERITY_DETAILS, BUG_STATUS_DETAILS } from '../../config/bugs.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { buildBugsQuery } from '../../services/queries/qa.js';
@@ -36,8 +36,7 @@ export default function BugList({ bugCounts }) {
   const timeOptions = useTimeOptions();
   const { getMember } = useMembers(project.id);
   const { openDetail, selectedParams } = useScreenFrame();
-  const [requestedStatus, setStatus] = useRouteState('status');
-  const status = Object.hasOwn(BUG_STATUS_DETAILS, requestedStatus) ? requestedStatus : 'open';
+  const [status, setStatus] = useRouteOption('status', Object.keys(BUG_STATUS_DETAILS), 'open');
   const bugsResult = usePagedQuery(buildBugsQuery(project.id, status));
 
   const hasNoBugs = bugCounts && Object.values(bugCounts).every((count) => count === 0);

@@ -1,16 +1,16 @@
 import { describeRetryFailure } from '../../config/builds.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import Notice from '../common/Notice.js';
 
 /** Says what a queued retry is waiting for, or why it has not started. */
 export default function RetryNotice({ retryRun, currentTime }) {
-  const { device } = useServices();
+  const openUrl = useOpenUrl();
   if (retryRun.status !== 'queued' || !retryRun.retryOf) return null;
 
   const failureMessage = describeRetryFailure(retryRun, currentTime);
   const linkProps = Boolean(retryRun.url) && {
     actionLabel: 'Open in CI',
-    onAction: () => device.openUrl(retryRun.url),
+    onAction: () => openUrl(retryRun.url),
   };
 
   if (failureMessage) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatRunName } from '../../../domain/builds/runs.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { usePipelineMenuItems } from '../../hooks/usePipelineMenuItems.js';
-import { useServices } from '../../hooks/useServices.js';
 import MenuButton from '../common/MenuButton.js';
 
 export default function RunMenuButton({ pipeline, run }) {
   const navigation = useNavigation();
-  const { device } = useServices();
+  const openUrl = useOpenUrl();
   const items = [
     {
       label: 'All runs',
@@ -16,7 +16,7 @@ export default function RunMenuButton({ pipeline, run }) {
     run.url && {
       label: 'Open in CI',
       icon: 'open-outline',
-      onPress: () => device.openUrl(run.url),
+      onPress: () => openUrl(run.url),
     },
     ...usePipelineMenuItems(run.pipelineId),
   ];

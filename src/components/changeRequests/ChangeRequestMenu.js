@@ -14,7 +14,7 @@ import ChannelPickerSheet from '../messages/ChannelPickerSheet.js';
 const SHARE_MESSAGE = 'Please take a look at this change request.';
 
 export default function ChangeRequestMenu({ changeRequest }) {
-  const { id: changeRequestId, projectId, proposerId, status, title } = changeRequest;
+  const { id: changeRequestId, proposerId, status, title } = changeRequest;
   const navigation = useNavigation();
   const { database } = useServices();
   const { userId } = useSession();
@@ -37,7 +37,7 @@ export default function ChangeRequestMenu({ changeRequest }) {
   });
 
   function handleShare({ id: conversationId, title: channelTitle }) {
-    sendMessage({ conversationId, projectId, body: SHARE_MESSAGE, changeRequestId });
+    sendMessage({ conversationId, body: SHARE_MESSAGE, changeRequestId });
     showToast({
       message: `Shared to ${channelTitle}`,
       actionLabel: 'View',

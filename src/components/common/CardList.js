@@ -38,6 +38,7 @@ export default function CardList({
   footer,
   emptyState,
   isWide,
+  drawDistance,
 }) {
   const styles = useStyles();
   const contentInsets = useContentInsets({ isWide });
@@ -63,6 +64,7 @@ export default function CardList({
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      drawDistance={drawDistance}
       onEndReached={queryResult.loadMore}
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -6,11 +6,9 @@ import { useCurrentDate } from '../../hooks/useCurrentTime.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useRecordMutations } from '../../hooks/useRecordMutations.js';
 import { buildRecordQuery } from '../../services/queries/descriptors.js';
-import QueryBoundary from '../common/QueryBoundary.js';
 import RoleRestrictedScreen from '../common/RoleRestrictedScreen.js';
-import Screen from '../common/Screen.js';
+import FormLoadingScreen from './FormLoadingScreen.js';
 import FormScreen from './FormScreen.js';
-import FormSkeleton from './FormSkeleton.js';
 import LiveFieldSync from './LiveFieldSync.js';
 
 /**
@@ -56,11 +54,7 @@ export default function RecordEditor({
     return <RoleRestrictedScreen title={title} reason={reason} />;
   }
   if (recordId && !openedRecord) {
-    return (
-      <Screen title={title}>
-        <QueryBoundary queryResult={recordResult} skeleton={<FormSkeleton />} />
-      </Screen>
-    );
+    return <FormLoadingScreen title={title} queryResult={recordResult} />;
   }
 
   async function handleSubmit(fields) {

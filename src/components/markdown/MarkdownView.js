@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
-import { useServices } from '../../hooks/useServices.js';
+import { LINK_ERROR_TOAST, useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { useToast } from '../../hooks/useToast.js';
 import { findAnchorIndex } from '../../utils/markdownLinks.js';
 import { getHeadingText, parseBlocks } from '../../utils/markdownParser.js';
@@ -19,32 +19,28 @@ function parseDocument(source, title) {
  * above them and shows `title`, so a top-level heading with the same text is omitted.
  */
 export default function MarkdownView({ source, title, header, emptyState }) {
-  const { device } = useServices();
+  const openUrl = useOpenUrl();
   const showToast = useToast();
   const contentInsets = useContentInsets();
   const [scrollRequest, setScrollRequest] = useState({ id: 0, index: null });
   const { blocks, references } = useMemo(() => parseDocument(source, title), [source, title]);
 
   const context = useMemo(() => {
-    function showLinkError() {
-      showToast({ message: 'This link can’t be opened.', isError: true });
-    }
-
     function scrollToAnchor(url) {
       const index = findAnchorIndex(blocks.map(getHeadingText), url);
       if (index < 0) {
-        showLinkError();
+        showToast(LINK_ERROR_TOAST);
       } else {
         setScrollRequest(({ id }) => ({ id: id + 1, index }));
       }
     }
 
     function openLink(url) {
-      return url.startsWith('#') ? scrollToAnchor(url) : device.openUrl(url).catch(showLinkError);
+      return url.startsWith('#') ? scrollToAnchor(url) : openUrl(url);
     }
 
     return { references, openLink };
-  }, [blocks, device, references, showToast]);
+  }, [blocks, openUrl, references, showToast]);
 
   return (
     <MarkdownContext value={context}>

@@ -1,7 +1,6 @@
 import { Text } from 'react-native';
 import { decodeMentions } from '../../../domain/mentions.js';
-import { useServices } from '../../hooks/useServices.js';
-import { useToast } from '../../hooks/useToast.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { createThemedStyles } from '../../theme/theme.js';
 import { FONTS } from '../../theme/typography.js';
 import AppText from '../common/AppText.js';
@@ -9,15 +8,8 @@ import AppText from '../common/AppText.js';
 /** Draws the `segments` of parseMessageBody. `isOwn` selects the colors for a blue bubble. */
 export default function MessageText({ segments, isOwn, isEdited, getMember }) {
   const styles = useStyles();
-  const { device } = useServices();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const accentStyle = !isOwn && styles.accent;
-
-  function openLink(url) {
-    device
-      .openUrl(url)
-      .catch(() => showToast({ message: 'This link can’t be opened.', isError: true }));
-  }
 
   function renderSegment({ type, value }, index) {
     if (type === 'text') return value;
@@ -26,7 +18,7 @@ export default function MessageText({ segments, isOwn, isEdited, getMember }) {
         <Text
           key={index}
           role="link"
-          onPress={() => openLink(value)}
+          onPress={() => openUrl(value)}
           style={[styles.link, accentStyle]}
         >
           {value}

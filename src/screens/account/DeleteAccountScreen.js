@@ -10,11 +10,9 @@ import {
 import SuccessorField from '../../components/account/SuccessorField.js';
 import AppText from '../../components/common/AppText.js';
 import Notice from '../../components/common/Notice.js';
-import QueryBoundary from '../../components/common/QueryBoundary.js';
-import Screen from '../../components/common/Screen.js';
 import SectionHeader from '../../components/common/SectionHeader.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import FormScreen from '../../components/forms/FormScreen.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import PasswordField from '../../components/forms/PasswordField.js';
 import { ACCOUNT_DELETION_SUMMARY } from '../../config/accountDeletion.js';
 import { PROVIDER_DETAILS } from '../../config/identityProviders.js';
@@ -65,11 +63,7 @@ export default function DeleteAccountScreen() {
   }
 
   if (!initialValues) {
-    return (
-      <Screen title={TITLE}>
-        <QueryBoundary queryResult={projectsResult} skeleton={<FormSkeleton />} />
-      </Screen>
-    );
+    return <FormLoadingScreen title={TITLE} queryResult={projectsResult} />;
   }
   return (
     <FormScreen

@@ -1,7 +1,5 @@
 import ProfileForm from '../../components/account/ProfileForm.js';
-import QueryBoundary from '../../components/common/QueryBoundary.js';
-import Screen from '../../components/common/Screen.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import { useProfile } from '../../hooks/useProfile.js';
 
 const TITLE = 'Edit profile';
@@ -10,9 +8,5 @@ export default function ProfileEditorScreen() {
   const profileResult = useProfile();
   if (profileResult.data) return <ProfileForm title={TITLE} profile={profileResult.data} />;
 
-  return (
-    <Screen title={TITLE}>
-      <QueryBoundary queryResult={profileResult} skeleton={<FormSkeleton />} />
-    </Screen>
-  );
+  return <FormLoadingScreen title={TITLE} queryResult={profileResult} />;
 }

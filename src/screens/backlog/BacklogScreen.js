@@ -12,7 +12,7 @@ import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useSession } from '../../hooks/useSession.js';
 import { buildBacklogQuery } from '../../services/queries/backlog.js';
@@ -26,8 +26,7 @@ export default function BacklogScreen() {
   const { openDetail, selectedParams } = useScreenFrame();
   const { getMember } = useMembers(project.id);
   const { exportBacklog, isExporting } = useCsvExport();
-  const [requestedFilter, setFilter] = useRouteState('filter');
-  const filter = Object.hasOwn(BACKLOG_FILTER_DETAILS, requestedFilter) ? requestedFilter : 'open';
+  const [filter, setFilter] = useRouteOption('filter', Object.keys(BACKLOG_FILTER_DETAILS), 'open');
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
   const openSprints = useLiveQuery(buildOpenSprintsQuery(project.id)).data ?? [];
   const itemsResult = usePagedQuery(buildBacklogQuery(project.id, filter, userId));

@@ -1,8 +1,6 @@
 import PipelineSettingsForm from '../../components/builds/PipelineSettingsForm.js';
-import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
-import Screen from '../../components/common/Screen.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { combineQueryResults, useLiveQueries } from '../../hooks/useLiveQuery.js';
 import { buildPipelineQuery } from '../../services/queries/builds.js';
@@ -22,11 +20,7 @@ export default function PipelineSettingsScreen({ route }) {
 
   if (!canEditPipelines) return <RoleRestrictedScreen title={TITLE} />;
   if (settingsResult.status !== 'ready') {
-    return (
-      <Screen title={TITLE}>
-        <QueryBoundary queryResult={settingsResult} skeleton={<FormSkeleton />} />
-      </Screen>
-    );
+    return <FormLoadingScreen title={TITLE} queryResult={settingsResult} />;
   }
 
   const [pipeline, summary] = settingsResult.data;

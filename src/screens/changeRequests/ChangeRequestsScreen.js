@@ -10,7 +10,7 @@ import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { buildChangeRequestsQuery } from '../../services/queries/changeRequests.js';
@@ -30,8 +30,11 @@ export default function ChangeRequestsScreen() {
   const { openDetail } = useScreenFrame();
   const { getMember } = useMembers(project.id);
   const timeOptions = useTimeOptions();
-  const [routeStatus, setStatus] = useRouteState('status');
-  const status = routeStatus in CHANGE_REQUEST_STATUS_DETAILS ? routeStatus : 'open';
+  const [status, setStatus] = useRouteOption(
+    'status',
+    Object.keys(CHANGE_REQUEST_STATUS_DETAILS),
+    'open',
+  );
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
   const requestsResult = usePagedQuery(buildChangeRequestsQuery(project.id, status));
 

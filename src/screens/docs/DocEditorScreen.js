@@ -1,8 +1,6 @@
-import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
-import Screen from '../../components/common/Screen.js';
 import DocEditor from '../../components/docs/DocEditor.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import { usePermission } from '../../hooks/useCurrentProject.js';
 import { useDoc } from '../../hooks/useDoc.js';
 
@@ -17,9 +15,5 @@ export default function DocEditorScreen({ route }) {
   if (docResult.status === 'ready' || docResult.status === 'missing') {
     return <DocEditor title={title} docId={docId} savedDoc={docResult.data} defaultType={type} />;
   }
-  return (
-    <Screen title={title}>
-      <QueryBoundary queryResult={docResult} skeleton={<FormSkeleton />} />
-    </Screen>
-  );
+  return <FormLoadingScreen title={title} queryResult={docResult} />;
 }

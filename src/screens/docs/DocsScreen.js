@@ -12,7 +12,7 @@ import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.
 import { useMembers } from '../../hooks/useMembers.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useRecordSearch } from '../../hooks/useRecordSearch.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
@@ -27,8 +27,7 @@ export default function DocsScreen() {
   const { getMember } = useMembers(project.id);
   const timeOptions = useTimeOptions();
   const [searchText, setSearchText] = useSearchText();
-  const [filter, setFilter] = useRouteState('filter', 'all');
-  const type = filter in DOC_TYPE_DETAILS ? filter : undefined;
+  const [type, setFilter] = useRouteOption('filter', Object.keys(DOC_TYPE_DETAILS));
 
   const listingsResult = usePagedQuery(buildDocListingsQuery(project.id, type));
   const searchResult = useRecordSearch(SEARCHED_COLLECTIONS, searchText);

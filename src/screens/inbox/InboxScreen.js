@@ -17,7 +17,7 @@ import { useMyWork } from '../../hooks/useMyWork.js';
 import { useNewEventCount } from '../../hooks/useNewEventCount.js';
 import { useOwnProjects } from '../../hooks/useOwnProjects.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { buildInboxQuery } from '../../services/queries/inbox.js';
 import { formatBadgeCount } from '../../utils/badgeCount.js';
 
@@ -27,7 +27,7 @@ function formatSegmentLabel(label, count) {
 
 export default function InboxScreen() {
   const { paddingHorizontal } = useContentInsets();
-  const [view, setView] = useRouteState('view', 'activity');
+  const [view, setView] = useRouteOption('view', ['activity', 'work'], 'activity');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const isActivityView = view === 'activity';
 

@@ -15,6 +15,8 @@ import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 
 const MAX_MEMBERS_WITHOUT_SEARCH = 4;
+// A mounted row reads its member's photo, so few are mounted beyond the viewport.
+const DRAW_DISTANCE = 120;
 
 function searchMembers(members, searchTerm) {
   return members.filter(({ displayName, jobTitle, email, role }) =>
@@ -66,6 +68,7 @@ export default function MembersScreen() {
       <CardList
         queryResult={queryResults[0]}
         sections={sections}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderItem}
         header={
           (members.length > MAX_MEMBERS_WITHOUT_SEARCH || searchText !== '') && (

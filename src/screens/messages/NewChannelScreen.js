@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { projectChannelSchema } from '../../../domain/conversations.js';
 import { hasPermission } from '../../../domain/permissions.js';
-import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
-import Screen from '../../components/common/Screen.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import FormScreen from '../../components/forms/FormScreen.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import SelectField from '../../components/forms/SelectField.js';
 import ChannelNameField from '../../components/messages/ChannelNameField.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
@@ -27,11 +25,7 @@ export default function NewChannelScreen({ navigation }) {
   const projects = useOwnProjects().filter(canCreateChannel);
   const selectedProjectId = useSelector(selectSelectedProjectId);
   if (membershipsResult.status !== 'ready') {
-    return (
-      <Screen title={TITLE}>
-        <QueryBoundary queryResult={membershipsResult} skeleton={<FormSkeleton />} />
-      </Screen>
-    );
+    return <FormLoadingScreen title={TITLE} queryResult={membershipsResult} />;
   }
 
   const projectIds = membershipsResult.data

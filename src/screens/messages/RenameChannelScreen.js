@@ -1,10 +1,8 @@
 import { channelSchema } from '../../../domain/conversations.js';
 import { hasPermission } from '../../../domain/permissions.js';
-import QueryBoundary from '../../components/common/QueryBoundary.js';
 import RoleRestrictedScreen from '../../components/common/RoleRestrictedScreen.js';
-import Screen from '../../components/common/Screen.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import FormScreen from '../../components/forms/FormScreen.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
 import ChannelNameField from '../../components/messages/ChannelNameField.js';
 import { useConversation } from '../../hooks/useConversation.js';
 import { useCallFunction } from '../../hooks/useOnlineAction.js';
@@ -16,11 +14,7 @@ export default function RenameChannelScreen({ route, navigation }) {
   const { queryResult, title, role } = useConversation(conversationId);
   const callFunction = useCallFunction();
   if (queryResult.status !== 'ready') {
-    return (
-      <Screen title={TITLE}>
-        <QueryBoundary queryResult={queryResult} skeleton={<FormSkeleton />} />
-      </Screen>
-    );
+    return <FormLoadingScreen title={TITLE} queryResult={queryResult} />;
   }
   if (!hasPermission(role, 'channel.write')) return <RoleRestrictedScreen title={TITLE} />;
 

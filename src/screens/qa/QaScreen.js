@@ -7,7 +7,7 @@ import SegmentedControl from '../../components/common/SegmentedControl.js';
 import { useContentInsets } from '../../hooks/useContentInsets.js';
 import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { useScreenFrame } from '../../hooks/useScreenFrame.js';
 import { buildSummaryQuery } from '../../services/queries/projects.js';
 
@@ -17,7 +17,7 @@ export default function QaScreen() {
   const canReportBugs = usePermission('bug.write');
   const { openDetail } = useScreenFrame();
   const { paddingHorizontal } = useContentInsets();
-  const [view, setView] = useRouteState('view', 'checklists');
+  const [view, setView] = useRouteOption('view', ['checklists', 'bugs'], 'checklists');
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
   const bugCounts = summary && getBugCounts(summary);
 

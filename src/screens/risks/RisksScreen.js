@@ -12,7 +12,7 @@ import { useCurrentProject, usePermission } from '../../hooks/useCurrentProject.
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useRouteState } from '../../hooks/useRouteState.js';
+import { useRouteOption } from '../../hooks/useRouteState.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
 import { buildSummaryQuery } from '../../services/queries/projects.js';
 import { buildRisksQuery } from '../../services/queries/risks.js';
@@ -34,7 +34,7 @@ export default function RisksScreen({ navigation }) {
   const canEditRisks = usePermission('risk.write');
   const { getMember } = useMembers(project.id);
   const timeOptions = useTimeOptions();
-  const [filter, setFilter] = useRouteState('filter', 'open');
+  const [filter, setFilter] = useRouteOption('filter', ['open', 'closed'], 'open');
   const summary = useLiveQuery(buildSummaryQuery(project.id)).data;
   const risksResult = usePagedQuery(buildRisksQuery(project.id, filter === 'open'));
 

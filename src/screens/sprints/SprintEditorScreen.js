@@ -1,7 +1,6 @@
 import { sprintType } from '../../../domain/records/sprint.js';
 import { suggestNextSprint } from '../../../domain/sprints.js';
-import Screen from '../../components/common/Screen.js';
-import FormSkeleton from '../../components/forms/FormSkeleton.js';
+import FormLoadingScreen from '../../components/forms/FormLoadingScreen.js';
 import RecordEditor from '../../components/forms/RecordEditor.js';
 import SprintFields from '../../components/sprints/SprintFields.js';
 import { useCurrentProject } from '../../hooks/useCurrentProject.js';
@@ -26,11 +25,7 @@ export default function SprintEditorScreen({ route, navigation }) {
 
   // The form reads its default values once, and they continue from the latest sprint.
   if (!sprintId && sprintsResult.status === 'loading') {
-    return (
-      <Screen title="New sprint">
-        <FormSkeleton />
-      </Screen>
-    );
+    return <FormLoadingScreen title="New sprint" queryResult={sprintsResult} />;
   }
   return (
     <RecordEditor
