@@ -38,10 +38,33 @@ const INJECTED_GLOBALS = [
   'WeakMap',
 ];
 
+// Flow types, worklets and Expo's inlined settings need Babel. SWC compiles the rest, far faster.
+const BABEL_PATHS = [
+  'node_modules/(react-native/|@react-native|expo|@expo)',
+  'node_modules/(react-native-worklets|@gorhom/bottom-sheet)/',
+  'src/hooks/useZoom',
+  'src/utils/zoom',
+];
+
+function defineSwcTransform(parser) {
+  return [
+    '@swc/jest',
+    { jsc: { parser, target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+  ];
+}
+
+const SWC_TRANSFORMS = {
+  '\\.jsx?$': defineSwcTransform({ syntax: 'ecmascript', jsx: true }),
+  '\\.tsx?$': defineSwcTransform({ syntax: 'typescript', tsx: true }),
+};
+
 // Compiling for Hermes, as Metro does, keeps modern syntax and is faster than the default.
-function defineTransform(platform) {
+function defineAppTransforms(platform) {
   const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
-  return { '\\.[jt]sx?$': ['babel-jest', { caller }] };
+  return {
+    [`(${BABEL_PATHS.join('|')}).*\\.[jt]sx?$`]: ['babel-jest', { caller }],
+    ...SWC_TRANSFORMS,
+  };
 }
 
 function defineNodeProject(displayName, directories) {
@@ -49,7 +72,7 @@ function defineNodeProject(displayName, directories) {
     displayName,
     testEnvironment: 'node',
     sandboxInjectedGlobals: INJECTED_GLOBALS,
-    transform: defineTransform(),
+    transform: SWC_TRANSFORMS,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
   };
 }
@@ -58,7 +81,7 @@ function defineAppProject(platform, directories) {
   return {
     ...defineNodeProject(platform, directories),
     preset: `jest-expo/${platform}`,
-    transform: defineTransform(platform),
+    transform: defineAppTransforms(platform),
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,

@@ -37,7 +37,11 @@ export async function requireFreePort(port, serviceName) {
 }
 
 /** Resolves to the exit code. Aborting `signal` ends the command. */
-export function runCommand([command, ...args], { environment, workingDirectory, signal } = {}) {
+export async function runCommand(
+  [command, ...args],
+  { environment, workingDirectory, signal } = {},
+) {
+  if (signal?.aborted) return 1;
   const child = spawn(command, args, {
     stdio: 'inherit',
     cwd: workingDirectory,
@@ -47,11 +51,11 @@ export function runCommand([command, ...args], { environment, workingDirectory, 
   return once(child, 'exit').then(([exitCode]) => exitCode ?? 1);
 }
 
-/** Returns a signal that aborts on Ctrl-C or termination, in place of ending this process at once. */
+/** Returns a signal that aborts on exit, and on Ctrl-C or termination in place of exiting at once. */
 export function createShutdownSignal() {
   const controller = new AbortController();
-  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signalName, () => controller.abort());
+  for (const eventName of ['exit', 'SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(eventName, () => controller.abort());
   }
   return controller.signal;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { INITIAL_PROFILE_FIELDS } from '../../domain/profile.js';
-import { runCallable } from '../../functions/src/createFunctions.js';
 import { FUNCTION_DEFINITIONS } from '../../functions/src/definitions.js';
+import { runCallable } from '../../functions/src/runCallable.js';
 import { createDevDependencies } from './dependencies.js';
 
 /**

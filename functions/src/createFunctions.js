@@ -6,8 +6,8 @@ import {
 } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
 import { AppError } from '../../domain/errors.js';
-import { validateInput } from '../../domain/validation.js';
 import { FUNCTION_DEFINITIONS } from './definitions.js';
+import { runCallable } from './runCallable.js';
 
 const STANDARD_ERROR_CODES = [
   'invalid-argument',
@@ -23,15 +23,6 @@ const TRIGGER_FACTORIES = {
   documentUpdated: onDocumentUpdated,
   documentWritten: onDocumentWritten,
 };
-
-/** Authenticates, validates and runs a callable. `auth` is `{ uid, token }`, or undefined. */
-export async function runCallable(definition, dependencies, { auth, data }) {
-  if (!auth && !definition.allowsSignedOut) {
-    throw new AppError('unauthenticated', 'request has no ID token');
-  }
-  const input = validateInput(definition.schema, data ?? {});
-  return definition.handler(dependencies, { userId: auth?.uid, token: auth?.token, input });
-}
 
 function convertToHttpsError(error) {
   if (!(error instanceof AppError)) return error;

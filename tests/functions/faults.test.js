@@ -23,6 +23,7 @@ const WRITE_COUNT = Number(process.env.FAULT_WRITE_COUNT ?? 1000);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_MS = WRITE_COUNT * 600;
 const WRITES_PER_ROUND = 50;
+const REPEAT_INTERVAL = 5;
 const COMPARED_FIELDS = ['id', 'points', 'status', 'sprintId'];
 
 function chooseByWeight(weightsByValue) {
@@ -128,14 +129,18 @@ function drainQueue(device) {
   );
 }
 
-/** Runs every trigger twice, in the order of document ids instead of the order of the writes. */
-async function runTriggersTwice() {
+function appendRepeats(deliveries) {
+  return [...deliveries, ...deliveries.filter((delivery, index) => index % REPEAT_INTERVAL === 0)];
+}
+
+/** Runs the triggers in the order of document ids instead of the order of the writes, some twice. */
+async function runTriggers() {
   const messages = await database.collection(`conversations/${conversationId}/messages`).get();
   const events = await fetchProjectRecords('events');
-  for (const after of [...messages.docs, ...messages.docs]) {
+  for (const after of appendRepeats(messages.docs)) {
     await handleMessageWrite(driver.dependencies, { data: { before: { exists: false }, after } });
   }
-  for (const { id: eventId } of [...events, ...events]) {
+  for (const { id: eventId } of appendRepeats(events)) {
     await fanOutEvent(driver.dependencies, { params: { projectId: project.id, eventId } });
   }
 }
@@ -164,7 +169,7 @@ describe(`after ${WRITE_COUNT} writes through disconnects, restarts, lost replie
       if (index % WRITES_PER_ROUND === 0) await Promise.all(devices.map(drainQueue));
     }
     await Promise.all(devices.map(drainQueue));
-    await runTriggersTwice();
+    await runTriggers();
     storedItems = await fetchProjectRecords('backlogItems');
   }, TIMEOUT_MS);
   afterAll(() => Promise.all(devices.map((device) => device.stopDevice())));

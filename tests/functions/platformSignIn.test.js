@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getFunctionsUrl } from '../../dev/emulatorConfig.js';
-import { runCallable } from '../../functions/src/createFunctions.js';
 import { FUNCTION_DEFINITIONS } from '../../functions/src/definitions.js';
+import { runCallable } from '../../functions/src/runCallable.js';
 import {
   reauthenticateWithProvider,
   signInWithPlatformAccount,

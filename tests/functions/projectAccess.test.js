@@ -1,5 +1,5 @@
-import { runCallable } from '../../functions/src/createFunctions.js';
 import { FUNCTION_DEFINITIONS } from '../../functions/src/definitions.js';
+import { runCallable } from '../../functions/src/runCallable.js';
 import { createRemovedMember, createServerTeam, driver } from '../support/serverTeam.js';
 
 const INPUTS_BY_MANAGER_CALLABLE = {
