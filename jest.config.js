@@ -5,6 +5,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 const CLIENT_SETUP_FILES = [
+  '<rootDir>/tests/support/setupStackTraces.js',
   '<rootDir>/tests/support/setupFetch.js',
   '<rootDir>/tests/support/setupClients.js',
 ];
@@ -97,8 +98,9 @@ function defineAppProject(platform, directories) {
 
 export default {
   testTimeout: 120_000,
-  maxWorkers: 2,
-  workerIdleMemoryLimit: '2GB',
+  // A worker waits for the emulators about a third of the time, so three keep two cores busy.
+  maxWorkers: 3,
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     defineNodeProject('node', ['domain', 'functions/src', 'dev', 'tests/repository']),
 

@@ -5,9 +5,12 @@ const TYPES_WITH_IMPLICIT_ROLE = ['TextInput', 'RCTSwitch', 'AndroidSwitch'];
 const FONT_SCALE = 2;
 
 function listExposedElements(root, isMatch) {
+  const cache = new WeakMap();
   return root.findAll(
     (element) =>
-      typeof element.type === 'string' && isMatch(element) && !isHiddenFromAccessibility(element),
+      typeof element.type === 'string' &&
+      isMatch(element) &&
+      !isHiddenFromAccessibility(element, { cache }),
   );
 }
 

@@ -31,9 +31,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-// React captures a stack for each element that it creates, and Jest raises their depth to 100.
-Error.stackTraceLimit = 15;
-
 // React Native's preset makes this a Jest mock, which would record each of React's many calls.
 performance.now = Date.now;
 
