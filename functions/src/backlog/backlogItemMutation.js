@@ -3,7 +3,7 @@ import { formatItemKey } from '../../../domain/project.js';
 import { backlogItemType } from '../../../domain/records/backlogItem.js';
 import { formatUserToken } from '../../../domain/text.js';
 import { getActiveSprintLockRef } from '../sprints/sprintWrites.js';
-import { reserveItemNumbers } from './itemNumbers.js';
+import { getItemCounterRef, reserveItemNumbers } from './itemNumbers.js';
 
 function hasNewAssignee({ before, after }) {
   return after.assigneeId !== null && after.assigneeId !== before?.assigneeId;
@@ -24,7 +24,7 @@ function assertCanJoinSprint({ before, after }, sprint) {
   }
 }
 
-async function prepareWrite({ projectRef, before, after, parentRecord: sprint }) {
+async function prepareWrite({ batch, projectRef, counter, before, after, parentRecord: sprint }) {
   if (!after) return {};
   if (sprint && sprint.id !== before?.sprintId) assertCanJoinSprint({ before, after }, sprint);
   if (hasNewAssignee({ before, after })) {
@@ -33,7 +33,7 @@ async function prepareWrite({ projectRef, before, after, parentRecord: sprint })
       throw createFieldError('assigneeId', 'That person is no longer in this project.');
     }
   }
-  return before ? {} : { number: await reserveItemNumbers(projectRef, 1) };
+  return before ? {} : { number: await reserveItemNumbers(batch, counter, 1) };
 }
 
 function describeEvent({ project, userId, before, after }) {
@@ -61,6 +61,7 @@ function describeEvent({ project, userId, before, after }) {
 export const backlogItemMutation = {
   recordType: backlogItemType,
   getParentLockRef: getActiveSprintLockRef,
+  getCounterRef: getItemCounterRef,
   prepareWrite,
   describeEvent,
 };

@@ -2,7 +2,7 @@ import { createFieldError } from '../../../domain/errors.js';
 import { DEFAULT_SPEND_CATEGORY } from '../../../domain/imports.js';
 import { backlogItemType } from '../../../domain/records/backlogItem.js';
 import { spendType } from '../../../domain/records/spend.js';
-import { reserveItemNumbers } from '../backlog/itemNumbers.js';
+import { getItemCounterRef, reserveItemNumbers } from '../backlog/itemNumbers.js';
 import { getActiveSprintLockRef } from '../sprints/sprintWrites.js';
 
 async function assertAssigneesAreMembers(projectRef, changes) {
@@ -15,12 +15,13 @@ async function assertAssigneesAreMembers(projectRef, changes) {
   }
 }
 
-async function prepareBacklogWrites({ projectRef }, changes) {
+async function prepareBacklogWrites({ batch, projectRef }, changes) {
   await assertAssigneesAreMembers(projectRef, changes);
   const createdCount = changes.filter(({ before }) => !before).length;
   if (createdCount === 0) return [];
 
-  let nextNumber = await reserveItemNumbers(projectRef, createdCount);
+  const counter = await getItemCounterRef(projectRef).get();
+  let nextNumber = await reserveItemNumbers(batch, counter, createdCount);
   // An item that arrives done has no doneAt, so that it does not count as this week's work.
   return changes.map(({ before }) => (before ? {} : { number: nextNumber++, doneAt: null }));
 }

@@ -51,7 +51,7 @@ function validateFields(recordType, { fields, baseRevision }, { before, currentD
 
 async function commitMutation({ database, clock }, userId, mutation) {
   const { id: mutationId, projectId, collectionName, recordId, operation } = mutation;
-  const { recordType, getParentLockRef, prepareWrite, describeEvent } =
+  const { recordType, getParentLockRef, getCounterRef, prepareWrite, describeEvent } =
     getMutationDefinition(collectionName);
   const projectRef = getProjectRef(database, projectId);
 
@@ -65,9 +65,10 @@ async function commitMutation({ database, clock }, userId, mutation) {
       getSummaryRef(projectRef),
       getParentRef(recordType, projectRef, mutation.parentId),
       getParentLockRef?.(projectRef),
+      operation === 'create' && getCounterRef?.(projectRef),
     ],
   });
-  const [keySnapshot, recordSnapshot, summarySnapshot, prefetchedParent, parentLock] =
+  const [keySnapshot, recordSnapshot, summarySnapshot, prefetchedParent, parentLock, counter] =
     extraSnapshots;
   if (keySnapshot.exists) return { version: keySnapshot.get('version') };
   if (operation === 'delete' && !recordSnapshot.exists) return { version: 0 };
@@ -110,6 +111,7 @@ async function commitMutation({ database, clock }, userId, mutation) {
     before,
     after,
     parentRecord,
+    counter,
     time,
     currentDate,
   };
