@@ -5,3 +5,7 @@ import { isolateTextParts } from './textDirection.js';
 export function formatAttribution({ displayName }, time, timeOptions) {
   return isolateTextParts(`${displayName} · ${formatRelativeTime(time, timeOptions)}`);
 }
+
+export function getShortName({ displayName, isDeleted }) {
+  return isDeleted ? displayName : displayName.split(' ')[0];
+}

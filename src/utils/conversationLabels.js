@@ -2,6 +2,7 @@ import { getRecipientId } from '../../domain/conversations.js';
 import { decodeMentions } from '../../domain/mentions.js';
 import { createMessagePreview } from '../../domain/messageBody.js';
 import { DELETED_USER, UNLOADED_USER } from '../config/users.js';
+import { getShortName } from './attribution.js';
 
 /** Returns the stored profile of a direct conversation's other participant. */
 export function getRecipient(conversation, userId) {
@@ -16,10 +17,6 @@ export function getConversationTitle(conversation, userId) {
 
 export function formatMessagePreview(body, getMember) {
   return decodeMentions(createMessagePreview(body), getMember);
-}
-
-function getShortName({ displayName, isDeleted }) {
-  return isDeleted ? displayName : displayName.split(' ')[0];
 }
 
 /** `Jonas: @Ana Ruiz can you look?`. The author is left out where only one is expected. */

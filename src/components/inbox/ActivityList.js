@@ -2,6 +2,7 @@ import { isNewEntry } from '../../../domain/inbox.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTimeOptions } from '../../hooks/useTimeOptions.js';
+import { getShortName } from '../../utils/attribution.js';
 import CardList from '../common/CardList.js';
 import StateMessage from '../common/StateMessage.js';
 import InboxEntryRow from './InboxEntryRow.js';
@@ -15,10 +16,6 @@ const EMPTY_STATE = (
     message="Builds, decisions, mentions and other changes in your projects will appear here."
   />
 );
-
-function getShortName({ displayName, isDeleted }) {
-  return isDeleted ? displayName : displayName.split(' ')[0];
-}
 
 export default function ActivityList({
   entriesResult,

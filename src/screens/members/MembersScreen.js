@@ -35,7 +35,7 @@ export default function MembersScreen() {
 
   const selectedInvite = invitesResult.data.find(({ id }) => id === selectedInviteId);
   const searchTerm = normalizeText(searchText.trim());
-  const matchingMembers = searchMembers(members, searchTerm);
+  const matchingMembers = searchTerm ? searchMembers(members, searchTerm) : members;
   const sections = [
     {
       key: 'members',
