@@ -6,7 +6,7 @@ import { exportPreview, runWithPreview } from './preview.js';
 import { createShutdownSignal, runCommand } from './processes.js';
 
 // This option runs every function in one process, instead of starting a process for each. Tests of
-// concurrent calls run the handlers in their own process.
+// concurrent calls run the handlers in the test's process.
 const EMULATOR_ARGS = ['--inspect-functions'];
 
 const signal = createShutdownSignal();

@@ -42,7 +42,10 @@ function writeParent({ batch, userId, mutation, time }, { snapshot, deltas }) {
     : [];
   batch.update(
     snapshot.ref,
-    ...Object.entries({ updatedAt: time, updatedBy: userId }).flat(),
+    'updatedAt',
+    time,
+    'updatedBy',
+    userId,
     ...listIncrementArguments(deltas),
     ...sequenceArguments,
   );
